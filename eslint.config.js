@@ -1,0 +1,115 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const typescriptEslint = require('typescript-eslint');
+
+const APP_FILES = ['App.tsx', 'index.ts', 'src/**'];
+const TEST_FILES = ['**/__tests__/**', '**/*.test.*'];
+
+const fakeImports = {
+  regex: '(^|/)(dev|test|e2e)/',
+  message: 'The app must not import dev/, test/ or e2e/. Fakes are passed in through Services.',
+};
+
+const deviceImports = {
+  group: [
+    '**/modules/**',
+    '**/services/device/**',
+    '@notifee/*',
+    '@react-native-async-storage/*',
+    '@react-native-community/datetimepicker',
+    'expo-background-task',
+    'expo-constants',
+    'expo-crypto',
+    'expo-haptics',
+    'expo-keep-awake',
+    'expo-linking',
+    'expo-localization',
+    'expo-network',
+    'expo-sensors',
+    'expo-speech',
+    'expo-splash-screen',
+    'expo-task-manager',
+    'react-native-vision-camera',
+    'react-native-worklets-core',
+  ],
+  message: 'Only src/services/device may import modules/ or a device-only library.',
+};
+
+const impureImports = {
+  regex:
+    '^(@?react|@?expo|zustand)|/(services|store|storage|screens|components|hooks|navigation|theme|i18n)/',
+  message: 'src/domain must stay pure: no React, React Native, service, storage or store import.',
+};
+
+function restrictImports(files, patterns) {
+  return {
+    files,
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns }] },
+  };
+}
+
+const TEXT_ATTRIBUTE =
+  'JSXAttribute[name.name=/^(title|subtitle|label|message|placeholder|header|footer|aria-label|accessibilityHint)$/]';
+const WORD = '/[A-Za-z]{2}/';
+
+const literalText = {
+  selector: [
+    `JSXText[value=${WORD}]`,
+    `${TEXT_ATTRIBUTE} > Literal[value=${WORD}]`,
+    `:matches(JSXElement, ${TEXT_ATTRIBUTE}) > JSXExpressionContainer > Literal[value=${WORD}]`,
+    `:matches(JSXElement, ${TEXT_ATTRIBUTE}) > JSXExpressionContainer > TemplateLiteral > TemplateElement[value.raw=${WORD}]`,
+  ].join(', '),
+  message: 'User-visible text must come from src/i18n through getText().',
+};
+
+const literalColor = {
+  selector: 'Literal[value=/^(#[0-9A-Fa-f]{3,8}$|rgba?\\()/]',
+  message: 'Colors must come from src/theme.',
+};
+
+module.exports = defineConfig([
+  globalIgnores(['ios', '**/dist', '**/.expo', '**/.build', 'coverage', 'test-results']),
+  expoConfig,
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    ignores: [...TEST_FILES, 'test/**', 'e2e/**'],
+    languageOptions: {
+      parser: typescriptEslint.parser,
+      parserOptions: { project: './tsconfig.json' },
+    },
+    rules: {
+      '@typescript-eslint/await-thenable': 'error',
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  {
+    files: APP_FILES,
+    ignores: TEST_FILES,
+    rules: {
+      'no-console': 'error',
+      'no-empty': 'error',
+      'no-restricted-globals': [
+        'error',
+        'window',
+        'document',
+        'fetch',
+        'XMLHttpRequest',
+        'WebSocket',
+      ],
+      'no-restricted-properties': ['error', { object: 'Platform', property: 'OS' }],
+      'no-restricted-syntax': ['error', literalText],
+    },
+  },
+  {
+    files: ['src/screens/**'],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-syntax': ['error', literalText, literalColor] },
+  },
+  restrictImports(APP_FILES, [fakeImports, deviceImports]),
+  restrictImports(['index.ts', 'src/services/device/**'], [fakeImports]),
+  restrictImports(['src/domain/**'], [fakeImports, deviceImports, impureImports]),
+]);

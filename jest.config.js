@@ -1,0 +1,9 @@
+module.exports = {
+  preset: 'jest-expo/ios',
+  resolver: 'react-native-worklets/jest/resolver',
+  testEnvironment: '<rootDir>/test/environment.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  testMatch: ['**/*.test.ts?(x)'],
+  // The first test of a cold run includes the time that Babel takes to transform React Native.
+  testTimeout: 120_000,
+};

@@ -1,0 +1,32 @@
+import type { Entitlement, PlanId } from '../domain/records';
+import type { Unsubscribe } from './system';
+
+export interface Plan {
+  id: PlanId;
+  /** The App Store's localized price text. */
+  displayPrice: string;
+  price: number;
+  /** ISO 4217 code. */
+  currencyCode: string;
+}
+
+export type PurchaseFailure =
+  'cancelled' | 'pending' | 'declined' | 'unverified' | 'offline' | 'badCode';
+
+export type BillingResult<Failure extends PurchaseFailure = PurchaseFailure> =
+  { status: 'ok'; entitlement: Entitlement } | { status: Failure };
+
+export interface Billing {
+  /** Rejects when the App Store cannot be reached. */
+  getPlans(): Promise<Plan[]>;
+  buy(planId: PlanId): Promise<BillingResult>;
+  /** Resolves to the entitlement that the App Store confirms, which may be the free tier. */
+  restore(): Promise<BillingResult<'cancelled' | 'offline'>>;
+  /** Hands `code` to the App Store. Resolves to `badCode` when no transaction follows. */
+  redeem(code: string): Promise<BillingResult>;
+  /** Resolves to `offline` when no purchase is active and the App Store cannot confirm that. */
+  currentEntitlement(): Promise<BillingResult<'offline'>>;
+  /** Calls `listener` after each renewal, refund, redeemed code and late purchase. */
+  addUpdateListener(listener: () => void): Unsubscribe;
+  showManageSubscriptions(): Promise<void>;
+}

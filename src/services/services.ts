@@ -1,0 +1,34 @@
+import type { ComponentType } from 'react';
+
+import type { Billing } from './billing';
+import type { Camera, PoseCameraProps } from './camera';
+import type { Alerts, Haptics, Speech } from './feedback';
+import type { Notifications } from './notifications';
+import type { LockedItemLabelProps, ScreenTime } from './screenTime';
+import type { Steps } from './steps';
+import type { Clock, KeyValueStorage, Lifecycle, Network, System } from './system';
+import type { TimePickerProps } from './timePicker';
+
+/** The platform capabilities that the store uses. */
+export interface StoreServices {
+  billing: Billing;
+  clock: Clock;
+  lifecycle: Lifecycle;
+  notifications: Notifications;
+  screenTime: ScreenTime;
+  steps: Steps;
+  storage: KeyValueStorage;
+  system: System;
+}
+
+/** Every platform capability and native view. An entry point passes one instance to `App`. */
+export interface Services extends StoreServices {
+  alerts: Alerts;
+  camera: Camera;
+  haptics: Haptics;
+  network: Network;
+  speech: Speech;
+  LockedItemLabel: ComponentType<LockedItemLabelProps>;
+  PoseCamera: ComponentType<PoseCameraProps>;
+  TimePicker: ComponentType<TimePickerProps>;
+}
