@@ -1,0 +1,14 @@
+/** The moves of a Daily Reset, in the order in which they are performed. */
+export const RESET_MOVES = [
+  'deepBreaths',
+  'neckTilts',
+  'shoulderRolls',
+  'armCircles',
+  'sideBends',
+  'torsoTwists',
+  'hipCircles',
+  'marching',
+  'reachAndRelease',
+] as const;
+
+export type ResetMove = (typeof RESET_MOVES)[number];
