@@ -5,12 +5,19 @@ import type { Paint } from './paints';
 
 interface GradientFillProps {
   paint: Paint;
+  /** Rounds the corners of the shapes with an outline of this width, in the same paint. */
+  strokeWidth?: number;
   children: ReactNode;
 }
 
 /** Fills each shape in `children` with `paint`. */
-export function GradientFill({ paint: { geometry, stops }, children }: GradientFillProps) {
+export function GradientFill({
+  paint: { geometry, stops },
+  strokeWidth,
+  children,
+}: GradientFillProps) {
   const gradientId = useId();
+  const fill = `url(#${gradientId})`;
   const stopElements = stops.map(([offset, color, opacity = 1]) => (
     <Stop key={offset} offset={offset} stopColor={color} stopOpacity={opacity} />
   ));
@@ -27,7 +34,14 @@ export function GradientFill({ paint: { geometry, stops }, children }: GradientF
           </LinearGradient>
         )}
       </Defs>
-      <G fill={`url(#${gradientId})`}>{children}</G>
+      <G
+        fill={fill}
+        stroke={strokeWidth ? fill : undefined}
+        strokeWidth={strokeWidth}
+        strokeLinejoin="round"
+      >
+        {children}
+      </G>
     </>
   );
 }

@@ -20,8 +20,8 @@ export function Hatchling({ appearance }: PartProps) {
           <Head appearance={appearance} />
         </Joint>
       </Group>
-      <Layer bounds={[90, 198, 230, 270]}>
-        <GradientFill paint={SHELL_PAINT}>
+      <Layer bounds={[89, 196, 231, 272]}>
+        <GradientFill paint={SHELL_PAINT} strokeWidth={3}>
           <Path d={OUTLINES.shell} />
         </GradientFill>
         <G fill={WHITE} fillOpacity={0.45}>

@@ -118,8 +118,15 @@ export interface PartProps {
   appearance: Appearance;
 }
 
+/** The hatchling's range starts above its shell, so that its first reps show. */
+const LIGHT_RANGE_BY_STAGE = {
+  egg: { emptyY: 249, fullY: 74 },
+  hatchling: { emptyY: 180, fullY: 66 },
+  standing: { emptyY: 194, fullY: 66 },
+};
+
 /** Returns the grid y of the light fill's surface. `progress` is clamped to 0..1. */
 export function getLightSurfaceY({ stage }: Appearance, progress: number): number {
-  const [emptyY, fullY] = stage === 'egg' ? [249, 74] : [194, 66];
+  const { emptyY, fullY } = LIGHT_RANGE_BY_STAGE[stage];
   return emptyY + (fullY - emptyY) * Math.min(1, Math.max(0, progress));
 }
