@@ -23,3 +23,12 @@ export function getPulse(position: number, start: number, end: number): number {
   const middle = (start + end) / 2;
   return getRamp(position, start, middle) - getRamp(position, middle, end);
 }
+
+/** Over a `phase` of 0 to 1, `right` eases to 1, holds and returns to 0, and then `left` does. */
+export function getAlternatingHolds(phase: number): { right: number; left: number } {
+  'worklet';
+  return {
+    right: getRamp(phase, 0, 0.17) - getRamp(phase, 0.33, 0.5),
+    left: getRamp(phase, 0.5, 0.67) - getRamp(phase, 0.83, 1),
+  };
+}

@@ -1,0 +1,20 @@
+import Svg, { Circle } from 'react-native-svg';
+
+import { GradientFill } from '../drawing/GradientFill';
+import { CORE_PAINT } from '../drawing/paints';
+
+interface EvolutionFlashProps {
+  size: number;
+}
+
+/** The disc of light that covers the change from one form to the next. */
+export function EvolutionFlash({ size }: EvolutionFlashProps) {
+  const radius = size / 2;
+  return (
+    <Svg width={size} height={size}>
+      <GradientFill paint={CORE_PAINT}>
+        <Circle cx={radius} cy={radius} r={radius} />
+      </GradientFill>
+    </Svg>
+  );
+}

@@ -1,0 +1,27 @@
+import type { GridPoint, PartTransform } from '../rendering/geometry';
+import type { Posture } from './posture';
+
+/** An elliptical arc that shows the path of a movement. */
+export interface MotionGuide {
+  center: GridPoint;
+  radii: GridPoint;
+  /** Clockwise from 3 o'clock, with an arrowhead at `end`. Omitted for a closed ring. */
+  arcDegrees?: readonly [start: number, end: number];
+}
+
+export interface MoveFrame {
+  /** The fields that differ from `STANDING_POSTURE`. */
+  posture: Partial<Posture>;
+  /** The transform of each guide about its center, by index. */
+  guideTransforms: readonly PartTransform[];
+}
+
+export interface MoveAnimation {
+  /** Duration of one cycle. It divides 60 s, so that a move ends on a complete cycle. */
+  periodMs: number;
+  /** The phase whose frame best identifies the move. */
+  thumbnailPhase: number;
+  guides: readonly MotionGuide[];
+  /** A worklet. `phase` runs from 0 to 1, and both ends give the same frame. */
+  getFrame: (phase: number) => MoveFrame;
+}

@@ -1,0 +1,25 @@
+import { getCosine, getSine } from '../../motion/waveforms';
+import type { MoveAnimation } from '../moveAnimation';
+import { createSymmetricLimbs } from '../posture';
+
+/** Arms out to the sides, with the hands drawing circles. */
+export const armCircles: MoveAnimation = {
+  periodMs: 2000,
+  thumbnailPhase: 0.7,
+  guides: [
+    { center: [256, 163], radii: [35, 35], arcDegrees: [-110, 110] },
+    { center: [64, 163], radii: [35, 35], arcDegrees: [290, 70] },
+  ],
+  getFrame: (phase) => {
+    'worklet';
+    const drop = getCosine(phase);
+    return {
+      posture: {
+        shoulderOffset: [0, 2 * drop],
+        arms: createSymmetricLimbs({ end: [72 - 13 * getSine(phase), 18 * drop], bend: 0 }),
+        legs: createSymmetricLimbs({ end: [8, 0], bend: 0 }),
+      },
+      guideTransforms: [{ rotation: 360 * phase }, { rotation: -360 * phase }],
+    };
+  },
+};

@@ -1,0 +1,31 @@
+import { getRamp } from '../../motion/waveforms';
+import { scaleUniformly } from '../../rendering/geometry';
+import type { MoveAnimation } from '../moveAnimation';
+import { createSymmetricLimbs } from '../posture';
+
+/** Hands on the belly: in for 4 s, hold for 1 s, out for 5 s. */
+export const deepBreaths: MoveAnimation = {
+  periodMs: 10_000,
+  thumbnailPhase: 0.4,
+  guides: [
+    { center: [160, 166], radii: [122, 122] },
+    { center: [160, 166], radii: [144, 144] },
+  ],
+  getFrame: (phase) => {
+    'worklet';
+    const inhalation = getRamp(phase, 0, 0.4) - getRamp(phase, 0.5, 1);
+    const ringScale = scaleUniformly(0.62 + 0.38 * inhalation);
+    return {
+      posture: {
+        inhalation,
+        eyeClosure: 1,
+        shoulderOffset: [5 * inhalation, -6 * inhalation],
+        arms: createSymmetricLimbs({ end: [-11 + 9 * inhalation, 46 + 2 * inhalation], bend: 1 }),
+      },
+      guideTransforms: [
+        { ...ringScale, opacity: 0.2 + 0.35 * inhalation },
+        { ...ringScale, opacity: 0.08 + 0.2 * inhalation },
+      ],
+    };
+  },
+};

@@ -1,0 +1,71 @@
+import type { Side } from '../rendering/figurePose';
+import type { GridPoint } from '../rendering/geometry';
+
+/** Dimensions of the long-limbed rig when it stands upright, in grid units. */
+export const RIG = {
+  centerX: 160,
+  neckY: 144,
+  shoulderY: 163,
+  hipY: 216,
+  footY: 284,
+  shoulderHalfWidth: 24,
+  hipHalfWidth: 14,
+  armLength: 74,
+  legLength: 68,
+} as const;
+
+export interface LimbTarget {
+  /** For an arm, the hand relative to its shoulder. For a leg, the foot relative to where it rests. */
+  end: GridPoint;
+  /**
+   * Where the elbow or knee points when the limb hangs down: left at -1, right at 1, and toward the
+   * viewer at 0, which foreshortens the limb.
+   */
+  bend: number;
+}
+
+/** A body position. Lengths are in grid units and angles in degrees, clockwise. */
+export interface Posture {
+  pelvisOffset: GridPoint;
+  /** Rotation of the upper body about the pelvis. */
+  lean: number;
+  /** Rotation of the upper body about the spine, from -1 (facing left) to 1 (facing right). */
+  turn: number;
+  headTilt: number;
+  /** Offset of the right shoulder. The left shoulder mirrors it. */
+  shoulderOffset: GridPoint;
+  /** Expansion of the chest, 0 to 1. */
+  inhalation: number;
+  arms: Record<Side, LimbTarget>;
+  legs: Record<Side, LimbTarget>;
+  eyeClosure: number;
+  happiness: number;
+}
+
+/** Returns `right` together with its mirror image. */
+export function createSymmetricLimbs(right: LimbTarget): Record<Side, LimbTarget> {
+  'worklet';
+  return { right, left: { end: [-right.end[0], right.end[1]], bend: -right.bend } };
+}
+
+/** Returns the end of a limb at `degrees` from hanging down: 90 is to the right and 180 is up. */
+export function getLimbEnd(degrees: number, length: number): GridPoint {
+  'worklet';
+  const radians = (degrees * Math.PI) / 180;
+  return [length * Math.sin(radians), length * Math.cos(radians)];
+}
+
+export const STANDING_POSTURE: Posture = {
+  pelvisOffset: [0, 0],
+  lean: 0,
+  turn: 0,
+  headTilt: 0,
+  shoulderOffset: [0, 0],
+  inhalation: 0,
+  arms: createSymmetricLimbs({ end: getLimbEnd(20, 68), bend: 0.35 }),
+  legs: createSymmetricLimbs({ end: [2, 0], bend: 0.5 }),
+  eyeClosure: 0,
+  happiness: 0,
+};
+
+export const WIDE_STANCE = createSymmetricLimbs({ end: [16, 0], bend: 0.3 });
