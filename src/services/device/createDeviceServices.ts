@@ -1,0 +1,44 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { appStoreBilling } from '../../../modules/app-store-billing/src';
+import type { Services } from '../services';
+import { deviceAlerts } from './alerts';
+import { createDeviceBilling } from './billing';
+import { deviceCamera } from './camera';
+import { deviceClock } from './clock';
+import { deviceHaptics } from './haptics';
+import { deviceLifecycle } from './lifecycle';
+import { LockedItemLabel } from './LockedItemLabel';
+import { deviceNetwork } from './network';
+import { createDeviceNotifications } from './notifications';
+import { PoseCamera } from './PoseCamera';
+import { deviceScreenTime } from './screenTime';
+import { deviceSpeech } from './speech';
+import { deviceSteps } from './steps';
+import { deviceSystem } from './system';
+import { TimePicker } from './TimePicker';
+
+/** Creates the iPhone's services. Call it once, while the entry point loads. */
+export function createDeviceServices(): Services {
+  const baseServices = {
+    clock: deviceClock,
+    lifecycle: deviceLifecycle,
+    network: deviceNetwork,
+    system: deviceSystem,
+  };
+  return {
+    ...baseServices,
+    alerts: deviceAlerts,
+    billing: createDeviceBilling(appStoreBilling, baseServices),
+    camera: deviceCamera,
+    haptics: deviceHaptics,
+    notifications: createDeviceNotifications(),
+    screenTime: deviceScreenTime,
+    speech: deviceSpeech,
+    steps: deviceSteps,
+    storage: AsyncStorage,
+    LockedItemLabel,
+    PoseCamera,
+    TimePicker,
+  };
+}
