@@ -85,6 +85,7 @@ export function createFakeScreenTime(clock: Clock): FakeScreenTime {
     consumeRouteRequest: recordCalls('consumeRouteRequest', () => {
       const routeRequest = getValidRouteRequest(store.getState(), clock);
       store.setState({ routeRequest: null });
+      reconcileLock(store, clock);
       return routeRequest?.route ?? null;
     }),
 

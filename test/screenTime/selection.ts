@@ -3,6 +3,8 @@ import { createPickedItems, decodeItemIds } from '../../dev/sampleItems';
 import type { PickedItems } from '../../src/domain/records';
 import type { PickerTexts } from '../../src/services/screenTime';
 
+const MAX_ITEMS_PER_KIND = 50;
+
 /** The ids of the selected items; null when the user cancels. */
 type PickerResult = string[] | null;
 
@@ -48,6 +50,7 @@ export function setLockedItems(
   itemIndexes: number[],
 ): void {
   const itemIds = token === null ? [] : selectItemIds(decodeItemIds(token), itemIndexes);
+  assertWithinSystemLimit(itemIds);
   store.setState({ lockedItemIds: filterValidIds(store, itemIds) });
 }
 
@@ -59,6 +62,18 @@ function selectItemIds(itemIds: string[], itemIndexes: number[]): string[] {
     }
     return itemId;
   });
+}
+
+function assertWithinSystemLimit(itemIds: string[]): void {
+  const { itemKinds } = createPickedItems(itemIds);
+  for (const kind of new Set(itemKinds)) {
+    const itemCount = itemKinds.filter((itemKind) => itemKind === kind).length;
+    if (itemCount > MAX_ITEMS_PER_KIND) {
+      throw new RangeError(
+        `At most ${MAX_ITEMS_PER_KIND} ${kind} items can be locked, received ${itemCount}`,
+      );
+    }
+  }
 }
 
 function filterValidIds(store: FakeScreenTimeStore, itemIds: string[]): string[] {

@@ -1,0 +1,80 @@
+import { screenTimeModule } from '../../modules/screen-time/src';
+import { deviceScreenTime } from '../../src/services/device/screenTime';
+import messages from '../fixtures/screen-time/messages.json';
+import { PICKER_TEXTS, SNAPSHOT } from '../screenTime/messages';
+import { getPropertyNames, getUnionMembers, readSource } from '../screenTime/sourceFiles';
+
+jest.mock('expo', () => ({
+  requireNativeView: jest.fn(),
+  requireNativeModule: () => ({
+    presentPicker: jest.fn(),
+    reconcileLock: jest.fn(),
+    requestAuthorization: jest.fn(),
+    setShieldSnapshot: jest.fn(),
+    unlock: jest.fn(),
+  }),
+}));
+
+describe('the messages that MessageTests.swift reads', () => {
+  const types = readSource('src/services/screenTime.ts') + readSource('src/domain/records.ts');
+
+  it.each([
+    ['ShieldSnapshot', messages.snapshot],
+    ['ShieldTexts', messages.snapshot.texts],
+    ['PickerTexts', messages.pickerTexts],
+    ['PickedItems', messages.emptyPickedItems],
+  ])('have the properties of %s', (interfaceName, message) => {
+    expect(Object.keys(message)).toEqual(getPropertyNames(types, interfaceName));
+  });
+
+  it.each([
+    ['AuthorizationStatus', messages.authorizationStatuses],
+    ['AuthorizationRefusal', messages.authorizationResults.flatMap(({ reason }) => reason ?? [])],
+    ['LockItemKind', messages.itemKinds],
+  ])('list every %s', (typeName, members) => {
+    expect(members).toEqual(getUnionMembers(types, typeName));
+  });
+});
+
+describe('deviceScreenTime', () => {
+  const nativeModule = jest.mocked(screenTimeModule);
+
+  it('sends the deadline in whole epoch seconds', async () => {
+    await deviceScreenTime.unlock(new Date(1_300_900), 5);
+
+    expect(nativeModule.unlock).toHaveBeenCalledWith(1300, 5);
+  });
+
+  it('sends the snapshot as JSON', async () => {
+    await deviceScreenTime.setShieldSnapshot(SNAPSHOT);
+
+    expect(nativeModule.setShieldSnapshot).toHaveBeenCalledWith(JSON.stringify(messages.snapshot));
+  });
+
+  it('parses the authorization result', async () => {
+    const [expected] = messages.authorizationResults;
+    nativeModule.requestAuthorization.mockResolvedValue(JSON.stringify(expected));
+
+    expect(await deviceScreenTime.requestAuthorization()).toEqual(expected);
+  });
+
+  it('parses the journal', async () => {
+    nativeModule.reconcileLock.mockResolvedValue('{"events":[],"isUnlocked":true}');
+
+    expect(await deviceScreenTime.reconcileLock()).toEqual({ events: [], isUnlocked: true });
+  });
+
+  it('parses the picked items', async () => {
+    nativeModule.presentPicker.mockResolvedValue(JSON.stringify(messages.emptyPickedItems));
+
+    expect(await deviceScreenTime.presentPicker(null, PICKER_TEXTS)).toEqual(
+      messages.emptyPickedItems,
+    );
+  });
+
+  it('resolves to null when the picker is cancelled', async () => {
+    nativeModule.presentPicker.mockResolvedValue(null);
+
+    expect(await deviceScreenTime.presentPicker(null, PICKER_TEXTS)).toBeNull();
+  });
+});
