@@ -3,8 +3,9 @@ import { useDerivedValue, useReducedMotion, withTiming } from 'react-native-rean
 import { APPEARANCES, getLightSurfaceY } from './drawing/appearance';
 import { CreatureFigure } from './drawing/CreatureFigure';
 import { getCreaturePose, IDLE_PERIOD_MS } from './motion/creaturePose';
+import { FADE_TIMING } from './motion/fadeTiming';
 import { useLoopPhase } from './motion/useLoopPhase';
-import { FADE_TIMING, useReaction } from './motion/useReaction';
+import { useReaction } from './motion/useReaction';
 import { AnimatedCanvas } from './rendering/AnimatedCanvas';
 import type { StaticCreatureProps } from './StaticCreature';
 

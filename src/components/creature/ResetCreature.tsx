@@ -31,20 +31,20 @@ function StaticMove({ appearance, animation, size }: MoveProps) {
       pose={getResetPose(appearance, animation.getFrame(animation.thumbnailPhase))}
       lightSurfaceY={getLightSurfaceY(appearance, DEFAULT_PROGRESS)}
     >
-      <ResetFigure appearance={appearance} guides={animation.guides} />
+      <ResetFigure appearance={appearance} animation={animation} />
     </StaticCanvas>
   );
 }
 
 function AnimatedMove({ appearance, animation, size, isPlaying }: MoveProps) {
-  const { periodMs, guides, getFrame } = animation;
+  const { periodMs, getFrame } = animation;
   const phase = useLoopPhase(periodMs, isPlaying);
   const pose = useDerivedValue(() => getResetPose(appearance, getFrame(phase.get())));
   const surfaceY = getLightSurfaceY(appearance, DEFAULT_PROGRESS);
   const lightSurfaceY = useDerivedValue(() => surfaceY);
   return (
     <AnimatedCanvas size={size} pose={pose} lightSurfaceY={lightSurfaceY}>
-      <ResetFigure appearance={appearance} guides={guides} />
+      <ResetFigure appearance={appearance} animation={animation} />
     </AnimatedCanvas>
   );
 }

@@ -118,11 +118,15 @@ export interface PartProps {
   appearance: Appearance;
 }
 
+export function getBodyTones({ bodyTones, skinTones }: Appearance): Tones {
+  return bodyTones ?? skinTones;
+}
+
 /** The hatchling's range starts above its shell, so that its first reps show. */
 const LIGHT_RANGE_BY_STAGE = {
   egg: { emptyY: 249, fullY: 74 },
   hatchling: { emptyY: 180, fullY: 66 },
-  standing: { emptyY: 194, fullY: 66 },
+  standing: { emptyY: 186, fullY: 66 },
 };
 
 /** Returns the grid y of the light fill's surface. `progress` is clamped to 0..1. */

@@ -1,4 +1,4 @@
-import { PALE_GOLD, WHITE, type Appearance, type WingAppearance } from './appearance';
+import { getBodyTones, PALE_GOLD, WHITE, type Appearance, type WingAppearance } from './appearance';
 
 type ColorStop = readonly [offset: number, color: string, opacity?: number];
 
@@ -18,6 +18,16 @@ export const CORE_PAINT: Paint = {
     [0, WHITE],
     [0.4, '#FFF8DB', 0.85],
     [1, '#FFF8DB', 0],
+  ],
+};
+
+export const FLASH_PAINT: Paint = {
+  geometry: CENTERED,
+  stops: [
+    [0.2, WHITE],
+    [0.45, PALE_GOLD, 0.9],
+    [0.7, '#FFA83D', 0.35],
+    [1, '#FF8FA3', 0],
   ],
 };
 
@@ -77,15 +87,19 @@ export function createSkinPaint({ skinTones: [highlight, midtone, shadow] }: App
   };
 }
 
-export function createBodyPaint({ skinTones, bodyTones = skinTones }: Appearance): Paint {
-  const [, midtone, shadow] = bodyTones;
+export function createVerticalPaint(topColor: string, bottomColor: string): Paint {
   return {
     geometry: DOWNWARD,
     stops: [
-      [0.1, shadow],
-      [0.7, midtone],
+      [0.1, topColor],
+      [0.7, bottomColor],
     ],
   };
+}
+
+export function createBodyPaint(appearance: Appearance): Paint {
+  const [, midtone, shadow] = getBodyTones(appearance);
+  return createVerticalPaint(shadow, midtone);
 }
 
 export function createWingPaint({ middleColor, tipColor }: WingAppearance): Paint {

@@ -1,7 +1,7 @@
 import Svg, { Circle } from 'react-native-svg';
 
 import { GradientFill } from '../drawing/GradientFill';
-import { CORE_PAINT } from '../drawing/paints';
+import { FLASH_PAINT } from '../drawing/paints';
 
 interface EvolutionFlashProps {
   size: number;
@@ -12,7 +12,7 @@ export function EvolutionFlash({ size }: EvolutionFlashProps) {
   const radius = size / 2;
   return (
     <Svg width={size} height={size}>
-      <GradientFill paint={CORE_PAINT}>
+      <GradientFill paint={FLASH_PAINT}>
         <Circle cx={radius} cy={radius} r={radius} />
       </GradientFill>
     </Svg>

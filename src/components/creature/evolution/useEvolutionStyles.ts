@@ -7,7 +7,7 @@ import {
 } from 'react-native-reanimated';
 
 import { springs } from '../../../theme/motion';
-import { FADE_TIMING } from '../motion/useReaction';
+import { FADE_TIMING } from '../motion/fadeTiming';
 import { getRamp, getSine } from '../motion/waveforms';
 import { BRIGHTENING_DURATION_MS } from './useEvolutionStage';
 

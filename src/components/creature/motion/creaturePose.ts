@@ -11,7 +11,7 @@ const HOP_HEIGHT = 22;
 
 const ROCK_DEGREES_BY_STAGE = { egg: 4, hatchling: 2.5, standing: 0 };
 
-export interface MotionState {
+interface MotionState {
   /** Position in the idle loop, 0 to 1. At 0 the creature is as drawn. */
   idlePhase: number;
   /** Position in the hop, 0 to 1. At both ends the creature is at rest. */

@@ -7,13 +7,10 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 
-import { FADE_DURATION_MS } from '../../../theme/motion';
+import { FADE_TIMING } from './fadeTiming';
 
 const HOP_DURATION_MS = 620;
 const HAPPY_FACE_HOLD_MS = 650;
-
-/** A fade is what replaces movement under Reduce Motion, so it always plays. */
-export const FADE_TIMING = { duration: FADE_DURATION_MS, reduceMotion: ReduceMotion.Never };
 
 /** Plays a hop and the happy face on the UI thread each time that `reactionCount` increases. */
 export function useReaction(reactionCount: number, canHop: boolean) {

@@ -5,6 +5,7 @@ import { Stroke } from '../drawing/Stroke';
 import { useRenderer } from '../rendering/RendererContext';
 import type { MotionGuide } from './moveAnimation';
 
+const ARROW_OUTLINE_COLOR = '#46287A';
 const ARROWHEAD_LENGTH = 9;
 const ARROWHEAD_HALF_ANGLE_RADIANS = 0.65;
 
@@ -35,6 +36,17 @@ function createArrowPath({ center, radii, arcDegrees: [start, end] }: Required<M
   return arc + arrowheadLines.join('');
 }
 
+/** The dark outline keeps the arrow visible in front of pale wings. */
+function Arrow(guide: Required<MotionGuide>) {
+  const path = createArrowPath(guide);
+  return (
+    <>
+      <Stroke path={path} width={7} color={ARROW_OUTLINE_COLOR} opacity={0.55} />
+      <Stroke path={path} width={3.5} opacity={0.9} />
+    </>
+  );
+}
+
 function Guide({ center, radii, arcDegrees }: MotionGuide) {
   const { Layer } = useRenderer();
   const [x, y] = center;
@@ -43,7 +55,7 @@ function Guide({ center, radii, arcDegrees }: MotionGuide) {
   return (
     <Layer bounds={[x - halfWidth, y - halfHeight, x + halfWidth, y + halfHeight]}>
       {arcDegrees ? (
-        <Stroke path={createArrowPath({ center, radii, arcDegrees })} width={3.5} opacity={0.8} />
+        <Arrow center={center} radii={radii} arcDegrees={arcDegrees} />
       ) : (
         <Ellipse
           cx={x}
@@ -61,13 +73,19 @@ function Guide({ center, radii, arcDegrees }: MotionGuide) {
 
 interface MotionGuidesProps {
   guides: readonly MotionGuide[];
+  /** Selects the guides to draw: rings belong behind the body, and arrows in front of it. */
+  shape: 'ring' | 'arrow';
 }
 
-export function MotionGuides({ guides }: MotionGuidesProps) {
+export function MotionGuides({ guides, shape }: MotionGuidesProps) {
   const { Joint } = useRenderer();
-  return guides.map((guide, index) => (
-    <Joint key={index} name={`guide${index}`} pivot={guide.center}>
-      <Guide {...guide} />
-    </Joint>
-  ));
+  return guides.map((guide, index) => {
+    const guideShape = guide.arcDegrees ? 'arrow' : 'ring';
+    if (guideShape !== shape) return null;
+    return (
+      <Joint key={index} name={`guide${index}`} pivot={guide.center}>
+        <Guide {...guide} />
+      </Joint>
+    );
+  });
 }

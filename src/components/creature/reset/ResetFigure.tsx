@@ -12,31 +12,37 @@ import { scaleUniformly, type GridPoint } from '../rendering/geometry';
 import { useRenderer } from '../rendering/RendererContext';
 import { Limb } from './Limb';
 import { MotionGuides } from './MotionGuides';
-import type { MotionGuide } from './moveAnimation';
+import type { MoveAnimation } from './moveAnimation';
 import { RIG } from './posture';
 
 const PELVIS: GridPoint = [RIG.centerX, RIG.hipY];
 const NECK: GridPoint = [RIG.centerX, RIG.neckY];
-const CORE_Y = 194;
+const CORE_Y = 202;
 
-/** Separates an arm from the torso, head and wings, which have the arm's own colors. */
-const ARM_OUTLINE_COLOR = '#EE8A2E';
+function GroundGlow({ appearance }: PartProps) {
+  const { Layer } = useRenderer();
+  return (
+    <Layer bounds={[80, 280, 240, 308]}>
+      <GradientFill paint={createAuraPaint(appearance)}>
+        <Ellipse cx={RIG.centerX} cy={294} rx={80} ry={14} />
+      </GradientFill>
+    </Layer>
+  );
+}
 
 function Torso({ appearance }: PartProps) {
   const { Group, Joint, Layer } = useRenderer();
   return (
     <>
       <Joint name="torso" pivot={PELVIS}>
-        <Group transform={{ y: -21, scaleX: 0.98, scaleY: 1.42 }} pivot={[160, 253]}>
-          <Layer bounds={[125, 184, 195, 255]}>
-            <GradientFill paint={createBodyPaint(appearance)}>
-              <Path d={OUTLINES.torso} />
-            </GradientFill>
-          </Layer>
-        </Group>
+        <Layer bounds={[122, 145, 198, 240]}>
+          <GradientFill paint={createBodyPaint(appearance)}>
+            <Path d={OUTLINES.torso} transform="translate(-16 -106) scale(1.1 1.36)" />
+          </GradientFill>
+        </Layer>
       </Joint>
       <Joint name="core" pivot={[RIG.centerX, CORE_Y]}>
-        <Layer bounds={[135, 169, 185, 219]}>
+        <Layer bounds={[135, 177, 185, 227]}>
           <GradientFill paint={CORE_PAINT}>
             <Circle cx={RIG.centerX} cy={CORE_Y} r={appearance.coreRadius} />
           </GradientFill>
@@ -50,53 +56,58 @@ function Torso({ appearance }: PartProps) {
 function ScaledHead({ appearance }: PartProps) {
   const { Group } = useRenderer();
   return appearance.stage === 'egg' ? (
-    <Group transform={{ y: -110, ...scaleUniformly(0.6) }} pivot={[160, 262]}>
+    <Group transform={{ y: -98, scaleX: 0.76, scaleY: 0.7 }} pivot={[160, 262]}>
       <Egg appearance={appearance} />
     </Group>
   ) : (
-    <Group transform={{ y: -49, ...scaleUniformly(0.72) }} pivot={[160, 200]}>
+    <Group transform={{ y: -38, ...scaleUniformly(0.8) }} pivot={[160, 200]}>
       <Head appearance={appearance} />
     </Group>
   );
 }
 
 interface ResetFigureProps extends PartProps {
-  guides: readonly MotionGuide[];
+  animation: MoveAnimation;
 }
 
-/** The long-limbed rig. The arms are drawn last, so that nothing hides them. */
-export function ResetFigure({ appearance, guides }: ResetFigureProps) {
-  const { Group, Joint, Layer } = useRenderer();
-  const [, limbColor] = appearance.bodyTones ?? appearance.skinTones;
-  const appendageTransform = appearance.wings
-    ? { y: -36, opacity: 0.6, ...scaleUniformly(0.66) }
-    : { y: -16, ...scaleUniformly(0.8) };
+/** The wings and the tail are reduced, so that the arms stand out from them. */
+function ScaledAppendages({ appearance, animation }: ResetFigureProps) {
+  const { Group } = useRenderer();
+  const scale = appearance.wings?.pairCount === 2 ? 0.64 : 0.78;
+  const frontView = { y: -28, ...scaleUniformly(scale) };
+  const sideView = { ...frontView, x: -10, scaleX: -scale };
+  return (
+    <Group transform={animation.isSideView ? sideView : frontView} pivot={PELVIS}>
+      <Appendages appearance={appearance} />
+    </Group>
+  );
+}
+
+/** The long-limbed rig. The near arms are drawn after the head, so that it never hides them. */
+export function ResetFigure({ appearance, animation }: ResetFigureProps) {
+  const { Joint } = useRenderer();
+  const { guides, isSideView } = animation;
+  const rightArm = <Limb appearance={appearance} side="right" kind="Arm" isFar={isSideView} />;
   return (
     <>
       <Aura appearance={appearance} />
-      <Layer bounds={[80, 280, 240, 308]}>
-        <GradientFill paint={createAuraPaint(appearance)}>
-          <Ellipse cx={RIG.centerX} cy={294} rx={80} ry={14} />
-        </GradientFill>
-      </Layer>
+      <GroundGlow appearance={appearance} />
+      <MotionGuides guides={guides} shape="ring" />
       <Joint name="upperBody" pivot={PELVIS}>
-        <Group transform={appendageTransform} pivot={PELVIS}>
-          <Appendages appearance={appearance} />
-        </Group>
+        <ScaledAppendages appearance={appearance} animation={animation} />
+        {isSideView && rightArm}
       </Joint>
-      <Limb name="rightLeg" length={RIG.legLength} width={21} color={limbColor} />
-      <Limb name="leftLeg" length={RIG.legLength} width={21} color={limbColor} />
+      <Limb appearance={appearance} side="right" kind="Leg" isFar={isSideView} />
+      <Limb appearance={appearance} side="left" kind="Leg" />
       <Joint name="upperBody" pivot={PELVIS}>
         <Torso appearance={appearance} />
         <Joint name="head" pivot={NECK}>
           <ScaledHead appearance={appearance} />
         </Joint>
-        <Limb name="rightArm" length={RIG.armLength} width={18} color={ARM_OUTLINE_COLOR} />
-        <Limb name="rightArm" length={RIG.armLength} width={15} color={limbColor} />
-        <Limb name="leftArm" length={RIG.armLength} width={18} color={ARM_OUTLINE_COLOR} />
-        <Limb name="leftArm" length={RIG.armLength} width={15} color={limbColor} />
+        {!isSideView && rightArm}
+        <Limb appearance={appearance} side="left" kind="Arm" />
       </Joint>
-      <MotionGuides guides={guides} />
+      <MotionGuides guides={guides} shape="arrow" />
     </>
   );
 }

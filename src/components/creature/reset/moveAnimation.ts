@@ -21,6 +21,8 @@ export interface MoveAnimation {
   periodMs: number;
   /** The phase whose frame best identifies the move. */
   thumbnailPhase: number;
+  /** The creature faces right, with its right limbs behind its body. */
+  isSideView?: boolean;
   guides: readonly MotionGuide[];
   /** A worklet. `phase` runs from 0 to 1, and both ends give the same frame. */
   getFrame: (phase: number) => MoveFrame;

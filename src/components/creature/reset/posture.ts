@@ -4,14 +4,12 @@ import type { GridPoint } from '../rendering/geometry';
 /** Dimensions of the long-limbed rig when it stands upright, in grid units. */
 export const RIG = {
   centerX: 160,
-  neckY: 144,
-  shoulderY: 163,
-  hipY: 216,
-  footY: 284,
-  shoulderHalfWidth: 24,
-  hipHalfWidth: 14,
-  armLength: 74,
-  legLength: 68,
+  neckY: 152,
+  shoulderY: 172,
+  hipY: 223,
+  shoulderHalfWidth: 25,
+  armLength: 68,
+  legLength: 60,
 } as const;
 
 export interface LimbTarget {
@@ -34,6 +32,8 @@ export interface Posture {
   headTilt: number;
   /** Offset of the right shoulder. The left shoulder mirrors it. */
   shoulderOffset: GridPoint;
+  /** Distance of each hip from the spine. */
+  hipHalfWidth: number;
   /** Expansion of the chest, 0 to 1. */
   inhalation: number;
   arms: Record<Side, LimbTarget>;
@@ -55,17 +55,24 @@ export function getLimbEnd(degrees: number, length: number): GridPoint {
   return [length * Math.sin(radians), length * Math.cos(radians)];
 }
 
+/** `lift` sweeps the arms from hanging at 0 to stretched overhead at 1. */
+export function createRaisedArms(lift: number): Record<Side, LimbTarget> {
+  'worklet';
+  return createSymmetricLimbs({ end: getLimbEnd(28 + 119 * lift, 58 + 34 * lift), bend: 0 });
+}
+
 export const STANDING_POSTURE: Posture = {
   pelvisOffset: [0, 0],
   lean: 0,
   turn: 0,
   headTilt: 0,
   shoulderOffset: [0, 0],
+  hipHalfWidth: 15,
   inhalation: 0,
-  arms: createSymmetricLimbs({ end: getLimbEnd(20, 68), bend: 0.35 }),
+  arms: createRaisedArms(0),
   legs: createSymmetricLimbs({ end: [2, 0], bend: 0.5 }),
   eyeClosure: 0,
   happiness: 0,
 };
 
-export const WIDE_STANCE = createSymmetricLimbs({ end: [16, 0], bend: 0.3 });
+export const WIDE_STANCE = createSymmetricLimbs({ end: [13, 0], bend: 0.3 });

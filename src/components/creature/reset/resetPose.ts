@@ -9,7 +9,7 @@ import { RIG, STANDING_POSTURE, type Posture } from './posture';
 /** Arms are children of the upper body. Legs are not, so the feet stay put as the pelvis moves. */
 function getSidePose(side: Side, posture: Posture): FigurePose {
   'worklet';
-  const { pelvisOffset, shoulderOffset, turn, arms, legs } = posture;
+  const { pelvisOffset, shoulderOffset, hipHalfWidth, turn, arms, legs } = posture;
   const direction = side === 'left' ? -1 : 1;
   const shoulderDistance = RIG.shoulderHalfWidth * (1 - 0.4 * turn ** 2) + shoulderOffset[0];
   const shoulder: GridPoint = [
@@ -17,7 +17,7 @@ function getSidePose(side: Side, posture: Posture): FigurePose {
     RIG.shoulderY + shoulderOffset[1],
   ];
   const hip: GridPoint = [
-    RIG.centerX + direction * RIG.hipHalfWidth + pelvisOffset[0],
+    RIG.centerX + direction * hipHalfWidth + pelvisOffset[0],
     RIG.hipY + pelvisOffset[1],
   ];
   const { end: footOffset, bend } = legs[side];
@@ -41,13 +41,15 @@ export function getResetPose(appearance: Appearance, frame: MoveFrame): FigurePo
     ...getSidePose('left', posture),
     ...getSidePose('right', posture),
     aura: scaleUniformly(0.9 + 0.1 * inhalation),
+    // Full-strength rays would compete with the arms and the guides.
+    rays: { opacity: 0.35 },
     upperBody: { x: pelvisOffset[0], y: pelvisOffset[1], rotation: lean },
     torso: { scaleX: 1 + 0.22 * inhalation - 0.12 * turn ** 2, scaleY: 1 + 0.08 * inhalation },
     core: { x: 13 * turn, ...scaleUniformly(1 + 0.4 * inhalation - 0.2 * turn ** 2) },
     head: { x: 4 * turn, y: -6 * inhalation, rotation: headTilt },
     face: { x: 19 * turn, y: -6 * inhalation, scaleX: 1 - 0.24 * turn ** 2 },
     wings: { rotation: 10 * inhalation, scaleX: 1 - 0.35 * turn ** 2 },
-    tail: { x: -16 * Math.abs(turn), rotation: -0.6 * lean },
+    tail: { x: -10 * turn, rotation: 12 - 0.6 * lean },
   };
   frame.guideTransforms.forEach((transform, index) => {
     pose[`guide${index}`] = transform;

@@ -5,10 +5,10 @@ import { createSymmetricLimbs } from '../posture';
 /** Arms out to the sides, with the hands drawing circles. */
 export const armCircles: MoveAnimation = {
   periodMs: 2000,
-  thumbnailPhase: 0.7,
+  thumbnailPhase: 0.9,
   guides: [
-    { center: [256, 163], radii: [35, 35], arcDegrees: [-110, 110] },
-    { center: [64, 163], radii: [35, 35], arcDegrees: [290, 70] },
+    { center: [254, 172], radii: [35, 35], arcDegrees: [-110, 110] },
+    { center: [66, 172], radii: [35, 35], arcDegrees: [290, 70] },
   ],
   getFrame: (phase) => {
     'worklet';
@@ -16,7 +16,7 @@ export const armCircles: MoveAnimation = {
     return {
       posture: {
         shoulderOffset: [0, 2 * drop],
-        arms: createSymmetricLimbs({ end: [72 - 13 * getSine(phase), 18 * drop], bend: 0 }),
+        arms: createSymmetricLimbs({ end: [69 - 13 * getSine(phase), 18 * drop], bend: 0 }),
         legs: createSymmetricLimbs({ end: [8, 0], bend: 0 }),
       },
       guideTransforms: [{ rotation: 360 * phase }, { rotation: -360 * phase }],

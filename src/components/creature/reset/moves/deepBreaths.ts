@@ -3,7 +3,7 @@ import { scaleUniformly } from '../../rendering/geometry';
 import type { MoveAnimation } from '../moveAnimation';
 import { createSymmetricLimbs } from '../posture';
 
-/** Hands on the belly: in for 4 s, hold for 1 s, out for 5 s. */
+/** In for 4 s as the arms open, a hold of 1 s, and out for 5 s as the hands return to the belly. */
 export const deepBreaths: MoveAnimation = {
   periodMs: 10_000,
   thumbnailPhase: 0.4,
@@ -20,7 +20,10 @@ export const deepBreaths: MoveAnimation = {
         inhalation,
         eyeClosure: 1,
         shoulderOffset: [5 * inhalation, -6 * inhalation],
-        arms: createSymmetricLimbs({ end: [-11 + 9 * inhalation, 46 + 2 * inhalation], bend: 1 }),
+        arms: createSymmetricLimbs({
+          end: [-15 + 68 * inhalation, 40],
+          bend: 0.8 * (1 - inhalation),
+        }),
       },
       guideTransforms: [
         { ...ringScale, opacity: 0.2 + 0.35 * inhalation },

@@ -7,8 +7,8 @@ export const hipCircles: MoveAnimation = {
   periodMs: 3000,
   thumbnailPhase: 0.25,
   guides: [
-    { center: [160, 226], radii: [84, 22], arcDegrees: [222, 115] },
-    { center: [160, 226], radii: [84, 22], arcDegrees: [65, -42] },
+    { center: [160, 232], radii: [84, 22], arcDegrees: [222, 115] },
+    { center: [160, 232], radii: [84, 22], arcDegrees: [65, -42] },
   ],
   getFrame: (phase) => {
     'worklet';
@@ -20,7 +20,7 @@ export const hipCircles: MoveAnimation = {
         lean: -15 * sway,
         headTilt: 12 * sway,
         inhalation: 0.25 + 0.25 * forwardShift,
-        arms: createSymmetricLimbs({ end: [5, 46], bend: 1 }),
+        arms: createSymmetricLimbs({ end: [8, 43], bend: 0.9 }),
         legs: WIDE_STANCE,
         happiness: 1,
       },

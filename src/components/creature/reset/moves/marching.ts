@@ -2,37 +2,41 @@ import { getPulse, getSine } from '../../motion/waveforms';
 import type { MoveAnimation } from '../moveAnimation';
 import { getLimbEnd, type LimbTarget } from '../posture';
 
-/** `lift` raises the knee from standing at 0 to hip height at 1. */
+/** `lift` raises the knee to hip height at 1. The bend is exaggerated to clear the belly. */
 function createSteppingLeg(lift: number): LimbTarget {
   'worklet';
-  return { end: [28 * lift, -33 * lift], bend: 1 };
+  return { end: [42 * lift, -26 * lift], bend: 1 + 0.8 * lift };
 }
 
 /** `swing` moves the bent arm from behind the body at -1 to in front of it at 1. */
 function createSwingingArm(swing: number): LimbTarget {
   'worklet';
-  return { end: getLimbEnd(22 + 58 * swing, 56), bend: -1 };
+  return { end: getLimbEnd(14 + 66 * swing, 54), bend: -0.9 };
 }
 
-/** Knees lift in turn with the opposite arm. The body faces right, which shows the knees bend. */
+/** Knees lift in turn with the opposite arm. The side view shows the bend of the knees. */
 export const marching: MoveAnimation = {
   periodMs: 1875,
-  thumbnailPhase: 0.25,
-  guides: [],
+  thumbnailPhase: 0.75,
+  isSideView: true,
+  guides: [{ center: [176, 224], radii: [66, 66], arcDegrees: [42, 2] }],
   getFrame: (phase) => {
     'worklet';
     const rightLift = getPulse(phase, 0, 0.5);
     const leftLift = getPulse(phase, 0.5, 1);
+    const lift = rightLift + leftLift;
     const swing = getSine(phase);
     return {
       posture: {
-        turn: 0.7,
-        pelvisOffset: [0, -4 * (rightLift + leftLift)],
+        turn: 0.95,
+        shoulderOffset: [-11, 4],
+        hipHalfWidth: 3,
+        pelvisOffset: [0, -4 * lift],
         headTilt: -3 * swing,
         arms: { left: createSwingingArm(swing), right: createSwingingArm(-swing) },
         legs: { left: createSteppingLeg(leftLift), right: createSteppingLeg(rightLift) },
       },
-      guideTransforms: [],
+      guideTransforms: [{ opacity: lift, rotation: 20 * (1 - lift) }],
     };
   },
 };

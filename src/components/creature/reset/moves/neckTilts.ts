@@ -6,8 +6,8 @@ export const neckTilts: MoveAnimation = {
   periodMs: 10_000,
   thumbnailPhase: 0.25,
   guides: [
-    { center: [160, 144], radii: [122, 122], arcDegrees: [-48, -12] },
-    { center: [160, 144], radii: [122, 122], arcDegrees: [-132, -168] },
+    { center: [160, 152], radii: [134, 134], arcDegrees: [-48, -12] },
+    { center: [160, 152], radii: [134, 134], arcDegrees: [-132, -168] },
   ],
   getFrame: (phase) => {
     'worklet';

@@ -1,16 +1,16 @@
 import { getPulse, getRamp } from '../../motion/waveforms';
 import type { MoveAnimation } from '../moveAnimation';
-import { createSymmetricLimbs, getLimbEnd } from '../posture';
+import { createRaisedArms } from '../posture';
 
 /** Both arms sweep overhead and stretch, and then float down as the knees soften. */
 export const reachAndRelease: MoveAnimation = {
   periodMs: 7500,
   thumbnailPhase: 0.4,
   guides: [
-    { center: [176, 150], radii: [116, 116], arcDegrees: [5, -42] },
-    { center: [144, 150], radii: [116, 116], arcDegrees: [175, 222] },
-    { center: [176, 150], radii: [116, 116], arcDegrees: [-10, 37] },
-    { center: [144, 150], radii: [116, 116], arcDegrees: [190, 143] },
+    { center: [176, 160], radii: [116, 116], arcDegrees: [5, -42] },
+    { center: [144, 160], radii: [116, 116], arcDegrees: [175, 222] },
+    { center: [176, 160], radii: [116, 116], arcDegrees: [-10, 37] },
+    { center: [144, 160], radii: [116, 116], arcDegrees: [190, 143] },
   ],
   getFrame: (phase) => {
     'worklet';
@@ -21,9 +21,9 @@ export const reachAndRelease: MoveAnimation = {
     return {
       posture: {
         pelvisOffset: [0, 9 * kneeBend - 6 * reach],
-        shoulderOffset: [3 * reach, -8 * reach],
+        shoulderOffset: [4 * reach, -3 * reach],
         inhalation: 0.5 * reach,
-        arms: createSymmetricLimbs({ end: getLimbEnd(20 + 136 * reach, 68 + 32 * reach), bend: 0 }),
+        arms: createRaisedArms(reach),
         eyeClosure: 1,
         happiness: getRamp(phase, 0.28, 0.3) - getRamp(phase, 0.6, 0.62),
       },

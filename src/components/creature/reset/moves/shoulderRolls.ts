@@ -1,4 +1,4 @@
-import { getCosine, getPulse, getRamp, getSine } from '../../motion/waveforms';
+import { getCosine, getPulse, getSine } from '../../motion/waveforms';
 import type { MoveAnimation } from '../moveAnimation';
 import { createSymmetricLimbs } from '../posture';
 
@@ -7,8 +7,8 @@ export const shoulderRolls: MoveAnimation = {
   periodMs: 3000,
   thumbnailPhase: 0.58,
   guides: [
-    { center: [240, 148], radii: [19, 19], arcDegrees: [-170, 100] },
-    { center: [80, 148], radii: [19, 19], arcDegrees: [350, 80] },
+    { center: [244, 158], radii: [19, 19], arcDegrees: [-170, 100] },
+    { center: [76, 158], radii: [19, 19], arcDegrees: [350, 80] },
   ],
   getFrame: (phase) => {
     'worklet';
@@ -16,10 +16,13 @@ export const shoulderRolls: MoveAnimation = {
     const retraction = -getSine(phase);
     return {
       posture: {
-        shoulderOffset: [4 + 7 * retraction + 3 * shrug, -6 + 12 * getCosine(phase)],
+        shoulderOffset: [3 + 6 * retraction, -3 + 11 * getCosine(phase)],
         inhalation: 0.25 + 0.25 * retraction,
-        arms: createSymmetricLimbs({ end: [14 - 2 * retraction, 65 - 3 * shrug], bend: 0.55 }),
-        eyeClosure: getRamp(phase, 0.36, 0.42) - getRamp(phase, 0.84, 0.9),
+        arms: createSymmetricLimbs({
+          end: [22 + 2 * retraction, 54 - 4 * shrug],
+          bend: 0.25 + 0.5 * shrug,
+        }),
+        eyeClosure: 1,
       },
       guideTransforms: [{ rotation: 360 * phase }, { rotation: -360 * phase }],
     };

@@ -1,20 +1,14 @@
 import { getAlternatingHolds } from '../../motion/waveforms';
 import type { MoveAnimation } from '../moveAnimation';
-import { createSymmetricLimbs, getLimbEnd, WIDE_STANCE } from '../posture';
-
-/** `lift` raises the arm from the side at 0 to overhead at 1. */
-function createRaisedArms(lift: number) {
-  'worklet';
-  return createSymmetricLimbs({ end: getLimbEnd(20 + 138 * lift, 68 + 32 * lift), bend: 0 });
-}
+import { createRaisedArms, WIDE_STANCE } from '../posture';
 
 /** One arm overhead and a lean away from it, a hold, and then the other side. */
 export const sideBends: MoveAnimation = {
   periodMs: 10_000,
   thumbnailPhase: 0.25,
   guides: [
-    { center: [160, 170], radii: [132, 132], arcDegrees: [-18, 16] },
-    { center: [160, 170], radii: [132, 132], arcDegrees: [198, 164] },
+    { center: [160, 170], radii: [132, 132], arcDegrees: [-6, 26] },
+    { center: [160, 170], radii: [132, 132], arcDegrees: [186, 154] },
   ],
   getFrame: (phase) => {
     'worklet';
@@ -25,13 +19,16 @@ export const sideBends: MoveAnimation = {
         pelvisOffset: [-10 * bend, 1],
         lean: 24 * bend,
         headTilt: 8 * bend,
-        arms: { left: createRaisedArms(right).left, right: createRaisedArms(left).right },
+        arms: {
+          left: createRaisedArms(right + 0.12 * left).left,
+          right: createRaisedArms(left + 0.12 * right).right,
+        },
         legs: WIDE_STANCE,
         eyeClosure: 1,
       },
       guideTransforms: [
-        { opacity: right, rotation: -30 * (1 - right) },
-        { opacity: left, rotation: 30 * (1 - left) },
+        { opacity: right, rotation: -20 * (1 - right) },
+        { opacity: left, rotation: 20 * (1 - left) },
       ],
     };
   },

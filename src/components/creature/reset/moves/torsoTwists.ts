@@ -1,4 +1,4 @@
-import { getCosine, getRamp, getSine } from '../../motion/waveforms';
+import { getRamp, getSine } from '../../motion/waveforms';
 import type { MoveAnimation } from '../moveAnimation';
 import { createSymmetricLimbs, WIDE_STANCE } from '../posture';
 
@@ -6,23 +6,23 @@ import { createSymmetricLimbs, WIDE_STANCE } from '../posture';
 function createSwingingArms(swing: number) {
   'worklet';
   return createSymmetricLimbs({
-    end: [28 + 56 * swing - 20 * swing ** 2, 56 + 4 * swing - 36 * swing ** 2],
-    bend: 0.3 - 0.5 * swing,
+    end: [30 + 52 * swing - 22 * swing ** 2, 46 - 4 * swing - 26 * swing ** 2],
+    bend: 0.2 - 0.3 * swing,
   });
 }
 
 /** The upper body turns from side to side over still hips, and the arms follow loosely. */
 export const torsoTwists: MoveAnimation = {
   periodMs: 4000,
-  thumbnailPhase: 0.17,
+  thumbnailPhase: 0.25,
   guides: [
-    { center: [160, 212], radii: [78, 22], arcDegrees: [175, 20] },
-    { center: [160, 212], radii: [78, 22], arcDegrees: [5, 160] },
+    { center: [160, 218], radii: [86, 24], arcDegrees: [175, 20] },
+    { center: [160, 218], radii: [86, 24], arcDegrees: [5, 160] },
   ],
   getFrame: (phase) => {
     'worklet';
     const turn = getSine(phase);
-    const turnSpeed = getCosine(phase);
+    const upcomingTurn = getSine(phase + 0.15);
     return {
       posture: {
         turn,
@@ -31,8 +31,8 @@ export const torsoTwists: MoveAnimation = {
         legs: WIDE_STANCE,
       },
       guideTransforms: [
-        { opacity: getRamp(turnSpeed, 0, 0.5) },
-        { opacity: getRamp(-turnSpeed, 0, 0.5) },
+        { opacity: getRamp(upcomingTurn, 0, 0.5) },
+        { opacity: getRamp(-upcomingTurn, 0, 0.5) },
       ],
     };
   },
