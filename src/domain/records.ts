@@ -143,8 +143,10 @@ export interface HistoryTotals {
 
 /** What the app needs to know about the archived history without reading it. */
 export interface ArchiveIndex {
-  /** In ascending order. */
-  months: MonthKey[];
+  /** Part of each archive's storage key, so that Start over never mixes two histories. */
+  id: string;
+  /** The first and last archived months; null while nothing is archived. */
+  monthRange: { first: MonthKey; last: MonthKey } | null;
   totals: HistoryTotals;
   /** End of the last archived step day with a credit. No new step day starts before it. */
   stepsCreditedUntil: IsoTimestamp | null;

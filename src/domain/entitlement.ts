@@ -1,0 +1,35 @@
+import { addHours } from 'date-fns/addHours';
+
+import type { AppData, Entitlement } from './records';
+
+/** How long Pro outlasts `validUntil` while the App Store has not confirmed the expiry. */
+const OFFLINE_GRACE_HOURS = 7 * 24;
+
+export const FREE_ENTITLEMENT: Entitlement = {
+  id: 'singleton',
+  tier: 'free',
+  source: null,
+  validUntil: null,
+  lastVerifiedAt: null,
+  customerRef: null,
+};
+
+/** Stores `entitlement`. Pro clears the kept item, so that the next lapse asks again. */
+export function applyEntitlement(data: AppData, entitlement: Entitlement): AppData {
+  const lockSelection =
+    data.lockSelection && entitlement.tier === 'pro'
+      ? { ...data.lockSelection, keptItemIndex: null }
+      : data.lockSelection;
+  return { ...data, entitlement, lockSelection };
+}
+
+/** Ends Pro once the offline grace has run out. Returns `data` itself until then. */
+export function expireEntitlement(data: AppData, now: Date): AppData {
+  const { validUntil, lastVerifiedAt } = data.entitlement;
+  if (validUntil === null || now < addHours(validUntil, OFFLINE_GRACE_HOURS)) return data;
+  return applyEntitlement(data, { ...FREE_ENTITLEMENT, lastVerifiedAt });
+}
+
+export function normalizeOfferCode(code: string): string {
+  return code.trim().toUpperCase();
+}
