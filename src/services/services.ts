@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, PropsWithChildren } from 'react';
 
 import type { Billing } from './billing';
 import type { Camera, PoseCameraProps } from './camera';
@@ -30,5 +30,6 @@ export interface Services extends StoreServices {
   speech: Speech;
   LockedItemLabel: ComponentType<LockedItemLabelProps>;
   PoseCamera: ComponentType<PoseCameraProps>;
+  SafeAreaProvider: ComponentType<PropsWithChildren>;
   TimePicker: ComponentType<TimePickerProps>;
 }

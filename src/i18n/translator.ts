@@ -1,0 +1,62 @@
+import { I18n } from 'i18n-js';
+
+import { resolveLocale, type ResolvedLocale } from '../domain/language';
+import type { LanguageSetting } from '../domain/records';
+import type { DeviceLocale } from '../services/system';
+import { createFormatters, type Formatters } from './formatters';
+import { en, es } from './fragments';
+
+type KeyPath<Node> = Node extends string | { one: string; other: string }
+  ? never
+  : {
+      [Key in keyof Node & string]: [KeyPath<Node[Key]>] extends [never]
+        ? Key
+        : `${Key}.${KeyPath<Node[Key]>}`;
+    }[keyof Node & string];
+
+/** The dotted path of a text, or of a `{ one, other }` plural, in en.json. */
+export type TextKey = KeyPath<typeof en>;
+
+/** Numbers are formatted for the locale. `count` selects the plural and fills `%{number}`. */
+export type TextParameters = Record<string, string | number> & { count?: number };
+
+export interface Translator extends ResolvedLocale, Formatters {
+  getText(key: TextKey, parameters?: TextParameters): string;
+}
+
+/** Returns a catalog in which a missing key falls back to English, never to another language. */
+export function createCatalog(translations: { en: object; es: object }): I18n {
+  return new I18n(translations, { defaultLocale: 'en', enableFallback: true });
+}
+
+const catalog = createCatalog({ en, es });
+
+/** `Intl` formatters are slow to construct, so each locale has one shared translator. */
+const translators = new Map<string, Translator>();
+
+export function getTranslator(setting: LanguageSetting, deviceLocale: DeviceLocale): Translator {
+  const locale = resolveLocale(setting, deviceLocale.languageTags);
+  const cacheKey = `${locale.localeTag}/${deviceLocale.uses24HourClock}`;
+  const translator =
+    translators.get(cacheKey) ?? createTranslator(locale, deviceLocale.uses24HourClock);
+  translators.set(cacheKey, translator);
+  return translator;
+}
+
+function createTranslator(locale: ResolvedLocale, uses24HourClock: boolean): Translator {
+  const formatters = createFormatters(locale.localeTag, uses24HourClock);
+
+  function getText(key: TextKey, { count, ...parameters }: TextParameters = {}): string {
+    const values = Object.entries({ number: count, ...parameters }).map(([name, value]) => [
+      name,
+      typeof value === 'number' ? formatters.formatNumber(value) : value,
+    ]);
+    return catalog.translate(key, {
+      ...Object.fromEntries(values),
+      count,
+      locale: locale.language,
+    });
+  }
+
+  return { ...locale, ...formatters, getText };
+}

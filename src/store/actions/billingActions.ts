@@ -1,0 +1,57 @@
+import { applyEntitlement, normalizeOfferCode } from '../../domain/entitlement';
+import type { Entitlement, PlanId } from '../../domain/records';
+import type { BillingResult, PurchaseFailure } from '../../services/billing';
+import { commitUpdate } from '../persistence';
+import { tryOperation, type Runtime } from '../runtime';
+import { runTransaction } from '../transaction';
+import { savePickedItems } from './selectionActions';
+
+export const BILLING_TIMEOUT_MS = 20_000;
+
+export type BillingOutcome = 'pro' | 'noPurchase' | 'timeout' | PurchaseFailure;
+
+export function createBillingActions(runtime: Runtime) {
+  const { billing, clock } = runtime.services;
+  /** Increases with each check and each stored entitlement, to detect an outdated answer. */
+  let entitlementRevision = 0;
+
+  function saveEntitlement(entitlement: Entitlement): Promise<void> {
+    entitlementRevision += 1;
+    return runTransaction(runtime, async () => {
+      await commitUpdate(runtime, (data) => applyEntitlement(data, entitlement));
+      const { pendingItems } = runtime.getState();
+      if (pendingItems) await savePickedItems(runtime, pendingItems);
+    });
+  }
+
+  async function applyBillingResult(result: BillingResult): Promise<BillingOutcome> {
+    if (result.status !== 'ok') return result.status;
+    await saveEntitlement(result.entitlement);
+    return result.entitlement.tier === 'pro' ? 'pro' : 'noPurchase';
+  }
+
+  /** The timeout ends only the wait. A result that arrives later is still applied. */
+  function waitForOutcome(request: Promise<BillingResult>): Promise<BillingOutcome> {
+    return new Promise((resolve, reject) => {
+      const cancelTimer = clock.startTimer(() => resolve('timeout'), BILLING_TIMEOUT_MS);
+      request.then(applyBillingResult).finally(cancelTimer).then(resolve, reject);
+    });
+  }
+
+  /** Applies what the App Store confirms. Without an answer, the stored entitlement stays in force. */
+  async function refreshEntitlement(): Promise<void> {
+    entitlementRevision += 1;
+    const requestRevision = entitlementRevision;
+    await tryOperation(runtime, 'currentEntitlement', async () => {
+      const result = await billing.currentEntitlement();
+      if (requestRevision === entitlementRevision) await applyBillingResult(result);
+    });
+  }
+
+  return {
+    buyPlan: (planId: PlanId) => waitForOutcome(billing.buy(planId)),
+    redeemCode: (code: string) => waitForOutcome(billing.redeem(normalizeOfferCode(code))),
+    restorePurchases: () => waitForOutcome(billing.restore()),
+    refreshEntitlement,
+  };
+}
