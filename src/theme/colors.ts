@@ -73,6 +73,7 @@ export const nightPalette: Palette = {
 export const fixedColors = {
   white: '#FFFFFF',
   ink: '#1A1240',
+  opaqueNightFill: '#393557',
   amber: '#FFC24D',
   onAmber: '#2A1600',
   switchOn: '#34C759',
@@ -83,11 +84,20 @@ export const iconTileColors = {
   violet: '#6554E0',
   coral: '#CF3F27',
   green: '#0E8A60',
+  opaqueNightFill: '#393557',
   amber: '#E08A00',
   red: '#FF3B30',
   pink: '#FF2D55',
   blue: '#007AFF',
   gray: '#8E8E93',
+} as const;
+
+export const hillColors = {
+  far: '#6A3E8F',
+  middle: '#472A7A',
+  nearTop: '#2C1B5E',
+  nearMiddle: '#22164E',
+  nearBottom: '#150F3A',
 } as const;
 
 export interface Gradient {
@@ -106,8 +116,9 @@ export const gradients = {
   dawn: { colors: ['#1B1450', '#452A7C', '#753B84', '#A84A62'], locations: [0, 0.42, 0.72, 1] },
   homeSky: {
     colors: ['#0D0B2B', '#2A1B63', '#6B3A8E', '#E0827A'],
-    locations: [0, 0.36, 0.54, 0.68],
+    locations: [0, 0.36, 0.6, 0.8],
   },
+  homeGround: { colors: [hillColors.nearMiddle, hillColors.nearBottom] },
   cameraScrim: {
     colors: ['rgba(13, 11, 43, 0.88)', 'rgba(13, 11, 43, 0)', 'rgba(13, 11, 43, 0)', '#0D0B2B'],
     locations: [0, 0.48, 0.62, 1],
@@ -118,10 +129,3 @@ export const gradients = {
   resetCard: { colors: ['#6554E0', '#3A2E9C'], ...DIAGONAL },
   nightCard: { colors: ['#1A1246', '#4E2C84'], ...DIAGONAL },
 } as const satisfies Record<string, Gradient>;
-
-export const hillColors = {
-  far: '#6A3E8F',
-  middle: '#472A7A',
-  nearTop: '#2C1B5E',
-  nearBottom: '#150F3A',
-} as const;

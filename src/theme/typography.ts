@@ -40,3 +40,6 @@ const MAX_SCALED_FONT_SIZE = 53;
 export function getMaxFontScale(variant: TextVariant): number {
   return Math.max(1, MAX_SCALED_FONT_SIZE / textStyles[variant].fontSize);
 }
+
+/** The Dynamic Type limit for text in a bar that does not scroll. */
+export const BAR_MAX_FONT_SCALE = 1.35;

@@ -1,0 +1,42 @@
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import type { Palette } from '../theme/colors';
+import { getMaxFontScale, textStyles, type TextVariant } from '../theme/typography';
+import { usePalette } from '../theme/usePalette';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: keyof Palette;
+  isCentered?: boolean;
+  /** Gives each digit the same width, for a figure that changes. */
+  isTabular?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  isCentered,
+  isTabular,
+  style,
+  ...textProps
+}: AppTextProps) {
+  const palette = usePalette();
+  return (
+    <Text
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      style={[
+        textStyles[variant],
+        { color: palette[color] },
+        isCentered && styles.centered,
+        isTabular && styles.tabular,
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

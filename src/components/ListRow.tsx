@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View, type AccessibilityProps } from 'react-native';
+
+import { useIsLargeText } from '../hooks/useIsLargeText';
+import type { Palette } from '../theme/colors';
+import { sizes, spacing } from '../theme/layout';
+import { usePalette } from '../theme/usePalette';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { IconTile, type IconTileProps } from './IconTile';
+
+interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
+  title: string;
+  titleColor?: keyof Palette;
+  subtitle?: string;
+  value?: string;
+  icon?: IconTileProps;
+  /** A view at the trailing edge. In a row without `onPress`, VoiceOver reaches it separately. */
+  accessory?: ReactNode;
+  hasChevron?: boolean;
+  hasSeparator?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  onPress,
+  role = 'button',
+  'aria-checked': isChecked,
+  ...content
+}: ListRowProps) {
+  const palette = usePalette();
+  if (!onPress) {
+    return (
+      <View accessible={!content.accessory}>
+        <RowContent {...content} />
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      role={role}
+      aria-checked={isChecked}
+      onPress={() => onPress()}
+      style={({ pressed }) => pressed && { backgroundColor: palette.fill }}
+    >
+      <RowContent {...content} />
+    </Pressable>
+  );
+}
+
+function RowContent({
+  title,
+  titleColor,
+  subtitle,
+  value,
+  icon,
+  accessory,
+  hasChevron,
+  hasSeparator = true,
+}: ListRowProps) {
+  const palette = usePalette();
+  const isLargeText = useIsLargeText();
+  const valueText = value && <AppText color="secondaryText">{value}</AppText>;
+  return (
+    <View style={styles.row}>
+      {icon && <IconTile {...icon} />}
+      <View
+        style={[styles.body, hasSeparator && styles.separator, { borderColor: palette.separator }]}
+      >
+        <View style={styles.labels}>
+          <AppText color={titleColor}>{title}</AppText>
+          {subtitle && (
+            <AppText variant="footnote" color="secondaryText">
+              {subtitle}
+            </AppText>
+          )}
+          {isLargeText && valueText}
+        </View>
+        {!isLargeText && valueText}
+        {accessory}
+        {hasChevron && <Icon name="chevron-forward" size={16} color={palette.secondaryText} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingLeft: spacing.lg },
+  body: {
+    flex: 1,
+    minHeight: sizes.touchTarget + spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingRight: spacing.lg,
+  },
+  separator: { borderTopWidth: StyleSheet.hairlineWidth },
+  labels: { flex: 1, paddingVertical: spacing.sm },
+});

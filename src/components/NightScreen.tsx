@@ -1,0 +1,68 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useIsLargeText } from '../hooks/useIsLargeText';
+import { gradients, nightPalette, type Gradient } from '../theme/colors';
+import { spacing } from '../theme/layout';
+import { PaletteContext } from '../theme/usePalette';
+import { StarField } from './StarField';
+
+interface NightScreenProps {
+  gradient?: Gradient;
+  /** Stays above the scrolling content; usually a `TopBar`. */
+  topBar?: ReactNode;
+  /** The screen's buttons. They stay below the content, or scroll with it at large text sizes. */
+  actions?: ReactNode;
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** A full screen under the night sky. Its content is centered, and scrolls when it overflows. */
+export function NightScreen({
+  gradient = gradients.night,
+  topBar,
+  actions,
+  contentStyle,
+  children,
+}: NightScreenProps) {
+  const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
+  const safeAreaStyle = {
+    paddingTop: insets.top,
+    paddingBottom: Math.max(insets.bottom, spacing.lg),
+  };
+  return (
+    <PaletteContext value={nightPalette}>
+      <StatusBar style="light" />
+      <LinearGradient {...gradient} style={[styles.screen, safeAreaStyle]}>
+        <StarField />
+        {topBar}
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.scrollContent}
+        >
+          <View style={[styles.content, contentStyle]}>{children}</View>
+          {actions && isLargeText && <View style={styles.actions}>{actions}</View>}
+        </ScrollView>
+        {actions && !isLargeText && <View style={styles.actions}>{actions}</View>}
+      </LinearGradient>
+    </PaletteContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  scrollContent: { flexGrow: 1 },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.xl,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.md,
+  },
+  actions: { gap: spacing.xs, paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
+});

@@ -1,0 +1,58 @@
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, {
+  ReduceMotion,
+  interpolate,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { useServices } from '../services/ServicesContext';
+import { FADE_DURATION_MS, PRESSED_SCALE, springs } from '../theme/motion';
+
+interface PressableScaleProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+const PRESSED_OPACITY = 0.6;
+
+/** A button that scales on a spring and plays a light haptic. Under Reduce Motion it fades. */
+export function PressableScale({ onPress, style, ...pressableProps }: PressableScaleProps) {
+  const { haptics } = useServices();
+  const isMotionReduced = useReducedMotion();
+  const pressProgress = useSharedValue(0);
+
+  const pressStyle = useAnimatedStyle(() =>
+    isMotionReduced
+      ? { opacity: interpolate(pressProgress.get(), [0, 1], [1, PRESSED_OPACITY]) }
+      : { transform: [{ scale: interpolate(pressProgress.get(), [0, 1], [1, PRESSED_SCALE]) }] },
+  );
+
+  function animatePress(target: number): void {
+    pressProgress.set(
+      isMotionReduced
+        ? withTiming(target, { duration: FADE_DURATION_MS, reduceMotion: ReduceMotion.Never })
+        : withSpring(target, springs.press),
+    );
+  }
+
+  function handlePress(): void {
+    haptics.playHaptic('press');
+    onPress();
+  }
+
+  return (
+    <AnimatedPressable
+      role="button"
+      onPressIn={() => animatePress(1)}
+      onPressOut={() => animatePress(0)}
+      onPress={handlePress}
+      style={[style, pressStyle]}
+      {...pressableProps}
+    />
+  );
+}

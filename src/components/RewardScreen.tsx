@@ -1,0 +1,66 @@
+import { useState, type ReactNode } from 'react';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { hasPendingEvolution } from '../domain/creature';
+import type { Reward } from '../domain/ledger';
+import { useTranslator } from '../i18n/useTranslator';
+import { useAppState } from '../store/StoreContext';
+import { CurrentCreature } from './CurrentCreature';
+import { EvolutionHero } from './EvolutionHero';
+import { HeroMessage } from './HeroMessage';
+import { NightScreen } from './NightScreen';
+import { StatGrid, type Stat } from './StatGrid';
+
+interface RewardScreenProps {
+  title: string;
+  message: string;
+  reward: Reward;
+  extraStats?: Stat[];
+  actions: ReactNode;
+}
+
+const MAX_CREATURE_SIZE = 290;
+/** Height in points of everything other than the creature, with two rows of figures. */
+const RESERVED_HEIGHT = 510;
+
+/** Shows a credited reward. A pending evolution plays in place of `title` and `message`. */
+export function RewardScreen({
+  title,
+  message,
+  reward,
+  extraStats = [],
+  actions,
+}: RewardScreenProps) {
+  const { getText } = useTranslator();
+  const creatureSize = Math.min(MAX_CREATURE_SIZE, useSafeAreaFrame().height - RESERVED_HEIGHT);
+  const [isEvolving] = useState(useAppState((state) => hasPendingEvolution(state.data.creature)));
+
+  const rewardStats = [
+    {
+      value: getText('common.addedMinutes', { minutes: reward.minutes }),
+      label: getText('celebration.minutesAdded'),
+      isHighlighted: true,
+    },
+    {
+      value: getText('common.addedAmount', { amount: reward.light }),
+      label: getText('celebration.lightAdded'),
+      isHighlighted: true,
+    },
+  ];
+
+  return (
+    <NightScreen actions={actions}>
+      {isEvolving ? (
+        <EvolutionHero size={creatureSize} />
+      ) : (
+        <HeroMessage
+          illustration={<CurrentCreature size={creatureSize} expression="happy" />}
+          title={title}
+          titleVariant="largeTitle"
+          message={message}
+        />
+      )}
+      <StatGrid stats={[...rewardStats, ...extraStats]} />
+    </NightScreen>
+  );
+}
