@@ -1,0 +1,128 @@
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+
+import { useTranslator } from '../i18n/useTranslator';
+import { ActivityScreen } from '../screens/activity/ActivityScreen';
+import { FormsScreen } from '../screens/activity/FormsScreen';
+import { AppPickerScreen } from '../screens/appPicker/AppPickerScreen';
+import { DailyResetScreen } from '../screens/dailyReset/DailyResetScreen';
+import { EvolutionScreen } from '../screens/EvolutionScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { PaidTierScreen } from '../screens/paidTier/PaidTierScreen';
+import { SessionSummaryScreen } from '../screens/SessionSummaryScreen';
+import { EarningGuideScreen } from '../screens/settings/EarningGuideScreen';
+import { HealthNoticeScreen } from '../screens/settings/HealthNoticeScreen';
+import { LanguageScreen } from '../screens/settings/LanguageScreen';
+import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { SpendScreen } from '../screens/spend/SpendScreen';
+import { SPEND_SHEET_OPTIONS } from '../screens/spend/sheetOptions';
+import { WorkoutScreen } from '../screens/workout/WorkoutScreen';
+import { useAppState } from '../store/StoreContext';
+import { nightPalette } from '../theme/colors';
+import { fontNames } from '../theme/typography';
+import { usePalette } from '../theme/usePalette';
+import type { RouteParameters } from './routes';
+import { ScreenLayout } from './ScreenLayout';
+
+const Stack = createNativeStackNavigator<RouteParameters>();
+
+const NIGHT_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  contentStyle: { backgroundColor: nightPalette.background },
+};
+/** A scene with its own close button. A swipe does not leave it. */
+const SCENE_OPTIONS: NativeStackNavigationOptions = {
+  animation: 'slide_from_bottom',
+  animationDuration: 350,
+  gestureEnabled: false,
+};
+const FADE_OPTIONS: NativeStackNavigationOptions = { animation: 'fade' };
+
+export function RootStack() {
+  const { getText } = useTranslator();
+  const palette = usePalette();
+  const isOnboarded = useAppState((state) => state.data.settings.disclaimerAcceptedAt !== null);
+
+  const headerOptions: NativeStackNavigationOptions = {
+    headerShadowVisible: false,
+    headerTintColor: palette.tint,
+    headerTitleStyle: { fontFamily: fontNames.semibold, color: palette.text },
+    headerLargeTitleStyle: { fontFamily: fontNames.displayBold, color: palette.text },
+  };
+
+  return (
+    <Stack.Navigator
+      initialRouteName={isOnboarded ? 'Home' : 'Onboarding'}
+      screenLayout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
+    >
+      <Stack.Screen
+        name="Home"
+        component={HomeScreen}
+        options={{ headerShown: false, title: getText('titles.home') }}
+      />
+      <Stack.Screen name="Spend" component={SpendScreen} options={SPEND_SHEET_OPTIONS} />
+      <Stack.Group screenOptions={NIGHT_OPTIONS}>
+        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        <Stack.Screen name="Workout" component={WorkoutScreen} options={SCENE_OPTIONS} />
+        <Stack.Screen name="DailyReset" component={DailyResetScreen} options={SCENE_OPTIONS} />
+        <Stack.Screen
+          name="PaidTier"
+          component={PaidTierScreen}
+          options={{ ...SCENE_OPTIONS, title: getText('titles.paidTier') }}
+        />
+        <Stack.Screen
+          name="SessionSummary"
+          component={SessionSummaryScreen}
+          options={FADE_OPTIONS}
+        />
+        <Stack.Screen name="Evolution" component={EvolutionScreen} options={FADE_OPTIONS} />
+      </Stack.Group>
+      <Stack.Group screenOptions={headerOptions}>
+        <Stack.Screen
+          name="AppPicker"
+          component={AppPickerScreen}
+          options={{ title: getText('titles.appPicker') }}
+        />
+        <Stack.Screen
+          name="Activity"
+          component={ActivityScreen}
+          options={{ title: getText('titles.activity'), headerLargeTitleEnabled: true }}
+        />
+        <Stack.Screen
+          name="Forms"
+          component={FormsScreen}
+          options={{ title: getText('titles.forms') }}
+        />
+        <Stack.Screen
+          name="Settings"
+          component={SettingsScreen}
+          options={{ title: getText('titles.settings'), headerLargeTitleEnabled: true }}
+        />
+        <Stack.Screen
+          name="Language"
+          component={LanguageScreen}
+          options={{ title: getText('titles.language') }}
+        />
+        <Stack.Screen
+          name="HealthNotice"
+          component={HealthNoticeScreen}
+          options={{ title: getText('titles.healthNotice') }}
+        />
+        <Stack.Screen
+          name="Privacy"
+          component={PrivacyScreen}
+          options={{ title: getText('titles.privacy') }}
+        />
+        <Stack.Screen
+          name="EarningGuide"
+          component={EarningGuideScreen}
+          options={{ title: getText('titles.earningGuide') }}
+        />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+import type { WorkoutSession } from '../domain/records';
+
+export type RouteParameters = {
+  Onboarding: undefined;
+  Home: undefined;
+  AppPicker: undefined;
+  /** `offersSpend` is true when the user came to earn minutes for an app that they want to open. */
+  Workout: { offersSpend: boolean };
+  SessionSummary: { session: WorkoutSession; offersSpend: boolean };
+  Spend: undefined;
+  DailyReset: undefined;
+  Evolution: undefined;
+  PaidTier: undefined;
+  Activity: undefined;
+  Forms: undefined;
+  Settings: undefined;
+  Language: undefined;
+  HealthNotice: undefined;
+  Privacy: undefined;
+  EarningGuide: undefined;
+};
+
+export type ScreenProps<Name extends keyof RouteParameters> = NativeStackScreenProps<
+  RouteParameters,
+  Name
+>;
+
+export function useStackNavigation() {
+  return useNavigation<NativeStackNavigationProp<RouteParameters>>();
+}

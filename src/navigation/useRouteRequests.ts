@@ -1,0 +1,36 @@
+import { StackActions, type NavigationContainerRef } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { isResetLocked } from '../domain/dailyReset';
+import { useActions, useAppState } from '../store/StoreContext';
+import type { RouteParameters } from './routes';
+
+/** A request opens above these screens, so that it discards no exercise in progress. */
+const EXERCISE_ROUTES: (string | undefined)[] = ['Workout', 'DailyReset'];
+
+/** Opens the screen that the Shield or the reminder asked for. */
+export function useRouteRequests(
+  navigation: NavigationContainerRef<RouteParameters>,
+  isReady: boolean,
+): void {
+  const { clearRouteRequest } = useActions();
+  const routeRequest = useAppState((state) => state.routeRequest);
+  const isResetAvailable = useAppState((state) => !isResetLocked(state.data));
+
+  useEffect(() => {
+    if (!isReady || routeRequest === null) return;
+    clearRouteRequest();
+
+    const currentRoute = navigation.getCurrentRoute()?.name;
+    if (currentRoute === 'Onboarding') return;
+    if (!EXERCISE_ROUTES.includes(currentRoute)) navigation.dispatch(StackActions.popTo('Home'));
+
+    if (routeRequest === 'spend') {
+      navigation.navigate('Spend');
+    } else if (routeRequest === 'workout') {
+      navigation.navigate('Workout', { offersSpend: true }, { pop: true });
+    } else if (isResetAvailable) {
+      navigation.navigate('DailyReset', undefined, { pop: true });
+    }
+  }, [clearRouteRequest, isReady, isResetAvailable, navigation, routeRequest]);
+}

@@ -1,0 +1,3 @@
+export function SessionSummaryScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AppPickerScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DailyResetScreen() {
+  return null;
+}

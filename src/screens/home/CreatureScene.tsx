@@ -1,0 +1,71 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CurrentCreature } from '../../components/CurrentCreature';
+import { StarField } from '../../components/StarField';
+import { useServices } from '../../services/ServicesContext';
+import { useAppState } from '../../store/StoreContext';
+import { gradients, nightPalette } from '../../theme/colors';
+import { spacing } from '../../theme/layout';
+import { PaletteContext } from '../../theme/usePalette';
+import { FormSummary } from './FormSummary';
+import { GLOW_ELEVATION, Hills } from './Hills';
+import { HomeBar } from './HomeBar';
+
+const CREATURE_TO_SCREEN_HEIGHT_RATIO = 0.345;
+/** The empty part of the drawing below the creature's feet. */
+const FOOT_MARGIN_RATIO = 0.15;
+const SCENE_CORNER_RADIUS = 32;
+
+export function CreatureScene() {
+  const { haptics } = useServices();
+  const insets = useSafeAreaInsets();
+  const creatureSize = Math.round(useSafeAreaFrame().height * CREATURE_TO_SCREEN_HEIGHT_RATIO);
+  const light = useAppState((state) => state.data.creature.light);
+  const [tapCount, setTapCount] = useState(0);
+
+  function handleCreatureTap(): void {
+    haptics.playHaptic('press');
+    setTapCount(tapCount + 1);
+  }
+
+  return (
+    <PaletteContext value={nightPalette}>
+      <View style={[styles.scene, { paddingTop: insets.top }]}>
+        <LinearGradient {...gradients.homeSky}>
+          <StarField />
+          <Hills />
+          <HomeBar />
+          <Pressable
+            accessible={false}
+            onPress={handleCreatureTap}
+            style={[
+              styles.creature,
+              { marginBottom: GLOW_ELEVATION - creatureSize * FOOT_MARGIN_RATIO },
+            ]}
+          >
+            {/* The creature reacts to a tap and to each gain of light. */}
+            <CurrentCreature size={creatureSize} reactionCount={tapCount + light} />
+          </Pressable>
+        </LinearGradient>
+        <LinearGradient {...gradients.homeGround} style={styles.ground}>
+          <FormSummary light={light} />
+        </LinearGradient>
+      </View>
+    </PaletteContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  scene: {
+    backgroundColor: nightPalette.background,
+    borderBottomLeftRadius: SCENE_CORNER_RADIUS,
+    borderBottomRightRadius: SCENE_CORNER_RADIUS,
+    borderCurve: 'continuous',
+    overflow: 'hidden',
+  },
+  creature: { alignSelf: 'center' },
+  ground: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
+});

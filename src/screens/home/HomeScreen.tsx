@@ -1,0 +1,65 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { hasPendingEvolution } from '../../domain/creature';
+import { isKeptItemChoicePending } from '../../domain/selection';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
+import type { ScreenProps } from '../../navigation/routes';
+import { selectLockStatus } from '../../store/selectors';
+import { useAppState } from '../../store/StoreContext';
+import { nightPalette } from '../../theme/colors';
+import { spacing } from '../../theme/layout';
+import { BalanceCard } from './BalanceCard';
+import { CountdownCard } from './CountdownCard';
+import { CreatureScene } from './CreatureScene';
+import { EarningCards } from './EarningCards';
+import { LapseCard } from './LapseCard';
+import { StepsCard } from './StepsCard';
+
+export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
+  const insets = useSafeAreaInsets();
+  const isVisible = useIsScreenVisible();
+  const lockStatus = useAppState(selectLockStatus);
+  const isEvolutionPending = useAppState(({ data }) => hasPendingEvolution(data.creature));
+  const hasLapsed = useAppState(({ data }) =>
+    isKeptItemChoicePending(data.lockSelection, data.entitlement.tier),
+  );
+
+  useEffect(() => {
+    if (isVisible && isEvolutionPending) navigation.navigate('Evolution');
+  }, [isEvolutionPending, isVisible, navigation]);
+
+  return (
+    <>
+      <StatusBar style="light" />
+      <ScrollView contentContainerStyle={{ paddingBottom: insets.bottom }}>
+        <View style={[styles.sky, styles.overscrollSky]} />
+        <CreatureScene />
+        <View style={styles.cards}>
+          {lockStatus === 'unlocked' ? <CountdownCard /> : <BalanceCard lockStatus={lockStatus} />}
+          {hasLapsed && lockStatus !== 'revoked' && <LapseCard />}
+          <EarningCards />
+          <StepsCard />
+        </View>
+      </ScrollView>
+      {/* Keeps the light status bar readable while the cards scroll beneath it. */}
+      <View style={[styles.sky, { height: insets.top }]} />
+    </>
+  );
+}
+
+const OVERSCROLL_HEIGHT = 1_000;
+
+const styles = StyleSheet.create({
+  sky: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: nightPalette.background,
+  },
+  overscrollSky: { top: -OVERSCROLL_HEIGHT, height: OVERSCROLL_HEIGHT },
+  cards: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});

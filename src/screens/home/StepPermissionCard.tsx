@@ -1,0 +1,49 @@
+import { PillButton } from '../../components/PillButton';
+import { STEP_CREDIT_REWARD, STEPS_PER_CREDIT } from '../../domain/stepCredits';
+import { useAsyncHandler } from '../../hooks/useAsyncHandler';
+import { useTranslator } from '../../i18n/useTranslator';
+import type { PermissionStatus } from '../../services/permission';
+import { useServices } from '../../services/ServicesContext';
+import { useActions } from '../../store/StoreContext';
+import { usePalette } from '../../theme/usePalette';
+import { StatusCard } from './StatusCard';
+
+interface StepPermissionCardProps {
+  permission: Exclude<PermissionStatus, 'granted'>;
+}
+
+export function StepPermissionCard({ permission }: StepPermissionCardProps) {
+  const { getText } = useTranslator();
+  const palette = usePalette();
+  const { system } = useServices();
+  const { requestStepsPermission } = useActions();
+  const canPrompt = permission === 'notDetermined';
+  const [enableSteps] = useAsyncHandler(() =>
+    canPrompt ? requestStepsPermission() : system.openSettings(),
+  );
+
+  const rate = { steps: STEPS_PER_CREDIT, minutes: STEP_CREDIT_REWARD.minutes };
+  return (
+    <StatusCard
+      ring={{ icon: 'footsteps', color: palette.steps, fraction: 0 }}
+      title={
+        canPrompt
+          ? getText('home.steps.invitationTitle')
+          : getText('home.steps.count', { count: 0 })
+      }
+      detail={
+        canPrompt ? getText('home.steps.invitation', rate) : getText(`home.steps.${permission}`)
+      }
+      button={
+        permission !== 'unavailable' && (
+          <PillButton
+            title={getText('home.steps.allow')}
+            variant="steps"
+            isCompact
+            onPress={enableSteps}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { PillButton } from '../../components/PillButton';
+import {
+  calculateClaimableReward,
+  STEP_CREDIT_REWARD,
+  STEPS_PER_CREDIT,
+} from '../../domain/stepCredits';
+import { isCurrentStepDay } from '../../domain/stepDays';
+import { useAsyncHandler } from '../../hooks/useAsyncHandler';
+import { useVisibleInterval } from '../../hooks/useVisibleInterval';
+import { useTranslator } from '../../i18n/useTranslator';
+import { useServices } from '../../services/ServicesContext';
+import { useActions, useAppState } from '../../store/StoreContext';
+import { usePalette } from '../../theme/usePalette';
+import { StatusCard } from './StatusCard';
+import { StepPermissionCard } from './StepPermissionCard';
+
+const REFRESH_INTERVAL_MS = 15_000;
+
+export function StepsCard() {
+  // The recorded count shows until the permission check has finished.
+  const permission = useAppState((state) => state.stepsPermission) ?? 'granted';
+  const canClaim = useAppState(
+    (state) => calculateClaimableReward(state.data.stepDays).minutes > 0,
+  );
+  if (permission === 'granted' || canClaim) return <StepCountCard />;
+  return <StepPermissionCard permission={permission} />;
+}
+
+function StepCountCard() {
+  const { getText } = useTranslator();
+  const palette = usePalette();
+  const { clock, haptics } = useServices();
+  const { refreshSteps, claimSteps, reportError } = useActions();
+  const stepDays = useAppState((state) => state.data.stepDays);
+  const [refreshTime, setRefreshTime] = useState(() => clock.getCurrentTime());
+
+  useVisibleInterval(() => {
+    setRefreshTime(clock.getCurrentTime());
+    refreshSteps().catch(reportError);
+  }, REFRESH_INTERVAL_MS);
+
+  const stepCount = stepDays.find((day) => isCurrentStepDay(day, refreshTime))?.steps ?? 0;
+  const remainder = stepCount % STEPS_PER_CREDIT;
+  const { minutes } = calculateClaimableReward(stepDays);
+
+  const [handleClaim] = useAsyncHandler(async () => {
+    await claimSteps();
+    haptics.playHaptic('success');
+    AccessibilityInfo.announceForAccessibility(getText('common.addedMinutes', { minutes }));
+  });
+
+  const nextCredit = { steps: STEPS_PER_CREDIT - remainder, minutes: STEP_CREDIT_REWARD.minutes };
+  return (
+    <StatusCard
+      ring={{ icon: 'footsteps', color: palette.steps, fraction: remainder / STEPS_PER_CREDIT }}
+      title={getText('home.steps.count', { count: stepCount })}
+      detail={
+        minutes > 0
+          ? getText('home.steps.claimable', { minutes })
+          : getText('home.steps.remaining', nextCredit)
+      }
+      button={
+        minutes > 0 && (
+          <PillButton
+            title={getText('home.steps.claim')}
+            variant="steps"
+            isCompact
+            onPress={handleClaim}
+          />
+        )
+      }
+    />
+  );
+}

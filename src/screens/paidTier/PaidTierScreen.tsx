@@ -1,0 +1,3 @@
+export function PaidTierScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EarningGuideScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HealthNoticeScreen() {
+  return null;
+}

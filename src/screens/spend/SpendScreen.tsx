@@ -1,0 +1,3 @@
+export function SpendScreen() {
+  return null;
+}

@@ -1,0 +1,7 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+
+export const SPEND_SHEET_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  presentation: 'formSheet',
+  sheetGrabberVisible: true,
+};

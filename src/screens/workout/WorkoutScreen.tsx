@@ -1,0 +1,3 @@
+export function WorkoutScreen() {
+  return null;
+}
