@@ -1,0 +1,76 @@
+import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
+import { startOfDay } from 'date-fns/startOfDay';
+
+import { createResetRun, recordResetRun } from '../src/domain/dailyReset';
+import { appendLedgerEntry } from '../src/domain/ledger';
+import type { AppData } from '../src/domain/records';
+import { RESET_MOVES } from '../src/domain/resetMoves';
+import { creditSteps } from '../src/domain/stepCredits';
+import { recordStepReadings } from '../src/domain/stepDays';
+import { createWorkout, creditActiveWorkout } from '../src/domain/workout';
+import { formatSequentialId } from './system.fake';
+
+export function createEntryId(data: AppData): string {
+  return formatSequentialId('a', data.ledger.length);
+}
+
+function createRecordId(data: AppData): string {
+  return formatSequentialId('b', data.ledger.length);
+}
+
+export function addCompletedReset(data: AppData, time: Date): AppData {
+  const run = { ...createResetRun(createRecordId(data), time), stepsDone: RESET_MOVES.length };
+  return recordResetRun(data, run, createEntryId(data), time);
+}
+
+function addWorkout(data: AppData, time: Date, seed: number): AppData {
+  const workout = createWorkout(createRecordId(data), seed % 3 === 1 ? 'squat' : 'pushup', time);
+  const activeWorkout = {
+    ...workout,
+    fullReps: 10 + ((seed * 7 + 8) % 15),
+    partialReps: (seed + 2) % 3,
+  };
+  return creditActiveWorkout({ ...data, activeWorkout }, createEntryId(data));
+}
+
+function addClaimedSteps(data: AppData, time: Date, seed: number): AppData {
+  const reading = {
+    startsAt: startOfDay(time).toISOString(),
+    steps: 1_400 + ((seed * 1_730) % 5_000),
+  };
+  return creditSteps(recordStepReadings(data, [reading], time), createEntryId(data), time);
+}
+
+function addSpend(data: AppData, time: Date): AppData {
+  const minutes = [30, 15, 5].find((choice) => choice + 5 <= data.wallet.balanceMinutes);
+  if (!minutes) return data;
+  return appendLedgerEntry(data, {
+    id: createEntryId(data),
+    at: time.toISOString(),
+    kind: 'spend',
+    minutes: -minutes,
+    refId: null,
+  });
+}
+
+const DAILY_EVENTS = [
+  { minuteOffset: 7 * 60 + 41, dayInterval: 2, addEvent: addCompletedReset },
+  { minuteOffset: 8 * 60 + 12, dayInterval: 1, addEvent: addWorkout },
+  { minuteOffset: 9 * 60 + 5, dayInterval: 1, addEvent: addSpend },
+  { minuteOffset: 18 * 60 + 20, dayInterval: 1, addEvent: addClaimedSteps },
+  { minuteOffset: 20 * 60 + 45, dayInterval: 1, addEvent: addSpend },
+];
+
+/** Adds `dayCount` days of activity up to `now`, with one inactive day a week. */
+export function addSampleHistory(initialData: AppData, dayCount: number, now: Date): AppData {
+  let data = initialData;
+  for (let dayOffset = dayCount - 1; dayOffset >= 0; dayOffset--) {
+    if (dayOffset % 7 === 3) continue;
+    for (const { minuteOffset, dayInterval, addEvent } of DAILY_EVENTS) {
+      const time = addMinutes(startOfDay(addDays(now, -dayOffset)), minuteOffset + (dayOffset % 9));
+      if (dayOffset % dayInterval === 0 && time <= now) data = addEvent(data, time, dayOffset);
+    }
+  }
+  return data;
+}
