@@ -1,6 +1,7 @@
 import { addSeconds } from 'date-fns/addSeconds';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { startOfSecond } from 'date-fns/startOfSecond';
+import { fromUnixTime } from 'date-fns/fromUnixTime';
+import { getUnixTime } from 'date-fns/getUnixTime';
 
 import { subtractMinutes, sumMinutes } from './minutes';
 import type { Wallet } from './records';
@@ -39,9 +40,11 @@ export function quoteSpend(wallet: Wallet, choice: SpendChoice, now: Date): Spen
     wallet.balanceMinutes,
     Math.max(0, subtractMinutes(MAX_WINDOW_MINUTES, openWindow?.paidMinutes ?? 0)),
   );
+  // Rounded in epoch time, because a local time is ambiguous in the repeated daylight saving hour.
+  const currentSecond = fromUnixTime(getUnixTime(now));
   return {
     minutes,
-    endsAt: addSeconds(openWindow?.endsAt ?? startOfSecond(now), Math.round(minutes * 60)),
+    endsAt: addSeconds(openWindow?.endsAt ?? currentSecond, Math.round(minutes * 60)),
     remainingBalance: subtractMinutes(wallet.balanceMinutes, minutes),
   };
 }

@@ -1,0 +1,110 @@
+import fc from 'fast-check';
+
+import { sumMinutes } from '../../src/domain/minutes';
+import { launchStore } from '../launchStore';
+import { commandArbitrary, runCommand } from './commands';
+import { readFullLedger } from './readFullLedger';
+
+const PARAMETERS = {
+  seed: Number(process.env.PROPERTY_SEED ?? 20_270_109),
+  numRuns: Number(process.env.PROPERTY_RUN_COUNT ?? 25),
+};
+
+/** An ordinary day, and 10 minutes before New York repeats an hour. */
+const START_TIMES = ['2027-01-09T10:00:00Z', '2027-11-07T05:50:00Z'];
+
+/** Runs random command sequences and calls `assertInvariant` after each batch of 1 to 4 commands. */
+function checkInvariant(assertInvariant) {
+  const batch = fc.array(commandArbitrary, { minLength: 1, maxLength: 4 });
+  const batches = fc.array(batch, { maxLength: 30, size: 'max' });
+
+  const property = fc.asyncProperty(
+    fc.constantFrom(...START_TIMES),
+    batches,
+    async (startTime, commandBatches) => {
+      jest.clearAllTimers();
+      setTimeZone('America/New_York');
+      const app = await launchStore({
+        startTime,
+        plan: 'monthly',
+        lockedItemIds: ['glimpse', 'chirp'],
+      });
+      const model = { app, repMinutes: 0, stepCount: 0, resetCount: 0 };
+      for (const commands of commandBatches) {
+        const previousData = model.app.getData();
+        for (const command of commands) await runCommand(model, command);
+        await assertInvariant({ ...model, previousData });
+      }
+    },
+  );
+  return fc.assert(property, PARAMETERS);
+}
+
+function sumEntries(ledger, kind) {
+  return sumMinutes(ledger.filter((entry) => entry.kind === kind).map((entry) => entry.minutes));
+}
+
+it('keeps the balance equal to the sum of the ledger', () =>
+  checkInvariant(async ({ app }) => {
+    const ledger = await readFullLedger(app);
+    expect(app.getData().wallet.balanceMinutes).toBe(
+      sumMinutes(ledger.map((entry) => entry.minutes)),
+    );
+  }));
+
+it('never has a negative balance', () =>
+  checkInvariant(({ app }) => {
+    expect(app.getData().wallet.balanceMinutes).toBeGreaterThanOrEqual(0);
+  }));
+
+it('never lowers the light or the form', () =>
+  checkInvariant(({ app, previousData }) => {
+    expect(app.getData().creature.light).toBeGreaterThanOrEqual(previousData.creature.light);
+    expect(app.getData().creature.form).toBeGreaterThanOrEqual(previousData.creature.form);
+  }));
+
+it('credits nothing twice', () =>
+  checkInvariant(async ({ app, repMinutes, stepCount, resetCount }) => {
+    const ledger = await readFullLedger(app);
+    expect(sumEntries(ledger, 'reps')).toBe(repMinutes);
+    expect(sumEntries(ledger, 'reset')).toBe(resetCount * 5);
+    expect(sumEntries(ledger, 'steps')).toBeLessThanOrEqual(Math.floor(stepCount / 1_000) * 5);
+  }));
+
+it('never overlaps two step days', () =>
+  checkInvariant(({ app }) => {
+    const boundaries = app.getData().stepDays.flatMap((day) => [day.startsAt, day.endsAt]);
+    expect(boundaries).toEqual([...boundaries].sort());
+  }));
+
+it('never refunds more than was spent since the previous refund', () =>
+  checkInvariant(async ({ app }) => {
+    // Event ids are sequential, which timestamps are not after a clock change.
+    const ledger = (await readFullLedger(app)).toSorted((first, second) =>
+      first.id.localeCompare(second.id, 'en', { numeric: true }),
+    );
+    let refundableMinutes = 0;
+    for (const { kind, minutes } of ledger) {
+      if (kind === 'spend') refundableMinutes -= minutes;
+      if (kind !== 'refund') continue;
+      expect(minutes).toBeLessThanOrEqual(refundableMinutes);
+      refundableMinutes = 0;
+    }
+  }));
+
+it('leaves apps open after a reconcile only during a paid window', () =>
+  checkInvariant(async ({ app }) => {
+    await app.actions.reconcileLock();
+    const { unlockStartedAt, unlockStartedWith } = app.getData().wallet;
+    const isOpen = !app.device.screenTime.isShielded('glimpse');
+    expect(isOpen).toBe(unlockStartedAt !== null);
+    if (!isOpen) return;
+    const elapsedMs = app.device.clock.getCurrentTime() - new Date(unlockStartedAt);
+    expect(elapsedMs).toBeGreaterThanOrEqual(0);
+    expect(elapsedMs).toBeLessThan(unlockStartedWith * 60_000);
+  }));
+
+it('raises no error', () =>
+  checkInvariant(({ app }) => {
+    expect(app.device.system.loggedErrors).toEqual([]);
+  }));
