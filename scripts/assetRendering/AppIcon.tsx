@@ -38,7 +38,7 @@ const STARS = [
   createStarOutline(282, 112, 6),
 ];
 
-function IconArtwork() {
+function HatchlingScene() {
   const { Group } = useRenderer();
   return (
     <>
@@ -64,7 +64,7 @@ interface AppIconProps {
 export function AppIcon({ size }: AppIconProps) {
   return (
     <StaticCanvas size={size} pose={getFacePose(APPEARANCE, 0, 0)} lightSurfaceY={GRID_SIZE}>
-      <IconArtwork />
+      <HatchlingScene />
     </StaticCanvas>
   );
 }

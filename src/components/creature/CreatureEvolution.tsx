@@ -39,6 +39,9 @@ export function CreatureEvolution({
   return (
     <CreatureFrame size={size} label={label}>
       <EvolutionRings size={size} isExpanded={isRevealed} />
+      <Animated.View style={[StyleSheet.absoluteFill, flashStyle]}>
+        <EvolutionFlash size={size} />
+      </Animated.View>
       <Animated.View style={[StyleSheet.absoluteFill, oldFormStyle]}>
         <Creature form={fromForm} size={size} progress={1} isAnimated={false} />
         <Animated.View style={[StyleSheet.absoluteFill, whiteOverlayStyle]}>
@@ -53,9 +56,6 @@ export function CreatureEvolution({
           expression={stage === 'idle' ? 'calm' : 'happy'}
           reactionCount={isRevealed ? 1 : 0}
         />
-      </Animated.View>
-      <Animated.View style={[StyleSheet.absoluteFill, flashStyle]}>
-        <EvolutionFlash size={size} />
       </Animated.View>
     </CreatureFrame>
   );

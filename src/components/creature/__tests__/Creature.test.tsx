@@ -8,10 +8,11 @@ import {
   countSvgViews,
   FORMS,
   getJointStyle,
+  installFakeTimers,
   withVisibility,
 } from './animationHelpers';
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(installFakeTimers);
 
 function getFigureTranslateY() {
   return getJointStyle('figure').transform.find((operation) => 'translateY' in operation)

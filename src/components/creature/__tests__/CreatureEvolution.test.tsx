@@ -1,11 +1,11 @@
 import { render, screen } from '@testing-library/react-native';
 
 import { CreatureEvolution } from '../CreatureEvolution';
-import { advanceTime, withVisibility } from './animationHelpers';
+import { advanceTime, installFakeTimers, withVisibility } from './animationHelpers';
 
 const STEP_MS = 100;
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(installFakeTimers);
 
 /** Each stage schedules the next from an effect, so React must render between the timeouts. */
 function advanceTimeInSteps(durationMs: number) {

@@ -7,10 +7,11 @@ import {
   countSvgViews,
   FORMS,
   getJointStyle,
+  installFakeTimers,
   withVisibility,
 } from './animationHelpers';
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(installFakeTimers);
 
 function createNeckTilts({ isPlaying = true, isVisible = true } = {}) {
   return withVisibility(

@@ -7,7 +7,7 @@ interface EvolutionFlashProps {
   size: number;
 }
 
-/** The disc of light that covers the change from one form to the next. */
+/** The disc of light behind the change from one form to the next. */
 export function EvolutionFlash({ size }: EvolutionFlashProps) {
   const radius = size / 2;
   return (

@@ -41,7 +41,7 @@ export function useEvolutionStyles(hasStarted: boolean, isRevealed: boolean) {
   }));
   const flashStyle = useAnimatedStyle(() => ({
     opacity: getRamp(brightness.get(), 0.6, 1) * (1 - flashDecay.get()),
-    transform: [{ scale: 0.3 + 0.5 * brightness.get() + 0.5 * flashDecay.get() }],
+    transform: [{ scale: 0.3 + 0.65 * brightness.get() + 0.25 * flashDecay.get() }],
   }));
 
   return { oldFormStyle, whiteOverlayStyle, newFormStyle, flashStyle };

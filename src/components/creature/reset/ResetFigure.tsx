@@ -31,7 +31,7 @@ function GroundGlow({ appearance }: PartProps) {
 }
 
 function Torso({ appearance }: PartProps) {
-  const { Group, Joint, Layer } = useRenderer();
+  const { Joint, Layer } = useRenderer();
   return (
     <>
       <Joint name="torso" pivot={PELVIS}>

@@ -13,7 +13,7 @@ export const RIG = {
 } as const;
 
 export interface LimbTarget {
-  /** For an arm, the hand relative to its shoulder. For a leg, the foot relative to where it rests. */
+  /** A hand relative to its shoulder, or a foot relative to its resting position. */
   end: GridPoint;
   /**
    * Where the elbow or knee points when the limb hangs down: left at -1, right at 1, and toward the

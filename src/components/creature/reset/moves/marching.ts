@@ -5,7 +5,7 @@ import { getLimbEnd, type LimbTarget } from '../posture';
 /** `lift` raises the knee to hip height at 1. The bend is exaggerated to clear the belly. */
 function createSteppingLeg(lift: number): LimbTarget {
   'worklet';
-  return { end: [42 * lift, -26 * lift], bend: 1 + 0.8 * lift };
+  return { end: [37 * lift, -26 * lift], bend: 1 + 0.8 * lift };
 }
 
 /** `swing` moves the bent arm from behind the body at -1 to in front of it at 1. */
