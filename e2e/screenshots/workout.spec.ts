@@ -1,0 +1,96 @@
+import type { DeviceSetup } from '../../dev/deviceSetup';
+import type { RepStyle } from '../../dev/pose/generateFrames';
+import type { Exercise } from '../../src/domain/records';
+import type { TextKey } from '../../src/i18n/translator';
+import type { AppDriver } from '../support/AppDriver';
+import { captureScreenshot } from '../support/captureScreenshot';
+import { test } from '../support/fixtures';
+
+const EVOLUTION_DURATION_MS = 3_000;
+
+async function captureState(app: AppDriver, name: string, textKey: TextKey) {
+  await app.findText(app.getText(textKey)).waitFor();
+  await captureScreenshot(app, name);
+}
+
+async function openWorkout(app: AppDriver, setup: Partial<DeviceSetup> = {}) {
+  await app.loadSetup({ balanceMinutes: 4, light: 742, ...setup });
+  await app.pressLocalizedButton('titles.workout');
+}
+
+async function selectSquats(app: AppDriver) {
+  await app.phone.getByRole('radio', { name: app.getText('exercises.squat') }).click();
+}
+
+async function queueReps(app: AppDriver, exercise: Exercise, style: RepStyle, repCount: number) {
+  await app.runScript(({ device }, options) => device.camera.queueReps(options), {
+    exercise,
+    style,
+    repCount,
+  });
+}
+
+async function performFullReps(app: AppDriver, exercise: Exercise, repCount: number) {
+  await queueReps(app, exercise, 'full', repCount);
+  await app.phone.getByLabel(app.getText('workout.repCount', { count: repCount })).waitFor();
+}
+
+test('workout setup', async ({ app }) => {
+  await openWorkout(app, { hasAcceptedWorkoutDisclaimer: false });
+  await captureState(app, 'workout-disclaimer', 'healthNotice.title');
+  await app.pressLocalizedButton('healthNotice.accept');
+  await captureState(app, 'workout-setup-pushups', 'workout.placement.pushup');
+  await selectSquats(app);
+  await captureState(app, 'workout-setup-squats', 'workout.placement.squat');
+});
+
+for (const status of ['denied', 'unavailable'] as const) {
+  test(`workout camera ${status}`, async ({ app }) => {
+    await openWorkout(app, { cameraPermission: status });
+    await app.pressLocalizedButton('workout.start');
+    await captureState(app, `workout-camera-${status}`, `workout.camera.${status}.title`);
+  });
+}
+
+test('workout without a body', async ({ app }) => {
+  await openWorkout(app);
+  await app.pressLocalizedButton('workout.start');
+  await captureState(app, 'workout-finding-body', 'workout.cues.searching');
+  await captureState(app, 'workout-no-body', 'workout.cues.noBody');
+});
+
+test('workout with push-ups', async ({ app }) => {
+  await openWorkout(app);
+  await app.pressLocalizedButton('workout.start');
+  await performFullReps(app, 'pushup', 3);
+  await captureState(app, 'workout-counting', 'workout.cues.fullRep');
+  await queueReps(app, 'pushup', 'shallow', 1);
+  await captureState(app, 'workout-partial-rep', 'workout.cues.partialRep');
+  await app.pressPanelButton('Faults', 'Camera fails');
+  await captureState(app, 'workout-interrupted', 'workout.cues.interrupted');
+  await app.pressLocalizedButton('workout.finish');
+  await captureState(app, 'summary-plain', 'sessionSummary.title');
+});
+
+test('workout with squats that reach a new form', async ({ app }) => {
+  await openWorkout(app, { light: 998 });
+  await selectSquats(app);
+  await app.pressLocalizedButton('workout.start');
+  await queueReps(app, 'squat', 'full', 0);
+  await captureState(app, 'workout-in-position', 'workout.cues.inPosition');
+  await performFullReps(app, 'squat', 3);
+  await captureState(app, 'workout-new-form', 'workout.newForm');
+  await app.pressLocalizedButton('workout.finish');
+  await app.page.waitForTimeout(EVOLUTION_DURATION_MS);
+  await captureState(app, 'summary-evolution', 'sessionSummary.fullReps.squat');
+});
+
+test('workout from the Shield', async ({ app }) => {
+  await app.loadSetup({ light: 90 });
+  await app.pressPanelButton('Open', 'Glimpse');
+  await app.pressLocalizedButton('shield.workoutButton');
+  await app.pressLocalizedButton('workout.start');
+  await performFullReps(app, 'pushup', 2);
+  await app.pressLocalizedButton('workout.finish');
+  await captureState(app, 'summary-from-shield', 'sessionSummary.title');
+});

@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+
+import { CurrentCreature } from '../../components/CurrentCreature';
+import { HeroMessage } from '../../components/HeroMessage';
+import { IconTile } from '../../components/IconTile';
+import { NightScreen } from '../../components/NightScreen';
+import { PillButton } from '../../components/PillButton';
+import { TopBar } from '../../components/TopBar';
+import { useAsyncHandler } from '../../hooks/useAsyncHandler';
+import { useTranslator } from '../../i18n/useTranslator';
+import { useServices } from '../../services/ServicesContext';
+import { spacing } from '../../theme/layout';
+
+interface CameraNoticeProps {
+  status: 'denied' | 'unavailable';
+  onClose: () => void;
+}
+
+const CREATURE_SIZE = 240;
+const BADGE_SIZE = 56;
+
+export function CameraNotice({ status, onClose }: CameraNoticeProps) {
+  const { getText } = useTranslator();
+  const { system } = useServices();
+  const [openSettings] = useAsyncHandler(() => system.openSettings());
+  const buttons = {
+    denied: { title: getText('common.openSystemSettings'), onPress: openSettings },
+    unavailable: { title: getText('workout.camera.leave'), onPress: onClose },
+  };
+  return (
+    <NightScreen
+      topBar={<TopBar title={getText('titles.workout')} onClose={onClose} />}
+      actions={<PillButton {...buttons[status]} />}
+    >
+      <HeroMessage
+        illustration={
+          <View>
+            <CurrentCreature size={CREATURE_SIZE} />
+            <View style={styles.badge}>
+              <IconTile name="videocam-off" color="coral" size={BADGE_SIZE} />
+            </View>
+          </View>
+        }
+        title={getText(`workout.camera.${status}.title`)}
+        message={getText(`workout.camera.${status}.message`)}
+      />
+    </NightScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { position: 'absolute', left: spacing.lg, bottom: spacing.lg },
+});

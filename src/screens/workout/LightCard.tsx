@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Creature } from '../../components/creature/Creature';
+import { ProgressBar } from '../../components/ProgressBar';
+import { getFormProgress } from '../../domain/creature';
+import { describeCreature, describeRemainingLight } from '../../i18n/creatureTexts';
+import { useTranslator } from '../../i18n/useTranslator';
+import { useAppState } from '../../store/StoreContext';
+import { fixedColors } from '../../theme/colors';
+import { spacing } from '../../theme/layout';
+
+interface LightCardProps {
+  addedLight: number;
+  repCount: number;
+}
+
+const CREATURE_SIZE = 68;
+
+/** The creature, filling with this workout's light. It keeps its form until the evolution plays. */
+export function LightCard({ addedLight, repCount }: LightCardProps) {
+  const translator = useTranslator();
+  // Finishing adds `addedLight` to the stored creature while this card is still on screen.
+  const [{ form, light: initialLight }] = useState(useAppState(({ data }) => data.creature));
+  const progress = getFormProgress(initialLight + addedLight);
+  const hasNewForm = progress.form > form;
+  const fraction = hasNewForm ? 1 : progress.fraction;
+
+  return (
+    <Card style={styles.card}>
+      <Creature
+        form={form}
+        size={CREATURE_SIZE}
+        progress={fraction}
+        reactionCount={repCount}
+        label={describeCreature(translator, form)}
+      />
+      <View style={styles.details}>
+        <View style={styles.labels}>
+          <AppText variant="subheadStrong" isTabular>
+            {translator.getText('workout.addedLight', { light: addedLight })}
+          </AppText>
+          <AppText variant="subhead" color={hasNewForm ? 'highlight' : 'secondaryText'} isTabular>
+            {hasNewForm
+              ? translator.getText('workout.newForm')
+              : describeRemainingLight(translator, progress)}
+          </AppText>
+        </View>
+        <ProgressBar fraction={fraction} label={translator.getText('creature.progress')} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+    paddingLeft: spacing.sm,
+    backgroundColor: fixedColors.opaqueNightFill,
+  },
+  details: { flex: 1, gap: spacing.sm, paddingVertical: spacing.sm },
+  labels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});

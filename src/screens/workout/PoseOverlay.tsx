@@ -1,0 +1,74 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
+
+import { JOINT_NAMES, type JointName } from '../../domain/pose';
+import type { PreviewPose } from '../../domain/previewGeometry';
+import type { Exercise } from '../../domain/records';
+import { fixedColors } from '../../theme/colors';
+import { BoneLine, HeadRing, JointDot } from './overlayShapes';
+
+interface PoseOverlayProps {
+  exercise: Exercise;
+  pose: SharedValue<PreviewPose>;
+}
+
+const BONES: [JointName, JointName][] = [
+  ['leftShoulder', 'rightShoulder'],
+  ['leftHip', 'rightHip'],
+  ['leftShoulder', 'leftHip'],
+  ['rightShoulder', 'rightHip'],
+  ['leftHip', 'leftKnee'],
+  ['rightHip', 'rightKnee'],
+  ['leftKnee', 'leftAnkle'],
+  ['rightKnee', 'rightAnkle'],
+  ['leftShoulder', 'leftElbow'],
+  ['rightShoulder', 'rightElbow'],
+  ['leftElbow', 'leftWrist'],
+  ['rightElbow', 'rightWrist'],
+];
+
+const BODY_JOINTS = JOINT_NAMES.filter((jointName) => jointName !== 'nose');
+
+const WORKING_JOINTS: Record<Exercise, JointName[]> = {
+  pushup: ['leftShoulder', 'rightShoulder', 'leftElbow', 'rightElbow', 'leftWrist', 'rightWrist'],
+  squat: ['leftHip', 'rightHip', 'leftKnee', 'rightKnee', 'leftAnkle', 'rightAnkle'],
+};
+
+/**
+ * The body in white, with the working limbs in amber. Each part is a view that a transform moves,
+ * because iOS redraws an animated SVG on the CPU.
+ */
+export const PoseOverlay = memo(function PoseOverlay({ exercise, pose }: PoseOverlayProps) {
+  function getPartColor(...jointNames: JointName[]): string {
+    const isWorking = jointNames.every((jointName) => WORKING_JOINTS[exercise].includes(jointName));
+    return isWorking ? fixedColors.amber : fixedColors.white;
+  }
+
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
+      {BONES.map(([startName, endName]) => (
+        <BoneLine
+          key={`${startName}-${endName}`}
+          pose={pose}
+          startName={startName}
+          endName={endName}
+          color={getPartColor(startName, endName)}
+        />
+      ))}
+      {BODY_JOINTS.map((jointName) => (
+        <JointDot
+          key={jointName}
+          pose={pose}
+          jointName={jointName}
+          color={getPartColor(jointName)}
+        />
+      ))}
+      <HeadRing pose={pose} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  overlay: { overflow: 'hidden', pointerEvents: 'none' },
+});

@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { useTranslator } from '../../i18n/useTranslator';
+import { fixedColors } from '../../theme/colors';
+import { corners, spacing } from '../../theme/layout';
+
+interface RepReadoutProps {
+  repCount: number;
+  minutes: number;
+}
+
+export function RepReadout({ repCount, minutes }: RepReadoutProps) {
+  const { getText, formatNumber } = useTranslator();
+  return (
+    <View style={styles.readout}>
+      <View accessible aria-label={getText('workout.repCount', { count: repCount })}>
+        <AppText variant="repCount" isCentered isTabular>
+          {formatNumber(repCount)}
+        </AppText>
+      </View>
+      <View style={styles.minutes}>
+        <AppText variant="smallTitle" color="highlight" isTabular>
+          {getText('common.addedMinutes', { minutes })}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  readout: { flexGrow: 1 },
+  minutes: {
+    ...corners.pill,
+    alignSelf: 'center',
+    marginTop: -spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    backgroundColor: fixedColors.ink,
+  },
+});
