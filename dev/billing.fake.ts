@@ -14,6 +14,7 @@ export const SCRIPTED_OUTCOMES = [
   'badCode',
   'cancelled',
   'pending',
+  'unverified',
 ] as const;
 export type ScriptedOutcome = (typeof SCRIPTED_OUTCOMES)[number];
 
@@ -21,9 +22,11 @@ type PurchaseSource = NonNullable<Entitlement['source']>;
 
 interface FakeBillingState {
   outcome: ScriptedOutcome;
+  plans: Plan[];
   /** The purchase that the App Store has on record. */
   purchase: Entitlement | null;
   redeemedCodes: string[];
+  hasShownSubscriptionSheet: boolean;
 }
 
 const SAMPLE_PLANS: Plan[] = [
@@ -51,8 +54,10 @@ export function createProEntitlement(source: PurchaseSource, now: Date): Entitle
 export function createFakeBilling(clock: Clock, initialOutcome: ScriptedOutcome) {
   const store = createStore<FakeBillingState>(() => ({
     outcome: initialOutcome,
+    plans: SAMPLE_PLANS,
     purchase: null,
     redeemedCodes: [],
+    hasShownSubscriptionSheet: false,
   }));
   const updateCount = createStore(() => 0);
 
@@ -88,8 +93,8 @@ export function createFakeBilling(clock: Clock, initialOutcome: ScriptedOutcome)
 
   const billing: Billing = {
     async getPlans() {
-      if (store.getState().outcome === 'offline') throw new Error('Simulated network error');
-      return SAMPLE_PLANS;
+      if ((await waitForResponse()) === 'offline') throw new Error('Simulated network error');
+      return store.getState().plans;
     },
     buy: (planId: PlanId) => completePurchase(planId),
     redeem(code) {
@@ -100,7 +105,7 @@ export function createFakeBilling(clock: Clock, initialOutcome: ScriptedOutcome)
       (await waitForResponse()) === 'cancelled' ? { status: 'cancelled' } : readEntitlement(),
     currentEntitlement: async () => readEntitlement(),
     addUpdateListener: (listener) => updateCount.subscribe(listener),
-    showManageSubscriptions: () => Promise.resolve(),
+    showManageSubscriptions: async () => store.setState({ hasShownSubscriptionSheet: true }),
   };
 
   return {

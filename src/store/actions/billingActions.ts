@@ -6,12 +6,10 @@ import { tryOperation, type Runtime } from '../runtime';
 import { runTransaction } from '../transaction';
 import { savePickedItems } from './selectionActions';
 
-export const BILLING_TIMEOUT_MS = 20_000;
-
-export type BillingOutcome = 'pro' | 'noPurchase' | 'timeout' | PurchaseFailure;
+export type BillingOutcome = 'pro' | 'noPurchase' | PurchaseFailure;
 
 export function createBillingActions(runtime: Runtime) {
-  const { billing, clock } = runtime.services;
+  const { billing } = runtime.services;
   /** Increases with each check and each stored entitlement, to detect an outdated answer. */
   let entitlementRevision = 0;
 
@@ -30,14 +28,6 @@ export function createBillingActions(runtime: Runtime) {
     return result.entitlement.tier === 'pro' ? 'pro' : 'noPurchase';
   }
 
-  /** The timeout ends only the wait. A result that arrives later is still applied. */
-  function waitForOutcome(request: Promise<BillingResult>): Promise<BillingOutcome> {
-    return new Promise((resolve, reject) => {
-      const cancelTimer = clock.startTimer(() => resolve('timeout'), BILLING_TIMEOUT_MS);
-      request.then(applyBillingResult).finally(cancelTimer).then(resolve, reject);
-    });
-  }
-
   /** Applies what the App Store confirms. Without an answer, the stored entitlement stays in force. */
   async function refreshEntitlement(): Promise<void> {
     entitlementRevision += 1;
@@ -49,9 +39,9 @@ export function createBillingActions(runtime: Runtime) {
   }
 
   return {
-    buyPlan: (planId: PlanId) => waitForOutcome(billing.buy(planId)),
-    redeemCode: (code: string) => waitForOutcome(billing.redeem(normalizeOfferCode(code))),
-    restorePurchases: () => waitForOutcome(billing.restore()),
+    buyPlan: (planId: PlanId) => billing.buy(planId).then(applyBillingResult),
+    redeemCode: (code: string) => billing.redeem(normalizeOfferCode(code)).then(applyBillingResult),
+    restorePurchases: () => billing.restore().then(applyBillingResult),
     refreshEntitlement,
   };
 }

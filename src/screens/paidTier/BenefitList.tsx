@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { useTranslator } from '../../i18n/useTranslator';
+import { spacing } from '../../theme/layout';
+import { usePalette } from '../../theme/usePalette';
+
+const BENEFITS = ['apps', 'reset', 'privacy'] as const;
+
+export function BenefitList() {
+  const { getText } = useTranslator();
+  const palette = usePalette();
+  return (
+    <View style={styles.list}>
+      {BENEFITS.map((benefit) => (
+        <View key={benefit} style={styles.benefit}>
+          <Icon name="checkmark-circle" size={20} color={palette.highlight} />
+          <AppText style={styles.label}>{getText(`paidTier.benefits.${benefit}`)}</AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { alignSelf: 'center', maxWidth: '100%', gap: spacing.sm },
+  benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+
+import { PillButton } from '../../components/PillButton';
+import { normalizeOfferCode } from '../../domain/entitlement';
+import { useTranslator } from '../../i18n/useTranslator';
+import type { BillingOutcome } from '../../store/actions/billingActions';
+import { useActions } from '../../store/StoreContext';
+import { spacing } from '../../theme/layout';
+import { BillingNotice } from './BillingNotice';
+import { CodeField } from './CodeField';
+import { PaidTierLayout } from './PaidTierLayout';
+import { useAppStoreRequest } from './useAppStoreRequest';
+import { useIsOnline } from './useIsOnline';
+
+interface CodeEntryProps {
+  onShowPlans: () => void;
+}
+
+export function CodeEntry({ onShowPlans }: CodeEntryProps) {
+  const { getText } = useTranslator();
+  const { redeemCode } = useActions();
+  const isOnline = useIsOnline();
+  const { startRequest, isInProgress, result } = useAppStoreRequest<BillingOutcome>();
+  const [code, setCode] = useState('');
+  const canSubmit = isOnline && normalizeOfferCode(code) !== '';
+  const idleTitle = getText(result === 'timeout' ? 'common.tryAgain' : 'paidTier.code.submit');
+
+  function submitCode(): void {
+    if (canSubmit) startRequest(() => redeemCode(code));
+  }
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <PaidTierLayout
+        title={getText('paidTier.redeemCode')}
+        message={getText('paidTier.code.message')}
+        actions={
+          <>
+            <PillButton
+              title={isInProgress ? getText('paidTier.inProgress') : idleTitle}
+              isLoading={isInProgress}
+              isDisabled={!canSubmit}
+              onPress={submitCode}
+            />
+            <PillButton
+              title={getText('paidTier.code.showPlans')}
+              variant="plain"
+              isCompact
+              onPress={onShowPlans}
+            />
+          </>
+        }
+      >
+        <View style={styles.form}>
+          <CodeField
+            code={code}
+            hasError={result === 'badCode'}
+            onChange={setCode}
+            onSubmit={submitCode}
+          />
+          <BillingNotice outcome={result} isOnline={isOnline} />
+        </View>
+      </PaidTierLayout>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  form: { gap: spacing.sm },
+});

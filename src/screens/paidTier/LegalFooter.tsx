@@ -1,0 +1,63 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { PressableScale } from '../../components/PressableScale';
+import { useAsyncHandler } from '../../hooks/useAsyncHandler';
+import { useTranslator } from '../../i18n/useTranslator';
+import { useStackNavigation } from '../../navigation/routes';
+import type { Plan } from '../../services/billing';
+import { useServices } from '../../services/ServicesContext';
+import { sizes, spacing } from '../../theme/layout';
+
+const STANDARD_EULA_URL = 'https://www.apple.com/legal/internet-services/itunes/dev/stdeula/';
+
+interface LegalFooterProps {
+  /** The plan whose renewal terms are shown above the links. */
+  plan?: Plan;
+}
+
+export function LegalFooter({ plan }: LegalFooterProps) {
+  const { getText } = useTranslator();
+  const { system } = useServices();
+  const navigation = useStackNavigation();
+  const [openTerms] = useAsyncHandler(() => system.openUrl(STANDARD_EULA_URL));
+  return (
+    <View style={styles.footer}>
+      {plan && (
+        <AppText variant="footnote" color="secondaryText" isCentered>
+          {getText(`paidTier.plans.${plan.id}.terms`, { price: plan.displayPrice })}
+        </AppText>
+      )}
+      <View style={styles.links}>
+        <LegalLink title={getText('paidTier.terms')} onPress={openTerms} />
+        <LegalLink
+          title={getText('titles.privacy')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
+      </View>
+    </View>
+  );
+}
+
+interface LegalLinkProps {
+  title: string;
+  onPress: () => void;
+}
+
+function LegalLink({ title, onPress }: LegalLinkProps) {
+  return (
+    <PressableScale role="link" onPress={onPress} style={styles.link}>
+      <AppText variant="footnote" color="secondaryText" style={styles.linkTitle}>
+        {title}
+      </AppText>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The touch targets above and below already supply the vertical spacing.
+  footer: { marginTop: -spacing.xs, marginBottom: -spacing.md },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  link: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.md },
+  linkTitle: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,75 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { CurrentCreature } from '../../components/CurrentCreature';
+import { NightScreen } from '../../components/NightScreen';
+import { TopBar } from '../../components/TopBar';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useStackNavigation } from '../../navigation/routes';
+import { sizes, spacing } from '../../theme/layout';
+
+interface PaidTierLayoutProps {
+  title: string;
+  message?: string;
+  actions: ReactNode;
+  children: ReactNode;
+}
+
+const MIN_CREATURE_SIZE = 64;
+const MAX_CREATURE_SIZE = 290;
+
+/** The frame of every Paid Tier view: the close button, the creature and a title. */
+export function PaidTierLayout({ title, message, actions, children }: PaidTierLayoutProps) {
+  const navigation = useStackNavigation();
+  const isLargeText = useIsLargeText();
+  return (
+    <NightScreen
+      topBar={
+        <View style={!isLargeText && styles.overlappingBar}>
+          <TopBar onClose={navigation.goBack} />
+        </View>
+      }
+      actions={actions}
+      contentStyle={styles.content}
+    >
+      <View style={styles.header}>
+        <FlexibleCreature />
+        <AppText role="heading" variant="largeTitle" isCentered>
+          {title}
+        </AppText>
+        {message && (
+          <AppText color="secondaryText" isCentered style={styles.message}>
+            {message}
+          </AppText>
+        )}
+      </View>
+      {children}
+    </NightScreen>
+  );
+}
+
+/** Fills the height that the other views leave, so that it never pushes a control off the screen. */
+function FlexibleCreature() {
+  const [availableHeight, setAvailableHeight] = useState(0);
+  const size = Math.min(Math.floor(availableHeight), MAX_CREATURE_SIZE);
+  return (
+    <View
+      style={styles.creatureArea}
+      onLayout={(event) => setAvailableHeight(event.nativeEvent.layout.height)}
+    >
+      <View style={[StyleSheet.absoluteFill, styles.creature]}>
+        {size >= MIN_CREATURE_SIZE && <CurrentCreature size={size} expression="happy" />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlappingBar: { zIndex: 1, marginBottom: -(sizes.touchTarget + spacing.sm) },
+  content: { gap: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  header: { flexGrow: 1 },
+  message: { marginVertical: spacing.sm },
+  creatureArea: { flexGrow: 1 },
+  creature: { alignItems: 'center', justifyContent: 'flex-end' },
+});

@@ -1,0 +1,58 @@
+import { useState } from 'react';
+
+import type { PlanId } from '../../domain/records';
+import { useTranslator } from '../../i18n/useTranslator';
+import { BenefitList } from './BenefitList';
+import { LegalFooter } from './LegalFooter';
+import { PaidTierLayout } from './PaidTierLayout';
+import { PlanList } from './PlanList';
+import { PlanLoadFailure } from './PlanLoadFailure';
+import { PlanSkeleton } from './PlanSkeleton';
+import { PurchaseControls } from './PurchaseControls';
+import { useIsOnline } from './useIsOnline';
+import { usePlans } from './usePlans';
+import { usePurchase } from './usePurchase';
+
+interface PlanOfferProps {
+  onEnterCode: () => void;
+}
+
+export function PlanOffer({ onEnterCode }: PlanOfferProps) {
+  const { getText } = useTranslator();
+  const isOnline = useIsOnline();
+  const purchase = usePurchase();
+  const { plans, hasFailed, loadPlans } = usePlans(isOnline);
+  const [selectedPlanId, setSelectedPlanId] = useState<PlanId | null>(null);
+  const selectedPlan = plans.find(({ id }) => id === selectedPlanId) ?? plans[0];
+
+  const placeholder = hasFailed ? <PlanLoadFailure isOnline={isOnline} /> : <PlanSkeleton />;
+  return (
+    <PaidTierLayout
+      title={getText('titles.paidTier')}
+      actions={
+        <>
+          <PurchaseControls
+            plan={selectedPlan}
+            purchase={purchase}
+            isOnline={isOnline}
+            onReloadPlans={hasFailed && isOnline ? loadPlans : undefined}
+            onEnterCode={onEnterCode}
+          />
+          <LegalFooter plan={selectedPlan} />
+        </>
+      }
+    >
+      <BenefitList />
+      {selectedPlan ? (
+        <PlanList
+          plans={plans}
+          selectedPlanId={selectedPlan.id}
+          isDisabled={purchase.activeRequest !== null}
+          onSelect={setSelectedPlanId}
+        />
+      ) : (
+        placeholder
+      )}
+    </PaidTierLayout>
+  );
+}
