@@ -1,3 +1,40 @@
+import { useState } from 'react';
+
+import { GroupedScreen } from '../../components/GroupedScreen';
+import { exceedsTierLimit, isKeptItemChoicePending } from '../../domain/selection';
+import { useAppState } from '../../store/StoreContext';
+import { ClearSelectionRow } from './ClearSelectionRow';
+import { ItemKindGuide } from './ItemKindGuide';
+import { KeptItemChoice } from './KeptItemChoice';
+import { PickerCard } from './PickerCard';
+import { SelectionList } from './SelectionList';
+
 export function AppPickerScreen() {
-  return null;
+  const selection = useAppState((state) => state.data.lockSelection);
+  const tier = useAppState((state) => state.data.entitlement.tier);
+  const [isChangingKeptItem, setIsChangingKeptItem] = useState(false);
+  // A revocation voids the tokens, so iOS can no longer draw their labels.
+  const hasValidItems = selection !== null && !selection.isRevoked;
+  const isChoosingKeptItem = isChangingKeptItem || isKeptItemChoicePending(selection, tier);
+
+  if (hasValidItems && isChoosingKeptItem && exceedsTierLimit(selection, tier)) {
+    return <KeptItemChoice selection={selection} onDone={() => setIsChangingKeptItem(false)} />;
+  }
+
+  return (
+    <GroupedScreen>
+      {/* The key discards the card's notice once the selection is replaced or cleared. */}
+      <PickerCard key={selection?.id} />
+      {hasValidItems ? (
+        <SelectionList
+          selection={selection}
+          tier={tier}
+          onChangeKeptItem={() => setIsChangingKeptItem(true)}
+        />
+      ) : (
+        <ItemKindGuide tier={tier} />
+      )}
+      {selection && <ClearSelectionRow />}
+    </GroupedScreen>
+  );
 }

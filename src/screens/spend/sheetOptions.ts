@@ -3,5 +3,6 @@ import type { NativeStackNavigationOptions } from '@react-navigation/native-stac
 export const SPEND_SHEET_OPTIONS: NativeStackNavigationOptions = {
   headerShown: false,
   presentation: 'formSheet',
+  sheetAllowedDetents: 'fitToContents',
   sheetGrabberVisible: true,
 };

@@ -1,0 +1,32 @@
+import { ListRow } from '../../components/ListRow';
+import { ListSection } from '../../components/ListSection';
+import { useAsyncHandler } from '../../hooks/useAsyncHandler';
+import { useTranslator } from '../../i18n/useTranslator';
+import { useServices } from '../../services/ServicesContext';
+import { useActions } from '../../store/StoreContext';
+
+export function ClearSelectionRow() {
+  const { getText } = useTranslator();
+  const { alerts } = useServices();
+  const { clearSelection } = useActions();
+
+  const [confirmClearing] = useAsyncHandler(async () => {
+    const isConfirmed = await alerts.requestConfirmation({
+      title: getText('appPicker.clear.title'),
+      message: getText('appPicker.clear.message'),
+      confirmLabel: getText('appPicker.clear.confirm'),
+      cancelLabel: getText('common.cancel'),
+    });
+    if (isConfirmed) await clearSelection();
+  });
+
+  return (
+    <ListSection>
+      <ListRow
+        title={getText('appPicker.clear.action')}
+        titleColor="danger"
+        onPress={confirmClearing}
+      />
+    </ListSection>
+  );
+}

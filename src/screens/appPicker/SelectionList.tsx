@@ -1,0 +1,63 @@
+import { AppText } from '../../components/AppText';
+import { ListRow } from '../../components/ListRow';
+import { ListSection } from '../../components/ListSection';
+import type { LockSelection, Tier } from '../../domain/records';
+import { getLockedItemIndexes } from '../../domain/selection';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useTranslator } from '../../i18n/useTranslator';
+import { ItemRow } from './ItemRow';
+
+interface SelectionListProps {
+  selection: LockSelection;
+  tier: Tier;
+  onChangeKeptItem: () => void;
+}
+
+/** The saved items. After a lapse, those that are no longer locked are in a section of their own. */
+export function SelectionList({ selection, tier, onChangeKeptItem }: SelectionListProps) {
+  const { getText } = useTranslator();
+  const isLargeText = useIsLargeText();
+
+  const rows = selection.itemKinds.map((kind, itemIndex) => (
+    <ItemRow
+      key={itemIndex}
+      token={selection.opaqueTokenData}
+      itemIndex={itemIndex}
+      accessory={
+        !isLargeText && (
+          <AppText color="secondaryText">{getText(`appPicker.kinds.${kind}.name`)}</AppText>
+        )
+      }
+    />
+  ));
+  const lockedIndexes = getLockedItemIndexes(selection, tier);
+  const lockedRows = rows.filter((_, itemIndex) => lockedIndexes.includes(itemIndex));
+  const pausedRows = rows.filter((_, itemIndex) => !lockedIndexes.includes(itemIndex));
+  const hasPausedItems = pausedRows.length > 0;
+
+  return (
+    <>
+      <ListSection
+        header={getText('appPicker.selectionHeader')}
+        footer={hasPausedItems ? undefined : getText(`appPicker.tierNotes.${tier}`)}
+      >
+        {lockedRows}
+        {hasPausedItems && (
+          <ListRow
+            title={getText('appPicker.paused.change')}
+            titleColor="tint"
+            onPress={onChangeKeptItem}
+          />
+        )}
+      </ListSection>
+      {hasPausedItems && (
+        <ListSection
+          header={getText('appPicker.paused.header')}
+          footer={getText('appPicker.paused.footer')}
+        >
+          {pausedRows}
+        </ListSection>
+      )}
+    </>
+  );
+}

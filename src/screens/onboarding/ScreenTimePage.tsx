@@ -1,0 +1,44 @@
+import { HeroMessage } from '../../components/HeroMessage';
+import { IconTile } from '../../components/IconTile';
+import { InlineNotice } from '../../components/InlineNotice';
+import { PillButton } from '../../components/PillButton';
+import { useAuthorizationRequest } from '../../hooks/useAuthorizationRequest';
+import { useTranslator } from '../../i18n/useTranslator';
+import { sizes } from '../../theme/layout';
+import { OnboardingFeatures } from './OnboardingFeatures';
+import { OnboardingPage } from './OnboardingPage';
+
+interface ScreenTimePageProps {
+  onContinue: () => void;
+  onSkip: () => void;
+}
+
+export function ScreenTimePage({ onContinue, onSkip }: ScreenTimePageProps) {
+  const { getText } = useTranslator();
+  const { startRequest, hasRequested, refusal } = useAuthorizationRequest(onContinue);
+
+  const actions = (
+    <>
+      <PillButton
+        title={getText(hasRequested ? 'common.retry' : 'common.continue')}
+        onPress={startRequest}
+      />
+      <PillButton title={getText('common.notNow')} variant="plain" onPress={onSkip} />
+    </>
+  );
+
+  return (
+    <OnboardingPage name="screenTime" actions={actions}>
+      <HeroMessage
+        illustration={<IconTile name="hourglass" color="violet" size={sizes.heroIconTile} />}
+        title={getText(refusal ? 'onboarding.refused.title' : 'onboarding.screenTime.title')}
+        message={getText('onboarding.screenTime.message')}
+      />
+      {refusal ? (
+        <InlineNotice tone="info" message={getText(`authorizationRefusals.${refusal}`)} />
+      ) : (
+        <OnboardingFeatures names={['selection', 'privacy', 'control']} />
+      )}
+    </OnboardingPage>
+  );
+}

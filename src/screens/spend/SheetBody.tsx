@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { IconButton } from '../../components/IconButton';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useTranslator } from '../../i18n/useTranslator';
+import { spacing } from '../../theme/layout';
+
+interface SheetBodyProps {
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * The root of a `fitToContents` sheet. react-native-screens takes the sheet's height from the
+ * content, up to the screen's height, and then resizes the screen's first child to the sheet if it
+ * is a ScrollView. So the ScrollView has no wrapper and no `flex: 1`, and stays mounted.
+ */
+export function SheetBody({ onClose, children }: SheetBodyProps) {
+  const { getText } = useTranslator();
+  const isLargeText = useIsLargeText();
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      contentInsetAdjustmentBehavior="automatic"
+      contentContainerStyle={styles.scrollContent}
+    >
+      <View style={styles.content}>
+        <View style={isLargeText ? styles.closeRow : styles.closeCorner}>
+          <IconButton icon="close" label={getText('common.close')} onPress={onClose} />
+        </View>
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollContent: { flexGrow: 1, justifyContent: 'center' },
+  content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xxl },
+  closeRow: { alignSelf: 'flex-end' },
+  closeCorner: { position: 'absolute', top: spacing.lg, right: spacing.lg, zIndex: 1 },
+});

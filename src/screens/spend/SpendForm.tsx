@@ -1,0 +1,72 @@
+import { useState } from 'react';
+
+import { InlineNotice } from '../../components/InlineNotice';
+import { ListRow } from '../../components/ListRow';
+import { ListSection } from '../../components/ListSection';
+import { PillButton } from '../../components/PillButton';
+import type { Wallet } from '../../domain/records';
+import {
+  getOpenWindow,
+  quoteSpend,
+  SPEND_CHOICES,
+  type SpendChoice,
+  type SpendQuote,
+} from '../../domain/wallet';
+import { useTranslator } from '../../i18n/useTranslator';
+import { formatEndTime } from './formatEndTime';
+import { SheetTitle } from './SheetTitle';
+import { SpendOptions } from './SpendOptions';
+
+interface SpendFormProps {
+  wallet: Wallet;
+  now: Date;
+  failure: 'saveFailed' | 'unlockFailed' | null;
+  isSpending: boolean;
+  onConfirm: (choice: SpendChoice) => void;
+}
+
+/** Names the limit that capped `choice`, or else the note about refunds. */
+function getNoteName(choice: SpendChoice, { minutes, remainingBalance }: SpendQuote) {
+  const isCapped = choice === 'all' ? remainingBalance > 0 : minutes < choice;
+  if (!isCapped) return 'refund';
+  return remainingBalance > 0 ? 'windowLimit' : 'balanceLimit';
+}
+
+export function SpendForm({ wallet, now, failure, isSpending, onConfirm }: SpendFormProps) {
+  const translator = useTranslator();
+  const { getText } = translator;
+  const [choice, setChoice] = useState<SpendChoice>(SPEND_CHOICES[0]);
+  const quote = quoteSpend(wallet, choice, now);
+  const mode = getOpenWindow(wallet, now) ? 'extend' : 'open';
+
+  return (
+    <>
+      <SheetTitle
+        title={getText(`spend.${mode}.title`)}
+        subtitle={getText('spend.balance', { count: wallet.balanceMinutes })}
+      />
+      <SpendOptions
+        selectedChoice={choice}
+        balanceMinutes={wallet.balanceMinutes}
+        onSelect={setChoice}
+      />
+      <ListSection footer={getText(`spend.notes.${getNoteName(choice, quote)}`)}>
+        <ListRow
+          title={getText('spend.endTime')}
+          value={formatEndTime(translator, quote.endsAt, now)}
+        />
+        <ListRow
+          title={getText('spend.remainingBalance')}
+          value={getText('common.minutes', { minutes: quote.remainingBalance })}
+        />
+      </ListSection>
+      {failure && <InlineNotice message={getText(`spend.failures.${failure}`)} />}
+      <PillButton
+        title={getText(`spend.${mode}.confirm`, { count: quote.minutes })}
+        icon={mode === 'extend' ? 'add' : 'lock-open'}
+        isLoading={isSpending}
+        onPress={() => onConfirm(choice)}
+      />
+    </>
+  );
+}
