@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { appStoreBilling } from '../../../modules/app-store-billing/src';
 import type { Services } from '../services';
@@ -39,6 +40,7 @@ export function createDeviceServices(): Services {
     storage: AsyncStorage,
     LockedItemLabel,
     PoseCamera,
+    SafeAreaProvider,
     TimePicker,
   };
 }

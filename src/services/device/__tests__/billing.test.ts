@@ -1,7 +1,8 @@
 import { EventEmitter } from 'node:events';
 
+import { createFakeLifecycle, createFakeSystem } from '../../../../dev/system.fake';
 import fixture from '../../../../test/fixtures/appStoreBilling.json';
-import type { LifecycleState, System } from '../../system';
+import type { LifecycleState } from '../../system';
 import { createDeviceBilling } from '../billing';
 import { deviceClock } from '../clock';
 
@@ -10,16 +11,10 @@ const NOW = '2027-02-01T10:00:00.000Z';
 
 function createTestBilling({ isOnline = true } = {}) {
   const events = new EventEmitter();
-  let lifecycleState: LifecycleState = 'active';
-
-  function addListener(eventName: string, listener: (state: LifecycleState) => void) {
-    events.on(eventName, listener);
-    return () => void events.off(eventName, listener);
-  }
+  const lifecycle = createFakeLifecycle();
 
   async function setLifecycleState(state: LifecycleState) {
-    lifecycleState = state;
-    events.emit('lifecycle', state);
+    lifecycle.setState(state);
     await jest.advanceTimersByTimeAsync(0);
   }
 
@@ -31,17 +26,17 @@ function createTestBilling({ isOnline = true } = {}) {
     getAppStoreId: jest.fn().mockResolvedValue('1234567890'),
     presentCodeSheet: jest.fn(),
     showManageSubscriptions: jest.fn(),
-    addListener: (name: string, listener: () => void) => ({ remove: addListener(name, listener) }),
+    addListener(eventName: string, listener: () => void) {
+      events.on(eventName, listener);
+      return { remove: () => events.off(eventName, listener) };
+    },
   };
-  const openUrl = jest.fn().mockResolvedValue(undefined);
+  const openUrl = jest.fn(async (_url: string) => lifecycle.setState('background'));
   const billing = createDeviceBilling(appStore, {
     clock: deviceClock,
-    lifecycle: {
-      getState: () => lifecycleState,
-      addStateListener: (listener) => addListener('lifecycle', listener),
-    },
+    lifecycle,
     network: { isOnline: async () => isOnline, addOnlineListener: jest.fn() },
-    system: { openUrl } as unknown as System,
+    system: { ...createFakeSystem(['en-US']), openUrl },
   });
 
   /** Returns a mock that receives the result of `redeem`. */
@@ -138,7 +133,6 @@ describe('redeem', () => {
   it('resolves only after the user returns', async () => {
     const { startRedeem, setLifecycleState, events } = createTestBilling();
     const onResult = await startRedeem();
-    await setLifecycleState('background');
     events.emit('onTransactionUpdate');
     await jest.advanceTimersByTimeAsync(60_000);
     expect(onResult).not.toHaveBeenCalled();

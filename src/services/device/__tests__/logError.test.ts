@@ -13,5 +13,7 @@ it.each([
 
   logError('applyLock', error);
 
-  expect(consoleError).toHaveBeenLastCalledWith(`applyLock failed: ${expectedText}`);
+  expect(consoleError).toHaveBeenCalledWith(`applyLock failed: ${expectedText}`);
+  // The global setup fails a test that leaves a console error.
+  consoleError.mockClear();
 });
