@@ -1,0 +1,81 @@
+import { CREATURE_FORMS } from '../../src/domain/creature';
+import { checkEqual, checkFileExists } from './assertions';
+import { APP_TARGET_NAME, readTarget, readTargetPlist, type XcodeTarget } from './xcodeProject';
+
+const TARGETS_DIRECTORY = 'modules/screen-time/ios/targets';
+const DEPLOYMENT_TARGET = '16.4';
+const IPHONE_DEVICE_FAMILY = '1';
+
+const ENTITLEMENTS = {
+  'com.apple.developer.family-controls': true,
+  'com.apple.security.application-groups': ['group.com.lumova.app'],
+};
+
+/** iOS reports no error for a wrong extension point or class. It does not load the extension. */
+const EXTENSIONS = [
+  {
+    targetName: 'LumovaActivityMonitor',
+    directoryName: 'activity-monitor',
+    className: 'DeviceActivityMonitorExtension',
+    extensionPoint: 'com.apple.deviceactivity.monitor-extension',
+  },
+  {
+    targetName: 'LumovaShieldAction',
+    directoryName: 'shield-action',
+    className: 'ShieldActionExtension',
+    extensionPoint: 'com.apple.ManagedSettings.shield-action-service',
+  },
+  {
+    targetName: 'LumovaShieldConfiguration',
+    directoryName: 'shield-configuration',
+    className: 'ShieldConfigurationExtension',
+    extensionPoint: 'com.apple.ManagedSettingsUI.shield-configuration-service',
+  },
+];
+
+function checkCommonSettings(projectDirectory: string, target: XcodeTarget): string[] {
+  const { IPHONEOS_DEPLOYMENT_TARGET } = target.buildSettings;
+  const entitlements = readTargetPlist(projectDirectory, target, 'CODE_SIGN_ENTITLEMENTS');
+  return [
+    ...checkEqual('Deployment target', IPHONEOS_DEPLOYMENT_TARGET, DEPLOYMENT_TARGET),
+    ...checkEqual('Entitlements', { ...entitlements }, ENTITLEMENTS),
+  ];
+}
+
+export function checkAppTarget(projectDirectory: string): string[] {
+  const target = readTarget(projectDirectory, APP_TARGET_NAME);
+  const { TARGETED_DEVICE_FAMILY } = target.buildSettings;
+  return [
+    ...checkCommonSettings(projectDirectory, target),
+    ...checkEqual('Device family', TARGETED_DEVICE_FAMILY, IPHONE_DEVICE_FAMILY),
+    ...checkFileExists(projectDirectory, `ios/${APP_TARGET_NAME}/PrivacyInfo.xcprivacy`),
+  ];
+}
+
+export function checkExtensionTargets(projectDirectory: string): string[] {
+  return EXTENSIONS.flatMap(({ targetName, directoryName, className, extensionPoint }) => {
+    const target = readTarget(projectDirectory, targetName);
+    const { NSExtension } = readTargetPlist(projectDirectory, target, 'INFOPLIST_FILE');
+    const expectedExtension = {
+      NSExtensionPointIdentifier: extensionPoint,
+      NSExtensionPrincipalClass: `$(PRODUCT_MODULE_NAME).${className}`,
+    };
+    const sourceDirectory = `${TARGETS_DIRECTORY}/${directoryName}`;
+    return [
+      ...checkCommonSettings(projectDirectory, target),
+      ...checkEqual('Embedded in the app', target.isEmbeddedInApp, true),
+      ...checkEqual('NSExtension', { ...NSExtension }, expectedExtension),
+      ...checkEqual('Source directories', target.sourceDirectoryNames, [directoryName, '_shared']),
+      ...checkFileExists(projectDirectory, `${sourceDirectory}/${className}.swift`),
+      ...checkFileExists(projectDirectory, `${sourceDirectory}/PrivacyInfo.xcprivacy`),
+    ].map((failure) => `${targetName}: ${failure}`);
+  });
+}
+
+/** Prebuild only warns about an image that it cannot find. */
+export function checkShieldImages(projectDirectory: string): string[] {
+  const catalogDirectory = `${TARGETS_DIRECTORY}/shield-configuration/Assets.xcassets`;
+  return CREATURE_FORMS.flatMap((form) =>
+    checkFileExists(projectDirectory, `${catalogDirectory}/form-${form}.imageset/3x.png`),
+  );
+}
