@@ -1,7 +1,7 @@
 import { fromUnixTime } from 'date-fns';
 
-import { jestClock } from './jestClock';
 import { SNAPSHOT } from './messages';
+import { createFakeClock, type FakeClock } from '../../dev/clock.fake';
 import { createPickedItems } from '../../dev/sampleItems';
 import { createFakeScreenTime, type FakeScreenTime } from '../screenTime.fake';
 
@@ -21,28 +21,35 @@ type Action =
 
 /**
  * A sequence of steps that ScenarioTests.swift also runs. `seconds` is an epoch time, and
- * `expected` is a subset of the observations that `runStep` returns.
+ * `expected` is a subset of the observations that `runScenario` returns.
  */
 export interface Scenario {
   title: string;
   steps: (Action & { expected?: object })[];
 }
 
-/** Starts at epoch second 1000, authorized, with one locked app and a balance of 15 minutes. */
-export async function startScenario(): Promise<FakeScreenTime> {
-  jest.useFakeTimers({ now: fromUnixTime(1000) });
-  const screenTime = createFakeScreenTime(jestClock);
+/**
+ * Returns the observations after each step. The scenario starts at epoch second 1000, authorized,
+ * with one locked app and a balance of 15 minutes.
+ */
+export async function runScenario({ steps }: Scenario): Promise<object[]> {
+  const clock = createFakeClock(fromUnixTime(1000));
+  const screenTime = createFakeScreenTime(clock);
   await screenTime.requestAuthorization();
-  await performAction(screenTime, { action: 'applyLock', itemCount: 1 });
+  await performAction(screenTime, clock, { action: 'applyLock', itemCount: 1 });
   await screenTime.setShieldSnapshot(SNAPSHOT);
-  return screenTime;
+
+  const observations = [];
+  for (const step of steps) {
+    const result = await performAction(screenTime, clock, step).catch(() => 'rejected');
+    observations.push({ result: result ?? null, ...observeState(screenTime) });
+  }
+  return observations;
 }
 
-export async function runStep(screenTime: FakeScreenTime, step: Action) {
-  const result = await performAction(screenTime, step).catch(() => 'rejected');
+function observeState(screenTime: FakeScreenTime) {
   const { shieldedItemIds, events, endingNoticeAtSeconds } = screenTime.store.getState();
   return {
-    result: result ?? null,
     shieldedItemCount: shieldedItemIds.length,
     eventKinds: events.map((event) => event.kind),
     endingNoticeAtSeconds,
@@ -50,7 +57,11 @@ export async function runStep(screenTime: FakeScreenTime, step: Action) {
   };
 }
 
-async function performAction(screenTime: FakeScreenTime, step: Action): Promise<unknown> {
+async function performAction(
+  screenTime: FakeScreenTime,
+  clock: FakeClock,
+  step: Action,
+): Promise<unknown> {
   switch (step.action) {
     case 'applyLock': {
       const allIndexes = [...Array(step.itemCount).keys()];
@@ -78,9 +89,9 @@ async function performAction(screenTime: FakeScreenTime, step: Action): Promise<
     case 'pressSecondaryButton':
       return screenTime.pressShieldButton('secondary');
     case 'waitUntil':
-      return jest.advanceTimersByTime(step.seconds * 1000 - Date.now());
+      return clock.advanceTime(step.seconds * 1000 - clock.getCurrentTime().getTime());
     case 'setClock':
-      return jest.setSystemTime(fromUnixTime(step.seconds));
+      return clock.setTime(fromUnixTime(step.seconds));
     case 'stopMonitor':
       return screenTime.store.setState({ isMonitorRunning: false });
     case 'breakScheduling':

@@ -1,16 +1,17 @@
+import { createFakeClock, type FakeClock } from '../../../dev/clock.fake';
 import { createPickedItems, SAMPLE_ITEMS } from '../../../dev/sampleItems';
 import { createFakeScreenTime, type FakeScreenTime } from '../../screenTime.fake';
-import { jestClock } from '../jestClock';
 import { PICKER_TEXTS } from '../messages';
 
 const SOCIAL_TOKEN = createPickedItems(['social']).opaqueTokenData;
 
 describe('the Screen Time fake', () => {
+  let clock: FakeClock;
   let screenTime: FakeScreenTime;
 
   beforeEach(async () => {
-    jest.useFakeTimers({ now: 0 });
-    screenTime = createFakeScreenTime(jestClock);
+    clock = createFakeClock(new Date(0));
+    screenTime = createFakeScreenTime(clock);
     await screenTime.requestAuthorization();
     await screenTime.applyLock(SOCIAL_TOKEN, [0]);
   });
@@ -60,10 +61,10 @@ describe('the Screen Time fake', () => {
 
   it('relocks a window that was restored from JSON', async () => {
     await screenTime.unlock(new Date(300_000), 5);
-    const restored = createFakeScreenTime(jestClock);
+    const restored = createFakeScreenTime(clock);
     restored.store.setState(JSON.parse(JSON.stringify(screenTime.store.getState())));
 
-    jest.advanceTimersByTime(300_000);
+    clock.advanceTime(300_000);
 
     expect(restored.isShielded('glimpse')).toBe(true);
   });
