@@ -1,3 +1,46 @@
-export function DailyResetScreen() {
-  return null;
+import { useState } from 'react';
+
+import { isResetLocked } from '../../domain/dailyReset';
+import type { ResetRun } from '../../domain/records';
+import { useAsyncHandler } from '../../hooks/useAsyncHandler';
+import type { ScreenProps } from '../../navigation/routes';
+import { useActions, useAppState } from '../../store/StoreContext';
+import { CompletedReset } from './CompletedReset';
+import { LockedReset } from './LockedReset';
+import { ResetIntroduction } from './ResetIntroduction';
+import { RunningReset } from './RunningReset';
+import type { Stance } from './StanceSelector';
+
+export function DailyResetScreen({ navigation }: ScreenProps<'DailyReset'>) {
+  const { startReset } = useActions();
+  const isLocked = useAppState((state) => isResetLocked(state.data));
+  const [stance, setStance] = useState<Stance>('standing');
+  const [run, setRun] = useState<ResetRun | null>(null);
+  const [isCredited, setIsCredited] = useState(false);
+  const [beginRun] = useAsyncHandler(async () => setRun(await startReset()));
+
+  if (isCredited) return <CompletedReset onClose={navigation.goBack} />;
+  if (run) {
+    return (
+      <RunningReset
+        run={run}
+        stance={stance}
+        onCredited={() => setIsCredited(true)}
+        onExit={navigation.goBack}
+      />
+    );
+  }
+  if (isLocked) {
+    return (
+      <LockedReset onUpgrade={() => navigation.navigate('PaidTier')} onClose={navigation.goBack} />
+    );
+  }
+  return (
+    <ResetIntroduction
+      stance={stance}
+      onStanceChange={setStance}
+      onBegin={beginRun}
+      onClose={navigation.goBack}
+    />
+  );
 }

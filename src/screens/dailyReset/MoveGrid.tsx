@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { ResetCreature } from '../../components/creature/ResetCreature';
+import { RESET_MOVES } from '../../domain/resetMoves';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useTranslator } from '../../i18n/useTranslator';
+import { useAppState } from '../../store/StoreContext';
+import { corners, spacing } from '../../theme/layout';
+
+/** The fraction of the screen's height at which three rows of thumbnails fit without scrolling. */
+const THUMBNAIL_HEIGHT_RATIO = 0.1;
+
+/** The nine moves in order, each in its key pose. */
+export function MoveGrid() {
+  const { getText } = useTranslator();
+  const form = useAppState((state) => state.data.creature.form);
+  const thumbnailSize = Math.floor(useSafeAreaFrame().height * THUMBNAIL_HEIGHT_RATIO);
+  const flexBasis = useIsLargeText() ? '100%' : '30%';
+  return (
+    <View style={styles.grid}>
+      {RESET_MOVES.map((move) => (
+        <Card key={move} accessible style={[styles.tile, { flexBasis }]}>
+          <ResetCreature form={form} move={move} size={thumbnailSize} isPlaying={false} />
+          <View style={styles.name}>
+            <AppText variant="footnote" isCentered>
+              {getText(`dailyReset.moves.${move}.name`)}
+            </AppText>
+          </View>
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tile: { ...corners.option, flexGrow: 1, alignItems: 'center', padding: spacing.xs },
+  name: { flexGrow: 1, justifyContent: 'center' },
+});

@@ -1,0 +1,81 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { NightScreen } from '../../components/NightScreen';
+import { SpokenCuesButton } from '../../components/SpokenCuesButton';
+import { TopBar } from '../../components/TopBar';
+import { RESET_MOVES } from '../../domain/resetMoves';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
+import { formatCountdown } from '../../i18n/formatters';
+import { useTranslator } from '../../i18n/useTranslator';
+import { gradients } from '../../theme/colors';
+import { spacing } from '../../theme/layout';
+import { MoveRing } from './MoveRing';
+import { MoveSegments } from './MoveSegments';
+import { PlaybackControls } from './PlaybackControls';
+import type { Stance } from './StanceSelector';
+import { useMoveCues } from './useMoveCues';
+import { useResetPlayback, type ResetPlaybackOptions } from './useResetPlayback';
+
+interface RunningResetProps extends ResetPlaybackOptions {
+  stance: Stance;
+}
+
+export function RunningReset({ stance, ...playbackOptions }: RunningResetProps) {
+  const { getText } = useTranslator();
+  const { progress, isPlaying, togglePause, confirmExit } = useResetPlayback(playbackOptions);
+  const { move, moveIndex, moveFraction, nextMove, remainingMoveMs } = progress;
+  const title = getText('dailyReset.moveIndex', {
+    index: moveIndex + 1,
+    total: RESET_MOVES.length,
+  });
+  const name = getText(`dailyReset.moves.${move}.name`);
+  const instruction = getText(`dailyReset.moves.${move}.${stance}`);
+  const remainingSeconds = Math.ceil(remainingMoveMs / 1_000);
+
+  useKeepAwake(isPlaying);
+  useMoveCues({ title, name, instruction }, isPlaying);
+
+  return (
+    <NightScreen
+      gradient={gradients.dawn}
+      contentStyle={styles.content}
+      topBar={
+        <>
+          <TopBar title={title} onClose={confirmExit} accessory={<SpokenCuesButton />} />
+          <MoveSegments moveIndex={moveIndex} moveFraction={moveFraction} />
+        </>
+      }
+      actions={
+        <PlaybackControls isPlaying={isPlaying} nextMove={nextMove} onToggle={togglePause} />
+      }
+    >
+      <MoveRing
+        move={move}
+        fraction={moveFraction}
+        isPlaying={isPlaying}
+        badge={isPlaying ? undefined : { icon: 'pause', label: getText('dailyReset.paused') }}
+      />
+      <View style={styles.texts}>
+        <AppText
+          role="timer"
+          aria-label={getText('dailyReset.secondsLeft', { count: remainingSeconds })}
+          variant="timer"
+          isCentered
+          isTabular
+        >
+          {formatCountdown(remainingMoveMs)}
+        </AppText>
+        <AppText role="heading" variant="title" isCentered>
+          {name}
+        </AppText>
+        <AppText isCentered>{instruction}</AppText>
+      </View>
+    </NightScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg },
+  texts: { gap: spacing.xs },
+});

@@ -1,0 +1,74 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { pressButton, renderApp, simulateEvent, skipTime } from '../../../../test/renderApp';
+import { renderRunningReset } from './renderRunningReset';
+
+it('shows the reward before the run begins', async () => {
+  await renderApp();
+
+  await pressButton('Daily Reset');
+
+  expect(screen.getByText('+5 min')).toBeOnTheScreen();
+  expect(screen.getByText('+10 light')).toBeOnTheScreen();
+});
+
+it('stores no run when the introduction is closed', async () => {
+  const { getData } = await renderApp();
+  await pressButton('Daily Reset');
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Your minutes')).toBeOnTheScreen();
+  expect(getData().resetRuns).toEqual([]);
+});
+
+it('starts one run on a double tap', async () => {
+  const { getData } = await renderApp();
+  await pressButton('Daily Reset');
+  const beginButton = screen.getByRole('button', { name: 'Begin your free Reset' });
+
+  await simulateEvent(() => {
+    fireEvent.press(beginButton);
+    fireEvent.press(beginButton);
+  });
+
+  expect(getData().resetRuns).toHaveLength(1);
+});
+
+it('finishes and credits a run when Pro lapses at move 5', async () => {
+  const { device, store, getData } = await renderRunningReset({
+    plan: 'monthly',
+    hasCompletedReset: true,
+  });
+  await skipTime(device, 250_000);
+  await simulateEvent(() => {
+    device.billing.setPurchase(null);
+    return store.actions.refreshEntitlement();
+  });
+
+  await skipTime(device, 290_000);
+
+  expect(screen.getByText('Reset complete')).toBeOnTheScreen();
+  expect(getData()).toMatchObject({
+    entitlement: { tier: 'free' },
+    wallet: { balanceMinutes: 10 },
+  });
+});
+
+it('credits a second run on the same day for a Pro user', async () => {
+  const { device } = await renderRunningReset({ plan: 'yearly', hasCompletedReset: true });
+
+  await skipTime(device, 540_000);
+  await pressButton('Done');
+
+  expect(screen.getByLabelText('Your minutes: 10 min')).toBeOnTheScreen();
+});
+
+it('replaces the lock with the introduction after a purchase', async () => {
+  const { store } = await renderApp({ hasCompletedReset: true });
+  await pressButton('Daily Reset');
+
+  await simulateEvent(() => store.actions.buyPlan('yearly'));
+
+  expect(screen.getByRole('button', { name: 'Begin' })).toBeOnTheScreen();
+});

@@ -1,0 +1,53 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import type { ResetRun } from '../../domain/records';
+import { getResetProgress, RESET_DURATION_MS } from '../../domain/resetTimeline';
+import { useAsyncHandler } from '../../hooks/useAsyncHandler';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
+import { useTranslator } from '../../i18n/useTranslator';
+import { useServices } from '../../services/ServicesContext';
+import { useActions } from '../../store/StoreContext';
+import { useActiveDuration } from './useActiveDuration';
+
+export interface ResetPlaybackOptions {
+  run: ResetRun;
+  /** Called once the store holds the reward of the completed run. */
+  onCredited: () => void;
+  /** Called when the user confirms leaving before the end. */
+  onExit: () => void;
+}
+
+/** Times `run` and stores each finished move. A screen that is not visible pauses the run. */
+export function useResetPlayback({ run, onCredited, onExit }: ResetPlaybackOptions) {
+  const { getText } = useTranslator();
+  const { alerts } = useServices();
+  const { recordResetProgress, reportError } = useActions();
+  const isVisible = useIsScreenVisible();
+  const [isPaused, setIsPaused] = useState(false);
+  if (!isVisible && !isPaused) setIsPaused(true);
+
+  const [confirmExit, isConfirmingExit] = useAsyncHandler(async () => {
+    const isConfirmed = await alerts.requestConfirmation({
+      title: getText('dailyReset.exit.title'),
+      message: getText('dailyReset.exit.message'),
+      confirmLabel: getText('dailyReset.exit.confirm'),
+      cancelLabel: getText('dailyReset.exit.cancel'),
+    });
+    if (isConfirmed) onExit();
+  });
+
+  const isPlaying = !isPaused && !isConfirmingExit;
+  const progress = getResetProgress(useActiveDuration(isPlaying, RESET_DURATION_MS));
+  const { completedMoveCount, isComplete } = progress;
+
+  const saveProgress = useEffectEvent(async () => {
+    await recordResetProgress(run, completedMoveCount);
+    if (isComplete) onCredited();
+  });
+
+  useEffect(() => {
+    if (completedMoveCount > 0) saveProgress().catch(reportError);
+  }, [completedMoveCount, reportError]);
+
+  return { progress, isPlaying, togglePause: () => setIsPaused(!isPaused), confirmExit };
+}
