@@ -2,9 +2,10 @@ import type { AuthorizationResult } from '../../services/screenTime';
 import type { Runtime } from '../runtime';
 import { updateData } from '../transaction';
 
-/** A prompt or a refusal shows that the earlier grant is gone. A network failure shows nothing. */
+/** A prompt or a refusal shows that the earlier grant is gone. A failed request shows nothing. */
 function indicatesRevocation(result: AuthorizationResult): boolean {
-  return result.status === 'approved' ? result.wasPrompted : result.reason !== 'offline';
+  if (result.status === 'approved') return result.wasPrompted;
+  return result.reason !== 'offline' && result.reason !== 'unavailable';
 }
 
 export function createAuthorizationActions(runtime: Runtime) {
