@@ -1,41 +1,42 @@
-import { addMinutes } from 'date-fns/addMinutes';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { isValid } from 'date-fns/isValid';
+import { parse } from 'date-fns/parse';
+import { useState } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
 
-import { AppText } from '../../src/components/AppText';
-import { Icon } from '../../src/components/Icon';
 import type { TimePickerProps } from '../../src/services/timePicker';
-import { corners, spacing } from '../../src/theme/layout';
+import { corners } from '../../src/theme/layout';
+import { textStyles } from '../../src/theme/typography';
 import { usePalette } from '../../src/theme/usePalette';
 
-const STEP_MINUTES = 30;
+const INPUT_FORMATS = ['H:mm', 'h:mm a'];
 
-/** A stepper. It ignores `minimumTime` and `maximumTime`, so that the app's own clamp is exercised. */
+/**
+ * A text field that looks like the compact picker and takes "7:30" or "7:30 AM". It ignores
+ * `minimumTime` and `maximumTime`, so that the app's own clamp is exercised.
+ */
 export function FakeTimePicker({ value, localeTag, label, onChange }: TimePickerProps) {
   const palette = usePalette();
+  const [draftText, setDraftText] = useState<string | null>(null);
+
+  function commitDraft(): void {
+    if (draftText === null) return;
+    const time = INPUT_FORMATS.map((format) => parse(draftText, format, value)).find(isValid);
+    if (time) onChange(time);
+    setDraftText(null);
+  }
+
   return (
-    <View aria-label={label} style={[styles.picker, { backgroundColor: palette.fill }]}>
-      <Pressable
-        role="button"
-        aria-label="Earlier"
-        onPress={() => onChange(addMinutes(value, -STEP_MINUTES))}
-        style={styles.button}
-      >
-        <Icon name="remove" size={18} color={palette.secondaryText} />
-      </Pressable>
-      <AppText>{value.toLocaleTimeString(localeTag, { timeStyle: 'short' })}</AppText>
-      <Pressable
-        role="button"
-        aria-label="Later"
-        onPress={() => onChange(addMinutes(value, STEP_MINUTES))}
-        style={styles.button}
-      >
-        <Icon name="add" size={18} color={palette.secondaryText} />
-      </Pressable>
-    </View>
+    <TextInput
+      aria-label={label}
+      value={draftText ?? value.toLocaleTimeString(localeTag, { timeStyle: 'short' })}
+      onChangeText={setDraftText}
+      onBlur={commitDraft}
+      selectTextOnFocus
+      style={[styles.picker, { color: palette.text, backgroundColor: palette.fill }]}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  picker: { ...corners.iconTile, flexDirection: 'row', alignItems: 'center' },
-  button: { padding: spacing.sm },
+  picker: { ...corners.iconTile, ...textStyles.body, width: 92, height: 34, textAlign: 'center' },
 });

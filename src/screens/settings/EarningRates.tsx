@@ -1,0 +1,79 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { IconTile, type IconTileProps } from '../../components/IconTile';
+import { RESET_REWARD } from '../../domain/dailyReset';
+import type { Reward } from '../../domain/ledger';
+import { STEP_CREDIT_REWARD, STEPS_PER_CREDIT } from '../../domain/stepCredits';
+import { calculateWorkoutReward } from '../../domain/workout';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useTranslator } from '../../i18n/useTranslator';
+import { spacing } from '../../theme/layout';
+
+const ONE_FULL_REP = { fullReps: 1, partialReps: 0 };
+
+export function EarningRates() {
+  const { getText } = useTranslator();
+  return (
+    <View style={styles.grid}>
+      <RateCard
+        icon={{ name: 'barbell', color: 'coral' }}
+        title={getText('earningGuide.rates.pushup')}
+        reward={calculateWorkoutReward('pushup', ONE_FULL_REP)}
+      />
+      <RateCard
+        icon={{ name: 'body', color: 'coral' }}
+        title={getText('earningGuide.rates.squat')}
+        reward={calculateWorkoutReward('squat', ONE_FULL_REP)}
+      />
+      <RateCard
+        icon={{ name: 'footsteps', color: 'green' }}
+        title={getText('home.steps.count', { count: STEPS_PER_CREDIT })}
+        reward={STEP_CREDIT_REWARD}
+      />
+      <RateCard
+        icon={{ name: 'sunny', color: 'violet' }}
+        title={getText('titles.dailyReset')}
+        reward={RESET_REWARD}
+      />
+    </View>
+  );
+}
+
+interface RateCardProps {
+  icon: IconTileProps;
+  title: string;
+  reward: Reward;
+}
+
+function RateCard({ icon, title, reward }: RateCardProps) {
+  const { getText } = useTranslator();
+  const flexBasis = useIsLargeText() ? '100%' : '40%';
+  return (
+    <Card accessible style={[styles.card, { flexBasis }]}>
+      <View style={styles.titleRow}>
+        <IconTile {...icon} />
+        <AppText variant="subheadStrong">{title}</AppText>
+      </View>
+      <AppText variant="title">
+        {getText('common.addedMinutes', { minutes: reward.minutes })}
+      </AppText>
+      <AppText variant="footnoteStrong" color="highlight">
+        {getText('earningGuide.rates.light', { light: reward.light })}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  card: { flexGrow: 1 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginBottom: spacing.md,
+  },
+});

@@ -1,0 +1,89 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { ListSection } from '../../components/ListSection';
+import { EARLIEST_REMINDER_TIME, LATEST_REMINDER_TIME, setTimeOfDay } from '../../domain/reminder';
+import { useAsyncHandler } from '../../hooks/useAsyncHandler';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useTranslator } from '../../i18n/useTranslator';
+import { useServices } from '../../services/ServicesContext';
+import { useActions, useAppState } from '../../store/StoreContext';
+import { spacing } from '../../theme/layout';
+import { usePalette } from '../../theme/usePalette';
+import { SwitchRow } from './SwitchRow';
+
+export function ReminderSection() {
+  const { getText, formatTime, localeTag } = useTranslator();
+  const { clock, TimePicker } = useServices();
+  const { setReminderEnabled, setReminderTime, reportError } = useActions();
+  const isLargeText = useIsLargeText();
+  const settings = useAppState((state) => state.data.settings);
+  const isPermissionDenied = useAppState((state) => state.notificationPermission === 'denied');
+
+  const today = clock.getCurrentTime();
+  const minimumTime = setTimeOfDay(today, EARLIEST_REMINDER_TIME);
+  const maximumTime = setTimeOfDay(today, LATEST_REMINDER_TIME);
+
+  // `useAsyncHandler` would drop a change that arrives while the previous one is being saved.
+  function handleTimeChange(time: Date): void {
+    setReminderTime({ hour: time.getHours(), minute: time.getMinutes() }).catch(reportError);
+  }
+
+  const timePicker = (
+    <TimePicker
+      value={setTimeOfDay(today, { hour: settings.reminderHour, minute: settings.reminderMinute })}
+      minimumTime={minimumTime}
+      maximumTime={maximumTime}
+      localeTag={localeTag}
+      label={getText('settings.reminder.timeLabel')}
+      onChange={handleTimeChange}
+    />
+  );
+
+  return (
+    <ListSection
+      header={getText('settings.reminder.header')}
+      footer={getText('settings.reminder.range', {
+        start: formatTime(minimumTime),
+        end: formatTime(maximumTime),
+      })}
+    >
+      <SwitchRow
+        icon={{ name: 'notifications', color: 'red' }}
+        title={getText('settings.reminder.title')}
+        subtitle={isPermissionDenied ? getText('settings.reminder.denied') : undefined}
+        isChecked={settings.reminderEnabled}
+        onChange={setReminderEnabled}
+      />
+      {isPermissionDenied && <SystemSettingsRow />}
+      <ListRow
+        icon={{ name: 'time', color: 'blue' }}
+        title={getText('settings.reminder.time')}
+        accessory={!isLargeText && timePicker}
+      />
+      {isLargeText && <View style={styles.stackedPicker}>{timePicker}</View>}
+    </ListSection>
+  );
+}
+
+function SystemSettingsRow() {
+  const { getText } = useTranslator();
+  const { system } = useServices();
+  const palette = usePalette();
+  const [openSystemSettings] = useAsyncHandler(() => system.openSettings());
+  return (
+    <ListRow
+      role="link"
+      icon={{ name: 'settings', color: 'gray' }}
+      title={getText('settings.reminder.openSystemSettings')}
+      titleColor="tint"
+      accessory={<Icon name="open-outline" size={18} color={palette.tint} />}
+      onPress={openSystemSettings}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  stackedPicker: { alignItems: 'flex-end', padding: spacing.lg, paddingTop: 0 },
+});
