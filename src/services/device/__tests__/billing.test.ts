@@ -50,8 +50,7 @@ function createTestBilling({ isOnline = true } = {}) {
   return { billing, appStore, openUrl, events, setLifecycleState, startRedeem };
 }
 
-beforeEach(() => jest.useFakeTimers({ now: new Date(NOW) }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(new Date(NOW)));
 
 describe('entitlements', () => {
   it.each([

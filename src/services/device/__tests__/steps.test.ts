@@ -18,7 +18,6 @@ beforeEach(() => {
   pedometer.isAvailableAsync.mockResolvedValue(true);
   pedometer.getPermissionsAsync.mockResolvedValue({ status: 'undetermined' });
 });
-afterEach(() => jest.useRealTimers());
 
 it('converts the status undetermined to notDetermined', async () => {
   expect(await deviceSteps.getPermission()).toBe('notDetermined');
@@ -42,7 +41,7 @@ it('is unavailable and shows no prompt without a pedometer', async () => {
 it("counts today's steps from local midnight", async () => {
   setTimeZone('America/New_York');
   const now = new Date('2027-01-10T02:00:00Z');
-  jest.useFakeTimers({ now });
+  jest.setSystemTime(now);
   pedometer.getStepCountAsync.mockResolvedValue({ steps: 2400 });
 
   expect(await deviceSteps.todaySteps()).toBe(2400);

@@ -11,9 +11,6 @@ function renderReceiver() {
   return { ...hook, props, receivePose: hook.result.current };
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 it("passes the plugin's JSON to onFrame as a frame", () => {
   const { receivePose, props } = renderReceiver();
 
