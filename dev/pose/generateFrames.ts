@@ -18,7 +18,7 @@ export interface RepFrameOptions extends BodyOptions {
 
 const TOP_DEGREES = 170;
 const TIRED_TOP_DEGREES = 140;
-const BOTTOM_DEGREES: Record<RepStyle, number> = { full: 80, shallow: 125, tiring: 80 };
+const BOTTOM_DEGREES: Record<RepStyle, number> = { full: 70, shallow: 125, tiring: 70 };
 
 /** The pause at the top before the first rep and after the last. */
 const HOLD_DURATION_MS = 400;

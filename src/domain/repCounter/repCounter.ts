@@ -1,15 +1,12 @@
-import type { JointName, PoseFrame } from '../pose';
+import type { PoseFrame } from '../pose';
 import type { Exercise, RepGrade } from '../records';
+import { createJointFilter } from './jointFilter';
+import { measureLimbs } from './limbSample';
+import { getTrackingStatus, type TrackingStatus } from './posture';
+import { createRepDetector } from './repDetector';
 
-/** What one frame shows. It can change on every frame, so debounce it before display. */
-export type TrackingStatus =
-  | 'noBody'
-  | 'shouldersHidden'
-  | 'armsHidden'
-  | 'hipsHidden'
-  | 'legsHidden'
-  | 'outOfPosition'
-  | 'inPosition';
+export type { TrackingStatus };
+export { classifyRep } from './repGrade';
 
 export interface FrameResult {
   tracking: TrackingStatus;
@@ -18,56 +15,56 @@ export interface FrameResult {
 }
 
 export interface RepCounter {
+  /** Skips a frame that is out of order or has a non-finite timestamp or image size. */
   processFrame(frame: PoseFrame): FrameResult;
 }
 
-const TARGET_BOTTOM_DEGREES = 90;
-const FULL_REP_TOLERANCE_DEGREES = 20;
+/** A rep survives this long without a visible limb: joints are often lost at the bottom. */
+const TRACKING_TIMEOUT_MS = 2000;
 
-/** Grades a rep by its corrected bottom angle, where 180° is a straight limb. */
-export function classifyRep(bottomDegrees: number): RepGrade {
-  return bottomDegrees > TARGET_BOTTOM_DEGREES + FULL_REP_TOLERANCE_DEGREES ? 'partial' : 'full';
+/** A wrong posture that lasts this long is real and ends the set; a shorter one is jitter. */
+const POSTURE_TIMEOUT_MS = 300;
+
+/** False after a camera restart, when neither times nor pixels compare with earlier ones. */
+function isSameStream(previousFrame: PoseFrame, frame: PoseFrame): boolean {
+  return (
+    frame.imageWidth === previousFrame.imageWidth &&
+    frame.imageHeight === previousFrame.imageHeight &&
+    Math.abs(frame.timestampMs - previousFrame.timestampMs) <= TRACKING_TIMEOUT_MS
+  );
 }
 
-function findJointY(frame: PoseFrame, ...names: JointName[]): number | undefined {
-  return names.map((name) => frame.joints[name]).find((joint) => joint && joint.confidence >= 0.3)
-    ?.y;
-}
-
+/** Creates a streaming counter. It reports each rep once, while the body rises to the top. */
 export function createRepCounter(exercise: Exercise): RepCounter {
-  let topHeight = 0;
-  let bottomHeight = 0;
-
-  function measureHeight(frame: PoseFrame): number | TrackingStatus {
-    if (Object.keys(frame.joints).length === 0) return 'noBody';
-    const shoulderY = findJointY(frame, 'rightShoulder', 'leftShoulder');
-    const hipY = findJointY(frame, 'rightHip', 'leftHip');
-    if (shoulderY === undefined) return 'shouldersHidden';
-    if (exercise === 'pushup') {
-      const wristY = findJointY(frame, 'rightWrist', 'leftWrist');
-      return wristY === undefined ? 'armsHidden' : wristY - shoulderY;
-    }
-    if (hipY === undefined) return 'hipsHidden';
-    const ankleY = findJointY(frame, 'rightAnkle', 'leftAnkle');
-    return ankleY === undefined ? 'legsHidden' : ankleY - hipY;
-  }
+  let filterJoints = createJointFilter();
+  let detectRep = createRepDetector(exercise);
+  let previousFrame: PoseFrame | null = null;
+  let tracking: TrackingStatus = 'noBody';
+  let lastInPositionMs = -Infinity;
 
   function processFrame(frame: PoseFrame): FrameResult {
-    const height = measureHeight(frame);
-    if (typeof height === 'string') {
-      if (height === 'noBody') topHeight = bottomHeight = 0;
-      return { tracking: height, completedRep: null };
+    const { timestampMs, imageWidth, imageHeight } = frame;
+    if (![timestampMs, imageWidth, imageHeight].every(Number.isFinite)) {
+      return { tracking, completedRep: null };
     }
-    let completedRep: RepGrade | null = null;
-    if (
-      bottomHeight < 0.92 * topHeight &&
-      height > bottomHeight + 0.7 * (topHeight - bottomHeight)
-    ) {
-      completedRep = classifyRep((360 / Math.PI) * Math.asin(bottomHeight / topHeight));
+    if (previousFrame && !isSameStream(previousFrame, frame)) {
+      filterJoints = createJointFilter();
+      lastInPositionMs = -Infinity;
+    } else if (previousFrame && timestampMs <= previousFrame.timestampMs) {
+      return { tracking, completedRep: null };
     }
-    if (completedRep || height > topHeight) topHeight = bottomHeight = height;
-    bottomHeight = Math.min(bottomHeight, height);
-    return { tracking: 'inPosition', completedRep };
+    previousFrame = frame;
+
+    const body = filterJoints(frame);
+    const sample = measureLimbs(exercise, body, timestampMs);
+    tracking = getTrackingStatus(exercise, body, sample);
+
+    const timeoutMs = tracking === 'outOfPosition' ? POSTURE_TIMEOUT_MS : TRACKING_TIMEOUT_MS;
+    if (timestampMs - lastInPositionMs > timeoutMs) detectRep = createRepDetector(exercise);
+    if (!sample || tracking !== 'inPosition') return { tracking, completedRep: null };
+
+    lastInPositionMs = timestampMs;
+    return { tracking, completedRep: detectRep(sample) };
   }
 
   return { processFrame };

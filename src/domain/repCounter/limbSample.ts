@@ -1,0 +1,84 @@
+import type { Exercise } from '../records';
+import { calculateAngle, calculateDistance, type Point } from './geometry';
+import { findMidpoint, type Body, type PairedJoint } from './jointFilter';
+
+/** An arm in a push-up, or a leg in a squat. Lengths are in pixels. */
+export interface Limb {
+  /** Shoulder or hip. */
+  root: Point;
+  /** Elbow or knee. */
+  hinge: Point;
+  /** Wrist or ankle. */
+  support: Point;
+  /** Height of `root` above `support`. */
+  height: number;
+  /** Sum of the two segments. */
+  length: number;
+  /** Angle at `hinge` in the image. */
+  angleDegrees: number;
+}
+
+/**
+ * The measurements of one frame. Its `Limb` fields describe the taller limb, which is the nearer
+ * and better tracked one, and whose height falls only when both limbs bend.
+ */
+export interface LimbSample extends Limb {
+  timestampMs: number;
+  visibleLimbs: Limb[];
+  meanAngleDegrees: number;
+  /** Length or width of the torso in pixels, whichever is greater; 0 when it is hidden. */
+  torsoSize: number;
+}
+
+const SIDES = ['left', 'right'] as const;
+
+const LIMB_JOINTS: Record<Exercise, PairedJoint[]> = {
+  pushup: ['Shoulder', 'Elbow', 'Wrist'],
+  squat: ['Hip', 'Knee', 'Ankle'],
+};
+
+function findVisibleLimbs(exercise: Exercise, body: Body): Limb[] {
+  return SIDES.flatMap((side) => {
+    const [root, hinge, support] = LIMB_JOINTS[exercise].map((joint) => body[`${side}${joint}`]);
+    if (!root || !hinge || !support) return [];
+    return {
+      root,
+      hinge,
+      support,
+      height: support.y - root.y,
+      length: calculateDistance(root, hinge) + calculateDistance(hinge, support),
+      angleDegrees: calculateAngle(root, hinge, support),
+    };
+  });
+}
+
+function measureTorso(body: Body): number {
+  const { leftShoulder, rightShoulder } = body;
+  const shoulder = findMidpoint(body, 'Shoulder');
+  const hip = findMidpoint(body, 'Hip');
+  return Math.max(
+    shoulder && hip ? calculateDistance(shoulder, hip) : 0,
+    leftShoulder && rightShoulder ? calculateDistance(leftShoulder, rightShoulder) : 0,
+  );
+}
+
+/** Returns null unless all three joints of at least one limb are visible. */
+export function measureLimbs(
+  exercise: Exercise,
+  body: Body,
+  timestampMs: number,
+): LimbSample | null {
+  const visibleLimbs = findVisibleLimbs(exercise, body);
+  if (visibleLimbs.length === 0) return null;
+  const tallerLimb = visibleLimbs.reduce((taller, limb) =>
+    limb.height > taller.height ? limb : taller,
+  );
+  const angleSum = visibleLimbs.reduce((sum, limb) => sum + limb.angleDegrees, 0);
+  return {
+    ...tallerLimb,
+    timestampMs,
+    visibleLimbs,
+    meanAngleDegrees: angleSum / visibleLimbs.length,
+    torsoSize: measureTorso(body),
+  };
+}
