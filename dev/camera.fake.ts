@@ -4,11 +4,12 @@ import type { PoseFrame } from '../src/domain/pose';
 import type { PermissionStatus } from '../src/services/permission';
 import { createFakePermission } from './permission.fake';
 import { generateRepFrames, type RepFrameOptions } from './pose/generateFrames';
+import { CAMERA_IMAGE, fitFramesToPreview } from './previewFit';
 
 export type FakeCamera = ReturnType<typeof createFakeCamera>;
 
 export const FRAME_INTERVAL_MS = 33;
-const NO_BODY_FRAME: PoseFrame = { timestampMs: 0, imageWidth: 480, imageHeight: 640, joints: {} };
+const NO_BODY_FRAME: PoseFrame = { ...CAMERA_IMAGE, timestampMs: 0, joints: {} };
 
 /** A source of joints, never of rep counts. Between sequences it repeats the last frame. */
 export function createFakeCamera(permissionStatus: PermissionStatus) {
@@ -31,7 +32,12 @@ export function createFakeCamera(permissionStatus: PermissionStatus) {
     ...createFakePermission(permissionStatus),
     store,
     queueFrames,
-    queueReps: (options: RepFrameOptions) => queueFrames(generateRepFrames(options)),
+    queueClip: (frames: PoseFrame[]) => queueFrames(fitFramesToPreview(frames)),
+    queueReps(options: RepFrameOptions): number {
+      const frames = generateRepFrames(options);
+      // Every set begins with the same frame, so the body does not jump between sets.
+      return queueFrames(fitFramesToPreview(frames, frames.slice(0, 1)));
+    },
     removeBody(): void {
       queuedFrames = [];
       lastFrame = NO_BODY_FRAME;

@@ -26,10 +26,10 @@ export function MovementControls({ device: { camera, speech, steps } }: DevicePr
   async function replayClip(): Promise<void> {
     try {
       const clip = await pickPoseClip();
-      if (clip) camera.queueFrames(clip.frames);
+      if (clip) camera.queueClip(clip.frames);
       setClipError(undefined);
     } catch (error) {
-      setClipError(String(error));
+      setClipError(`Clip not loaded. ${String(error)}`);
     }
   }
 

@@ -31,9 +31,12 @@ export function FakePoseCamera({ camera, isActive, onFrame, onError, style }: Fa
     };
   }, [camera, isActive, isBroken]);
 
+  // Frames that one workout left unplayed must not count in the next.
+  useEffect(() => camera.removeBody, [camera]);
+
   return (
     <LinearGradient
-      colors={['#3F3D52', '#4D4959', '#38333F', '#2B2735']}
+      colors={['#57546C', '#6A6578', '#4C4655', '#3A3546']}
       locations={[0, 0.6, 0.6, 1]}
       style={style}
     />

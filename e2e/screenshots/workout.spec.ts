@@ -7,6 +7,7 @@ import { captureScreenshot } from '../support/captureScreenshot';
 import { test } from '../support/fixtures';
 
 const EVOLUTION_DURATION_MS = 3_000;
+const VIEW_DEGREES = { pushup: 15, squat: 60 };
 
 async function captureState(app: AppDriver, name: string, textKey: TextKey) {
   await app.findText(app.getText(textKey)).waitFor();
@@ -27,6 +28,7 @@ async function queueReps(app: AppDriver, exercise: Exercise, style: RepStyle, re
     exercise,
     style,
     repCount,
+    viewDegrees: VIEW_DEGREES[exercise],
   });
 }
 

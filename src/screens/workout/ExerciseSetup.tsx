@@ -51,7 +51,9 @@ export function ExerciseSetup({
           accessory={<SpokenCuesButton />}
         />
       }
-      actions={<PillButton title={getText('workout.start')} onPress={onStart} />}
+      actions={
+        <PillButton title={getText('workout.start')} onPress={onStart} style={styles.startButton} />
+      }
       contentStyle={styles.content}
     >
       <ExerciseSelector value={exercise} onChange={onExerciseChange} />
@@ -76,7 +78,9 @@ export function ExerciseSetup({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingBottom: spacing.xs },
+  // The margins match the camera view that follows, and fit the longest rate on one line.
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  startButton: { marginHorizontal: spacing.lg - spacing.xl },
   instructions: { gap: spacing.xs, marginBottom: spacing.xs },
   privacyNote: {
     flexDirection: 'row',

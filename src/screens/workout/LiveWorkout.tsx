@@ -17,6 +17,7 @@ import { spacing } from '../../theme/layout';
 import { PaletteContext } from '../../theme/usePalette';
 import { CameraPreview } from './CameraPreview';
 import { CueBanner } from './CueBanner';
+import { FramingGuide } from './FramingGuide';
 import { LightCard } from './LightCard';
 import { RepReadout } from './RepReadout';
 import { useRepTracking } from './useRepTracking';
@@ -55,6 +56,7 @@ export function LiveWorkout({ exercise, onFinish, onClose }: LiveWorkoutProps) {
         />
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <RepReadout repCount={repCount} minutes={reward.minutes} />
+          <FramingGuide exercise={exercise} isVisible={cue === 'searching' || cue === 'noBody'} />
           <CueBanner cue={cue} exercise={exercise} />
           <LightCard addedLight={reward.light} repCount={repCount} />
         </ScrollView>

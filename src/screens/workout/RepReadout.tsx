@@ -13,7 +13,7 @@ interface RepReadoutProps {
 export function RepReadout({ repCount, minutes }: RepReadoutProps) {
   const { getText, formatNumber } = useTranslator();
   return (
-    <View style={styles.readout}>
+    <View>
       <View accessible aria-label={getText('workout.repCount', { count: repCount })}>
         <AppText variant="repCount" isCentered isTabular>
           {formatNumber(repCount)}
@@ -29,7 +29,6 @@ export function RepReadout({ repCount, minutes }: RepReadoutProps) {
 }
 
 const styles = StyleSheet.create({
-  readout: { flexGrow: 1 },
   minutes: {
     ...corners.pill,
     alignSelf: 'center',

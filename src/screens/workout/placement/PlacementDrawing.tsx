@@ -11,6 +11,7 @@ import { placementColors } from '../../../theme/placementColors';
 import { fontNames } from '../../../theme/typography';
 import { ExerciseFigure } from './ExerciseFigure';
 import { PhoneFigure } from './PhoneFigure';
+import { TopViewInset } from './TopViewInset';
 
 interface PlacementDrawingProps {
   exercise: Exercise;
@@ -36,7 +37,7 @@ const FIELD_OF_VIEW_PAINT: Paint = {
 /** A wedge from the phone's camera that encloses the person. */
 const FIELD_OF_VIEW_PATHS: Record<Exercise, string> = {
   pushup: 'M58 105 370 56V226H158Z',
-  squat: 'M58 105 300 8H370V226H158Z',
+  squat: 'M58 105 370 -20V226H158Z',
 };
 
 /** Shows where the phone stands. VoiceOver skips it, because the text below says the same. */
@@ -44,7 +45,7 @@ export function PlacementDrawing({ exercise }: PlacementDrawingProps) {
   const { getText } = useTranslator();
   return (
     <View aria-hidden style={styles.container}>
-      <Svg width="100%" height="100%" viewBox="0 8 370 240" style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height="100%" viewBox="0 -20 370 268" style={StyleSheet.absoluteFill}>
         <GradientFill paint={FLOOR_PAINT}>
           <Ellipse cx={185} cy={193} rx={181} ry={54} />
         </GradientFill>
@@ -76,6 +77,7 @@ export function PlacementDrawing({ exercise }: PlacementDrawingProps) {
         >
           {getText('workout.placement.distance')}
         </Text>
+        <TopViewInset />
         <PhoneFigure />
         <ExerciseFigure exercise={exercise} />
       </Svg>
@@ -84,5 +86,5 @@ export function PlacementDrawing({ exercise }: PlacementDrawingProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, minHeight: 170, marginHorizontal: -spacing.lg },
+  container: { flexGrow: 1, minHeight: 170, marginHorizontal: -spacing.sm },
 });

@@ -1,0 +1,51 @@
+import type { Joint, PoseFrame } from '../src/domain/pose';
+import { MIN_CONFIDENCE } from '../src/domain/previewGeometry';
+
+export const CAMERA_IMAGE = { imageWidth: 480, imageHeight: 640 };
+
+/** The pixels of `CAMERA_IMAGE` that neither the preview's crop nor Workout's controls hide. */
+const CLEAR_AREA = { centerX: 240, bottomY: 404, width: 240, height: 140 };
+
+/** Returns the pixel bounds of the confident joints; null when `frames` have none. */
+function measureBodyBounds(frames: PoseFrame[]) {
+  const bounds = { left: Infinity, right: -Infinity, top: Infinity, bottom: -Infinity };
+  for (const { joints, imageWidth, imageHeight } of frames) {
+    for (const { x, y, confidence } of Object.values(joints)) {
+      if (confidence < MIN_CONFIDENCE) continue;
+      bounds.left = Math.min(bounds.left, x * imageWidth);
+      bounds.right = Math.max(bounds.right, x * imageWidth);
+      bounds.top = Math.min(bounds.top, y * imageHeight);
+      bounds.bottom = Math.max(bounds.bottom, y * imageHeight);
+    }
+  }
+  return bounds.left < bounds.right ? bounds : null;
+}
+
+/**
+ * Moves frames of any aspect ratio so that the body in `referenceFrames` fills the visible part of
+ * the preview. One scale and one shift apply to all frames, which preserves angles and movement.
+ */
+export function fitFramesToPreview(frames: PoseFrame[], referenceFrames = frames): PoseFrame[] {
+  const bounds = measureBodyBounds(referenceFrames);
+  if (!bounds) return frames;
+  const { left, right, top, bottom } = bounds;
+  const scale = Math.min(CLEAR_AREA.width / (right - left), CLEAR_AREA.height / (bottom - top));
+
+  function fitJoint({ x, y, confidence }: Joint, frame: PoseFrame): Joint {
+    const pixelX = CLEAR_AREA.centerX + scale * (x * frame.imageWidth - (left + right) / 2);
+    const pixelY = CLEAR_AREA.bottomY + scale * (y * frame.imageHeight - bottom);
+    return {
+      x: pixelX / CAMERA_IMAGE.imageWidth,
+      y: pixelY / CAMERA_IMAGE.imageHeight,
+      confidence,
+    };
+  }
+
+  return frames.map((frame) => ({
+    ...CAMERA_IMAGE,
+    timestampMs: frame.timestampMs,
+    joints: Object.fromEntries(
+      Object.entries(frame.joints).map(([jointName, joint]) => [jointName, fitJoint(joint, frame)]),
+    ),
+  }));
+}

@@ -1,0 +1,69 @@
+import { screen } from '@testing-library/react-native';
+
+import type { DeviceSetup } from '../../../dev/deviceSetup';
+import { pressButton, renderApp, runInBackground } from '../../../test/renderApp';
+import { performPushups, startWorkout } from '../../../test/workoutHelpers';
+
+/** Finishes a workout of two full push-ups and one partial. */
+async function openSummary(setup: Partial<DeviceSetup> = {}) {
+  const { device } = await startWorkout(setup);
+  await performPushups(device, 2);
+  await performPushups(device, 1, 'shallow');
+  await pressButton('Finish');
+}
+
+it('shows the reps, minutes and light of the session', async () => {
+  await openSummary();
+
+  expect(screen.getByLabelText('Full push-ups: 2')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Partial push-ups: 1')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Minutes added: +2.5 min')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Light added: +2')).toBeOnTheScreen();
+});
+
+it('shows the new balance', async () => {
+  await openSummary({ balanceMinutes: 4 });
+
+  expect(screen.getByText('You have 6.5 min to spend.')).toBeOnTheScreen();
+});
+
+it('does not offer Spend after a workout that began on Home', async () => {
+  await openSummary();
+
+  expect(screen.queryByRole('button', { name: 'Open locked apps' })).toBeNull();
+});
+
+describe('with a new form', () => {
+  beforeEach(() => openSummary({ light: 48 }));
+
+  it('plays the evolution', () => {
+    expect(screen.getByRole('heading', { name: 'Meet Spark' })).toBeOnTheScreen();
+  });
+
+  it('leads Home without repeating the evolution', async () => {
+    await pressButton('Done');
+
+    expect(screen.getByRole('heading', { name: 'Spark' })).toBeOnTheScreen();
+  });
+});
+
+describe('reached from the Shield', () => {
+  beforeEach(async () => {
+    const { device } = await renderApp();
+    await runInBackground(device, () => device.screenTime.pressShieldButton('primary'));
+    await pressButton('Start');
+    await performPushups(device, 2);
+    await pressButton('Finish');
+    await pressButton('Open locked apps');
+  });
+
+  it('opens Spend with the earned minutes', () => {
+    expect(screen.getByRole('button', { name: 'Open for 2 minutes' })).toBeOnTheScreen();
+  });
+
+  it('leads Home when Spend is closed', async () => {
+    await pressButton('Close');
+
+    expect(screen.getByLabelText('Your minutes: 2 min')).toBeOnTheScreen();
+  });
+});
