@@ -125,6 +125,8 @@ export function createFakeNetwork({ store }: ReturnType<typeof createFakeBilling
   return {
     isOnline: async () => store.getState().outcome !== 'offline',
     addOnlineListener: (listener) =>
-      store.subscribe(({ outcome }) => listener(outcome !== 'offline')),
+      store.subscribe(({ outcome }, previousState) => {
+        if (outcome !== previousState.outcome) listener(outcome !== 'offline');
+      }),
   };
 }

@@ -39,6 +39,7 @@ export function CodeEntry({ onShowPlans }: CodeEntryProps) {
           <>
             <PillButton
               title={isInProgress ? getText('paidTier.inProgress') : idleTitle}
+              variant={canSubmit ? 'primary' : 'secondary'}
               isLoading={isInProgress}
               isDisabled={!canSubmit}
               onPress={submitCode}

@@ -5,27 +5,25 @@ import { PressableScale } from '../../components/PressableScale';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useStackNavigation } from '../../navigation/routes';
-import type { Plan } from '../../services/billing';
 import { useServices } from '../../services/ServicesContext';
 import { sizes, spacing } from '../../theme/layout';
 
 const STANDARD_EULA_URL = 'https://www.apple.com/legal/internet-services/itunes/dev/stdeula/';
 
 interface LegalFooterProps {
-  /** The plan whose renewal terms are shown above the links. */
-  plan?: Plan;
+  renewalTerms?: string;
 }
 
-export function LegalFooter({ plan }: LegalFooterProps) {
+export function LegalFooter({ renewalTerms }: LegalFooterProps) {
   const { getText } = useTranslator();
   const { system } = useServices();
   const navigation = useStackNavigation();
   const [openTerms] = useAsyncHandler(() => system.openUrl(STANDARD_EULA_URL));
   return (
     <View style={styles.footer}>
-      {plan && (
+      {renewalTerms && (
         <AppText variant="footnote" color="secondaryText" isCentered>
-          {getText(`paidTier.plans.${plan.id}.terms`, { price: plan.displayPrice })}
+          {renewalTerms}
         </AppText>
       )}
       <View style={styles.links}>
@@ -58,6 +56,6 @@ const styles = StyleSheet.create({
   // The touch targets above and below already supply the vertical spacing.
   footer: { marginTop: -spacing.xs, marginBottom: -spacing.md },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
-  link: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.md },
+  link: { minHeight: sizes.touchTarget, justifyContent: 'center', padding: spacing.md },
   linkTitle: { textDecorationLine: 'underline' },
 });

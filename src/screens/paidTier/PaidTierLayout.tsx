@@ -33,9 +33,14 @@ export function PaidTierLayout({ title, message, actions, children }: PaidTierLa
       actions={actions}
       contentStyle={styles.content}
     >
-      <View style={styles.header}>
-        <FlexibleCreature />
-        <AppText role="heading" variant="largeTitle" isCentered>
+      <FlexibleCreature />
+      <View>
+        <AppText
+          role="heading"
+          variant="largeTitle"
+          isCentered
+          style={!isLargeText && styles.titleBesideButton}
+        >
           {title}
         </AppText>
         {message && (
@@ -51,12 +56,11 @@ export function PaidTierLayout({ title, message, actions, children }: PaidTierLa
 
 /** Fills the height that the other views leave, so that it never pushes a control off the screen. */
 function FlexibleCreature() {
-  const [availableHeight, setAvailableHeight] = useState(0);
-  const size = Math.min(Math.floor(availableHeight), MAX_CREATURE_SIZE);
+  const [size, setSize] = useState(0);
   return (
     <View
       style={styles.creatureArea}
-      onLayout={(event) => setAvailableHeight(event.nativeEvent.layout.height)}
+      onLayout={(event) => setSize(Math.floor(event.nativeEvent.layout.height))}
     >
       <View style={[StyleSheet.absoluteFill, styles.creature]}>
         {size >= MIN_CREATURE_SIZE && <CurrentCreature size={size} expression="happy" />}
@@ -67,9 +71,9 @@ function FlexibleCreature() {
 
 const styles = StyleSheet.create({
   overlappingBar: { zIndex: 1, marginBottom: -(sizes.touchTarget + spacing.sm) },
+  titleBesideButton: { marginHorizontal: sizes.touchTarget - spacing.sm },
   content: { gap: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  header: { flexGrow: 1 },
   message: { marginVertical: spacing.sm },
-  creatureArea: { flexGrow: 1 },
-  creature: { alignItems: 'center', justifyContent: 'flex-end' },
+  creatureArea: { flexGrow: 1, maxHeight: MAX_CREATURE_SIZE, marginBottom: -spacing.lg },
+  creature: { alignItems: 'center' },
 });

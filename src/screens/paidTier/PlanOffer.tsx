@@ -25,6 +25,9 @@ export function PlanOffer({ onEnterCode }: PlanOfferProps) {
   const [selectedPlanId, setSelectedPlanId] = useState<PlanId | null>(null);
   const selectedPlan = plans.find(({ id }) => id === selectedPlanId) ?? plans[0];
 
+  const renewalTerms = selectedPlan
+    ? getText(`paidTier.plans.${selectedPlan.id}.terms`, { price: selectedPlan.displayPrice })
+    : getText('paidTier.generalTerms');
   const placeholder = hasFailed ? <PlanLoadFailure isOnline={isOnline} /> : <PlanSkeleton />;
   return (
     <PaidTierLayout
@@ -38,7 +41,7 @@ export function PlanOffer({ onEnterCode }: PlanOfferProps) {
             onReloadPlans={hasFailed && isOnline ? loadPlans : undefined}
             onEnterCode={onEnterCode}
           />
-          <LegalFooter plan={selectedPlan} />
+          <LegalFooter renewalTerms={renewalTerms} />
         </>
       }
     >

@@ -26,6 +26,7 @@ export function PurchaseControls({
 }: PurchaseControlsProps) {
   const { getText } = useTranslator();
   const { outcome, activeRequest, timedOutRequest, buyPlan, restorePurchases } = purchase;
+  const canBuy = plan !== undefined && isOnline && activeRequest !== 'restore';
 
   function getBuyTitle(): string {
     if (!plan) return getText('paidTier.buy');
@@ -43,8 +44,9 @@ export function PurchaseControls({
         ) : (
           <PillButton
             title={getBuyTitle()}
+            variant={canBuy ? 'primary' : 'secondary'}
             isLoading={activeRequest === 'buy'}
-            isDisabled={!plan || !isOnline || activeRequest === 'restore'}
+            isDisabled={!canBuy}
             onPress={() => plan && buyPlan(plan.id)}
           />
         )}

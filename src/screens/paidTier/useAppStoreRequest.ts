@@ -35,12 +35,16 @@ export function useAppStoreRequest<Result>(): AppStoreRequest<Result> {
         endProgress();
       }, REQUEST_TIMEOUT_MS);
 
-      sendRequest()
-        .finally(cancelTimeout)
-        .then((response) => {
-          if (requestId === latestRequestId.current) setResult(response);
-        }, reportError)
-        .finally(endProgress);
+      function finishRequest(response: Result | null): void {
+        cancelTimeout();
+        if (requestId === latestRequestId.current) setResult(response);
+        endProgress();
+      }
+
+      sendRequest().then(finishRequest, (error: unknown) => {
+        finishRequest(null);
+        reportError(error);
+      });
     });
   }
 

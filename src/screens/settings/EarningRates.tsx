@@ -50,17 +50,21 @@ interface RateCardProps {
 function RateCard({ icon, title, reward }: RateCardProps) {
   const { getText } = useTranslator();
   const flexBasis = useIsLargeText() ? '100%' : '40%';
+  const minutesText = getText('common.addedMinutes', { minutes: reward.minutes });
+  const lightText = getText('earningGuide.rates.light', { light: reward.light });
   return (
-    <Card accessible style={[styles.card, { flexBasis }]}>
+    <Card
+      accessible
+      aria-label={`${title}: ${minutesText}, ${lightText}`}
+      style={[styles.card, { flexBasis }]}
+    >
       <View style={styles.titleRow}>
         <IconTile {...icon} />
         <AppText variant="subheadStrong">{title}</AppText>
       </View>
-      <AppText variant="title">
-        {getText('common.addedMinutes', { minutes: reward.minutes })}
-      </AppText>
+      <AppText variant="title">{minutesText}</AppText>
       <AppText variant="footnoteStrong" color="highlight">
-        {getText('earningGuide.rates.light', { light: reward.light })}
+        {lightText}
       </AppText>
     </Card>
   );

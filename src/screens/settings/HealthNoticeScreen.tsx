@@ -1,18 +1,19 @@
+import { StyleSheet } from 'react-native';
+
 import { AppText } from '../../components/AppText';
 import { GroupedScreen } from '../../components/GroupedScreen';
 import { HealthNotice } from '../../components/HealthNotice';
-import { StarField } from '../../components/StarField';
+import { NightCard } from '../../components/NightCard';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useAppState } from '../../store/StoreContext';
-import { NightCard } from './NightCard';
+import { spacing } from '../../theme/layout';
 
 export function HealthNoticeScreen() {
   const { getText, formatDate } = useTranslator();
   const acceptedAt = useAppState((state) => state.data.settings.disclaimerAcceptedAt);
   return (
     <GroupedScreen>
-      <NightCard>
-        <StarField />
+      <NightCard style={styles.card}>
         <HealthNotice />
       </NightCard>
       {acceptedAt && (
@@ -25,3 +26,7 @@ export function HealthNoticeScreen() {
     </GroupedScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xl, paddingTop: spacing.xl },
+});

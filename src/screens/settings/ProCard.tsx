@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { CurrentCreature } from '../../components/CurrentCreature';
 import { Icon } from '../../components/Icon';
+import { NightCard } from '../../components/NightCard';
 import { PressableScale } from '../../components/PressableScale';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTranslator } from '../../i18n/useTranslator';
@@ -10,7 +11,6 @@ import { useStackNavigation } from '../../navigation/routes';
 import { useAppState } from '../../store/StoreContext';
 import { nightPalette } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
-import { NightCard } from './NightCard';
 
 export function ProCard() {
   const { getText } = useTranslator();
@@ -48,8 +48,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingLeft: spacing.sm,
-    paddingVertical: spacing.xs,
+    padding: spacing.xs,
+    paddingRight: spacing.lg,
   },
-  labels: { flex: 1, padding: spacing.xs },
+  labels: { flex: 1, padding: spacing.sm },
 });
