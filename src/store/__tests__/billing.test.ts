@@ -1,0 +1,151 @@
+import { createFakeDevice } from '../../../dev/createFakeDevice';
+import { launchStore, launchStoreOnDevice } from '../../../test/launchStore';
+import { FREE_ENTITLEMENT } from '../../domain/entitlement';
+
+describe('buying', () => {
+  it.each([
+    ['monthly', '2027-02-09T10:00:00.000Z'],
+    ['yearly', '2028-01-09T10:00:00.000Z'],
+    ['lifetime', null],
+  ])('grants Pro for the %s plan', async (source, validUntil) => {
+    const { actions, getData } = await launchStore();
+
+    expect(await actions.buyPlan(source)).toBe('pro');
+    expect(getData().entitlement).toMatchObject({ tier: 'pro', source, validUntil });
+  });
+
+  it.each(['offline', 'declined', 'cancelled', 'pending', 'unverified'])(
+    'changes nothing when the outcome is %s',
+    async (billingOutcome) => {
+      const { actions, getData } = await launchStore({ billingOutcome });
+      const previousData = getData();
+
+      expect(await actions.buyPlan('yearly')).toBe(billingOutcome);
+      expect(getData()).toBe(previousData);
+    },
+  );
+
+  it('keeps the purchase after an offline restart', async () => {
+    const { actions, device, killApp } = await launchStore();
+    await actions.buyPlan('yearly');
+    killApp();
+    device.billing.store.setState({ outcome: 'offline' });
+
+    const { getData } = await launchStoreOnDevice(device);
+
+    expect(getData().entitlement.tier).toBe('pro');
+  });
+});
+
+describe('redeeming', () => {
+  it('trims and upper-cases the code', async () => {
+    const { actions, device } = await launchStore();
+
+    await actions.redeemCode(' spring27 ');
+
+    expect(device.billing.store.getState().redeemedCodes).toEqual(['SPRING27']);
+  });
+
+  it('stays free when no transaction follows', async () => {
+    const { actions, getData } = await launchStore({ billingOutcome: 'badCode' });
+
+    expect(await actions.redeemCode('SPRING27')).toBe('badCode');
+    expect(getData().entitlement.tier).toBe('free');
+  });
+});
+
+describe('restoring', () => {
+  it('grants the purchase that the App Store has on record', async () => {
+    const { actions, device, getData } = await launchStore();
+    device.billing.setPurchase('lifetime');
+
+    expect(await actions.restorePurchases()).toBe('pro');
+    expect(getData().entitlement.source).toBe('lifetime');
+  });
+
+  it.each(['offline', 'cancelled'])('keeps Pro when the outcome is %s', async (billingOutcome) => {
+    const { actions, getData } = await launchStore({ plan: 'monthly', billingOutcome });
+
+    expect(await actions.restorePurchases()).toBe(billingOutcome);
+    expect(getData().entitlement.tier).toBe('pro');
+  });
+});
+
+describe('the entitlement check', () => {
+  it('runs at launch', async () => {
+    const device = await createFakeDevice();
+    device.billing.setPurchase('yearly');
+
+    const { getData } = await launchStoreOnDevice(device);
+
+    expect(getData().entitlement.tier).toBe('pro');
+  });
+
+  it('applies a confirmed expiry on foreground, without a grace period', async () => {
+    const { device, getData } = await launchStore({ plan: 'monthly' });
+    device.lifecycle.setState('background');
+    device.clock.setTime(new Date('2027-02-09T10:00:00Z'));
+
+    device.lifecycle.setState('active');
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getData().entitlement.tier).toBe('free');
+  });
+
+  it('applies a refund when the App Store sends an update', async () => {
+    const { device, getData } = await launchStore({ plan: 'lifetime' });
+
+    device.billing.sendUpdate(null);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getData().entitlement.tier).toBe('free');
+  });
+
+  it('blocks neither launch nor an action while the App Store does not answer', async () => {
+    const device = await createFakeDevice({ balanceMinutes: 15 });
+    device.billing.currentEntitlement = () => new Promise(() => {});
+
+    const { actions } = await launchStoreOnDevice(device);
+
+    expect(await actions.spendMinutes(5)).toMatchObject({ status: 'unlocked' });
+  });
+
+  it('keeps Pro when the check throws', async () => {
+    const device = await createFakeDevice({ plan: 'monthly' });
+    device.billing.currentEntitlement = () => Promise.reject(new Error('Simulated StoreKit error'));
+
+    const { getData } = await launchStoreOnDevice(device);
+
+    expect(getData().entitlement.tier).toBe('pro');
+    expect(device.system.loggedErrors).toMatchObject([{ operationName: 'currentEntitlement' }]);
+  });
+
+  it('discards an answer that was requested before a purchase', async () => {
+    const { actions, device, getData } = await launchStore();
+    let resolveCheck;
+    device.billing.currentEntitlement = () => new Promise((resolve) => (resolveCheck = resolve));
+    const check = actions.refreshEntitlement();
+    await actions.buyPlan('yearly');
+
+    resolveCheck({ status: 'ok', entitlement: FREE_ENTITLEMENT });
+    await check;
+
+    expect(getData().entitlement.tier).toBe('pro');
+  });
+});
+
+describe('offline', () => {
+  it.each([
+    ['monthly', 'pro', '2027-03-07T23:59:00Z'],
+    ['monthly', 'free', '2027-03-08T00:00:00Z'],
+    ['lifetime', 'pro', '2047-03-08T00:00:00Z'],
+  ])('a %s plan from 1 February 2027 is %s at %s', async (plan, expectedTier, launchTime) => {
+    const startTime = '2027-02-01T00:00:00Z';
+    const device = await createFakeDevice({ plan, startTime, billingOutcome: 'offline' });
+    device.clock.setTime(new Date(launchTime));
+
+    const { getData } = await launchStoreOnDevice(device);
+
+    expect(getData().entitlement.tier).toBe(expectedTier);
+  });
+});

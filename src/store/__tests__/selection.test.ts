@@ -1,0 +1,171 @@
+import { launchStore } from '../../../test/launchStore';
+import { selectLockStatus } from '../selectors';
+
+async function launchWithPicker(setup) {
+  const app = await launchStore(setup);
+  const { billing, screenTime } = app.device;
+  return {
+    ...app,
+    getShieldedIds: () => screenTime.store.getState().shieldedItemIds,
+    pickItems(itemIds) {
+      screenTime.setNextPickerResult(itemIds);
+      return app.actions.pickItems();
+    },
+    async changePlan(planId) {
+      billing.sendUpdate(planId);
+      await jest.advanceTimersByTimeAsync(0);
+    },
+  };
+}
+
+function createAppIds(length) {
+  return Array.from({ length }, (_, index) => `app-${index}`);
+}
+
+describe('on the free tier', () => {
+  it('locks the apps and websites of one group', async () => {
+    const { device, pickItems } = await launchWithPicker({ lockedItemIds: [] });
+
+    await pickItems(['social']);
+
+    const itemIds = ['glimpse', 'chirp', 'feed-site', 'tiles'];
+    expect(itemIds.filter(device.screenTime.isShielded)).toEqual(['glimpse', 'chirp', 'feed-site']);
+  });
+
+  it.each([
+    ['another app', 'chirp'],
+    ['a group', 'games'],
+    ['a website', 'news-site'],
+  ])('requires Pro for an app and %s, and keeps the old lock', async (_, itemId) => {
+    const { getShieldedIds, pickItems } = await launchWithPicker();
+
+    expect(await pickItems(['glimpse', itemId])).toBe('requiresPro');
+    expect(getShieldedIds()).toEqual(['glimpse']);
+  });
+
+  it.each([
+    ['cancelled', null],
+    ['empty', []],
+  ])('keeps the old lock when the choice is %s', async (expectedResult, itemIds) => {
+    const { getShieldedIds, pickItems } = await launchWithPicker();
+
+    expect(await pickItems(itemIds)).toBe(expectedResult);
+    expect(getShieldedIds()).toEqual(['glimpse']);
+  });
+});
+
+describe('an over-limit choice', () => {
+  async function launchWithPendingChoice() {
+    const app = await launchWithPicker();
+    await app.pickItems(['glimpse', 'chirp']);
+    return app;
+  }
+
+  it('is applied after a purchase', async () => {
+    const { actions, getShieldedIds } = await launchWithPendingChoice();
+
+    await actions.buyPlan('monthly');
+
+    expect(getShieldedIds()).toEqual(['glimpse', 'chirp']);
+  });
+
+  it('outlasts a check that confirms the free tier', async () => {
+    const { actions, changePlan, getShieldedIds } = await launchWithPendingChoice();
+    await actions.refreshEntitlement();
+
+    await changePlan('monthly');
+
+    expect(getShieldedIds()).toEqual(['glimpse', 'chirp']);
+  });
+
+  it('is discarded by a later choice', async () => {
+    const { actions, getShieldedIds, pickItems } = await launchWithPendingChoice();
+    await pickItems(['tiles']);
+
+    await actions.buyPlan('monthly');
+
+    expect(getShieldedIds()).toEqual(['tiles']);
+  });
+
+  it('is discarded when the selection is cleared', async () => {
+    const { actions, getShieldedIds } = await launchWithPendingChoice();
+    await actions.clearSelection();
+
+    await actions.buyPlan('monthly');
+
+    expect(getShieldedIds()).toEqual([]);
+  });
+});
+
+describe('the limit per kind', () => {
+  it('allows 50 apps beside a group', async () => {
+    const { getShieldedIds, pickItems } = await launchWithPicker({ plan: 'yearly' });
+
+    await pickItems([...createAppIds(50), 'games']);
+
+    expect(getShieldedIds()).toHaveLength(51);
+  });
+
+  it.each(['yearly', null])('refuses 51 apps and keeps the old lock with plan %s', async (plan) => {
+    const { getShieldedIds, pickItems } = await launchWithPicker({ plan });
+
+    expect(await pickItems(createAppIds(51))).toBe('tooManyItems');
+    expect(getShieldedIds()).toEqual(['glimpse']);
+  });
+});
+
+describe('after a lapse', () => {
+  async function launchAfterLapse() {
+    const app = await launchWithPicker({ plan: 'monthly', lockedItemIds: ['chirp'] });
+    await app.pickItems(['glimpse', 'chirp', 'tiles']);
+    await app.changePlan(null);
+    return app;
+  }
+
+  it('locks only the first saved item', async () => {
+    const { getShieldedIds } = await launchAfterLapse();
+
+    expect(getShieldedIds()).toEqual(['chirp']);
+  });
+
+  it('locks the item that the user keeps', async () => {
+    const { actions, getShieldedIds } = await launchAfterLapse();
+
+    await actions.keepItem(2);
+
+    expect(getShieldedIds()).toEqual(['tiles']);
+  });
+
+  it('rejects an index outside the selection', async () => {
+    const { actions } = await launchAfterLapse();
+
+    await expect(actions.keepItem(3)).rejects.toThrow('itemIndex must be from 0 to 2, received 3');
+  });
+
+  it('locks every item again on renewal', async () => {
+    const { actions, changePlan, getShieldedIds } = await launchAfterLapse();
+    await actions.keepItem(2);
+
+    await changePlan('monthly');
+
+    expect(getShieldedIds()).toEqual(['chirp', 'glimpse', 'tiles']);
+  });
+});
+
+describe('authorization', () => {
+  it('is not lost when a cold start reports notDetermined', async () => {
+    const { store } = await launchStore();
+
+    expect(selectLockStatus(store.getState())).toBe('locked');
+  });
+
+  it('keeps the balance and the light when it is lost', async () => {
+    const { actions, device, getData, store } = await launchStore({ balanceMinutes: 9, light: 30 });
+    device.screenTime.revokeAuthorization();
+
+    await actions.refreshApp();
+
+    expect(selectLockStatus(store.getState())).toBe('revoked');
+    expect(getData()).toMatchObject({ wallet: { balanceMinutes: 9 }, creature: { light: 30 } });
+  });
+});
