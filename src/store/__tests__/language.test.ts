@@ -1,4 +1,5 @@
 import { launchStore, launchStoreOnDevice } from '../../../test/launchStore';
+import es from '../../i18n/es.json';
 import { selectTranslator } from '../selectors';
 
 function getLanguage(store) {
@@ -69,4 +70,8 @@ describe('a change to Spanish on an English phone', () => {
 
     expect(getLanguage(store)).toBe('es');
   });
+});
+
+it('addresses the user in Spanish without a gendered greeting or "usted"', () => {
+  expect(JSON.stringify(es)).not.toMatch(/(?<!la )bienvenid[oa]|(¿|estás )list[oa]\b|\busted/i);
 });
