@@ -3,18 +3,21 @@ import { useEffect, useEffectEvent } from 'react';
 import { PillButton } from '../../components/PillButton';
 import { RewardScreen } from '../../components/RewardScreen';
 import { RESET_REWARD } from '../../domain/dailyReset';
+import { RESET_MOVES } from '../../domain/resetMoves';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useSpeakCue } from '../../hooks/useSpeakCue';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useServices } from '../../services/ServicesContext';
+import { useAppState } from '../../store/StoreContext';
 
 interface CompletedResetProps {
   onClose: () => void;
 }
 
 export function CompletedReset({ onClose }: CompletedResetProps) {
-  const { getText } = useTranslator();
+  const { getText, formatNumber } = useTranslator();
   const { haptics } = useServices();
+  const balanceMinutes = useAppState((state) => state.data.wallet.balanceMinutes);
   const speakCue = useEffectEvent(useSpeakCue());
   const title = getText('dailyReset.completed.title');
 
@@ -30,6 +33,13 @@ export function CompletedReset({ onClose }: CompletedResetProps) {
       title={title}
       message={getText('dailyReset.completed.message')}
       reward={RESET_REWARD}
+      extraStats={[
+        { value: formatNumber(RESET_MOVES.length), label: getText('dailyReset.progress') },
+        {
+          value: getText('common.minutes', { minutes: balanceMinutes }),
+          label: getText('home.balance'),
+        },
+      ]}
       actions={<PillButton title={getText('common.done')} onPress={onClose} />}
     />
   );

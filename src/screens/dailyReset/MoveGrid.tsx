@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
@@ -10,14 +11,18 @@ import { useTranslator } from '../../i18n/useTranslator';
 import { useAppState } from '../../store/StoreContext';
 import { corners, spacing } from '../../theme/layout';
 
-/** The fraction of the screen's height at which three rows of thumbnails fit without scrolling. */
-const THUMBNAIL_HEIGHT_RATIO = 0.1;
+const ROW_COUNT = 3;
+const MIN_THUMBNAIL_SIZE = 60;
+const MAX_THUMBNAIL_SIZE = 94;
+/** Height in points of everything other than the thumbnails, on the smallest iPhone. */
+const RESERVED_HEIGHT = 469;
 
 /** The nine moves in order, each in its key pose. */
 export function MoveGrid() {
   const { getText } = useTranslator();
   const form = useAppState((state) => state.data.creature.form);
-  const thumbnailSize = Math.floor(useSafeAreaFrame().height * THUMBNAIL_HEIGHT_RATIO);
+  const availableHeight = useSafeAreaFrame().height - RESERVED_HEIGHT;
+  const thumbnailSize = clamp(availableHeight / ROW_COUNT, MIN_THUMBNAIL_SIZE, MAX_THUMBNAIL_SIZE);
   const flexBasis = useIsLargeText() ? '100%' : '30%';
   return (
     <View style={styles.grid}>

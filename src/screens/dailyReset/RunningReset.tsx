@@ -76,6 +76,6 @@ export function RunningReset({ stance, ...playbackOptions }: RunningResetProps) 
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg },
+  content: { justifyContent: 'space-evenly', gap: spacing.lg },
   texts: { gap: spacing.xs },
 });

@@ -64,11 +64,13 @@ it('credits a second run on the same day for a Pro user', async () => {
   expect(screen.getByLabelText('Your minutes: 10 min')).toBeOnTheScreen();
 });
 
-it('replaces the lock with the introduction after a purchase', async () => {
-  const { store } = await renderApp({ hasCompletedReset: true });
+it('is unlocked on the return from a purchase', async () => {
+  await renderApp({ hasCompletedReset: true });
   await pressButton('Daily Reset');
+  await pressButton('See Lumova Pro');
 
-  await simulateEvent(() => store.actions.buyPlan('yearly'));
+  await pressButton(/^Buy for/);
+  await pressButton('Continue');
 
   expect(screen.getByRole('button', { name: 'Begin' })).toBeOnTheScreen();
 });

@@ -126,6 +126,18 @@ describe('pausing', () => {
     expectProgress('Move 1 of 9', '1:00');
   });
 
+  it('stays paused after another screen covered it', async () => {
+    const { device, store } = await renderRunningReset();
+    device.screenTime.pressShieldButton('primary');
+    await simulateEvent(() => store.actions.refreshApp());
+    await skipTime(device, 600_000);
+
+    await pressButton('Close');
+
+    expect(screen.getByRole('button', { name: 'Resume' })).toBeOnTheScreen();
+    expectProgress('Move 1 of 9', '1:00');
+  });
+
   it('keeps the screen awake only while the time runs', async () => {
     const { device } = await renderRunningReset();
     expect(device.system.store.getState().isKeptAwake).toBe(true);
