@@ -1,3 +1,55 @@
+import { StatusBar } from 'expo-status-bar';
+import { useMemo } from 'react';
+import { SectionList, StyleSheet, type SectionListRenderItemInfo } from 'react-native';
+
+import { groupLedgerByDay, type LedgerItem } from '../../domain/ledgerDays';
+import { spacing } from '../../theme/layout';
+import { ActivityOverview } from './ActivityOverview';
+import { LedgerDayHeader } from './LedgerDayHeader';
+import { LedgerFooter } from './LedgerFooter';
+import { LedgerRow } from './LedgerRow';
+import { usePagedHistory } from './usePagedHistory';
+import { useToday } from './useToday';
+
+/** Distance from the end of the list, in screen heights, at which older entries start to load. */
+const LOAD_THRESHOLD = 1;
+
 export function ActivityScreen() {
-  return null;
+  const today = useToday();
+  const { history, isLoading, hasReadError, loadOlderEntries, retryRead } = usePagedHistory();
+  const sections = useMemo(
+    () =>
+      groupLedgerByDay(history, today).map((day) => ({ key: day.startsAt, data: day.items, day })),
+    [history, today],
+  );
+
+  // The large title collapses only when the list is the screen's first native view.
+  return (
+    <>
+      <SectionList
+        contentInsetAdjustmentBehavior="automatic"
+        contentContainerStyle={styles.content}
+        sections={sections}
+        keyExtractor={({ entry }) => entry.id}
+        renderItem={renderLedgerRow}
+        renderSectionHeader={({ section }) => <LedgerDayHeader day={section.day} today={today} />}
+        stickySectionHeadersEnabled={false}
+        ListHeaderComponent={<ActivityOverview today={today} />}
+        ListFooterComponent={
+          <LedgerFooter isLoading={isLoading} hasReadError={hasReadError} onRetry={retryRead} />
+        }
+        onEndReached={loadOlderEntries}
+        onEndReachedThreshold={LOAD_THRESHOLD}
+      />
+      <StatusBar style="auto" />
+    </>
+  );
 }
+
+function renderLedgerRow({ item, index, section }: SectionListRenderItemInfo<LedgerItem>) {
+  return <LedgerRow {...item} isFirst={index === 0} isLast={index === section.data.length - 1} />;
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xl },
+});

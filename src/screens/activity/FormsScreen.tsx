@@ -1,3 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { CurrentCreature } from '../../components/CurrentCreature';
+import { GroupedScreen } from '../../components/GroupedScreen';
+import { NightCard } from '../../components/NightCard';
+import { CREATURE_FORMS } from '../../domain/creature';
+import { useTranslator } from '../../i18n/useTranslator';
+import { useAppState } from '../../store/StoreContext';
+import { spacing } from '../../theme/layout';
+import { FormSummary } from '../home/FormSummary';
+import { FormTile } from './FormTile';
+
+const CREATURE_SIZE = 220;
+
 export function FormsScreen() {
-  return null;
+  const { getText } = useTranslator();
+  const { light, form: currentForm } = useAppState((state) => state.data.creature);
+  return (
+    <GroupedScreen>
+      <NightCard style={styles.card}>
+        <View style={styles.creature}>
+          <CurrentCreature size={CREATURE_SIZE} />
+        </View>
+        <FormSummary light={light} />
+        <View style={styles.grid}>
+          {CREATURE_FORMS.map((form) => (
+            <FormTile key={form} form={form} currentForm={currentForm} />
+          ))}
+        </View>
+        <AppText variant="footnote" color="secondaryText" isCentered>
+          {getText('activity.forms.note')}
+        </AppText>
+      </NightCard>
+    </GroupedScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingTop: spacing.sm },
+  creature: { alignItems: 'center' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingVertical: spacing.lg },
+});

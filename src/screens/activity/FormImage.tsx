@@ -1,0 +1,17 @@
+import { Creature } from '../../components/creature/Creature';
+import { CreatureSilhouette } from '../../components/creature/CreatureSilhouette';
+import type { CreatureForm } from '../../domain/records';
+import { useAppState } from '../../store/StoreContext';
+import { nightPalette } from '../../theme/colors';
+
+interface FormImageProps {
+  form: CreatureForm;
+  size: number;
+}
+
+/** The creature in `form`, or its silhouette until the user has reached that form. */
+export function FormImage({ form, size }: FormImageProps) {
+  const isReached = useAppState((state) => form <= state.data.creature.form);
+  if (isReached) return <Creature form={form} size={size} isAnimated={false} />;
+  return <CreatureSilhouette form={form} size={size} color={nightPalette.fill} />;
+}
