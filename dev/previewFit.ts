@@ -1,5 +1,5 @@
 import type { Joint, PoseFrame } from '../src/domain/pose';
-import { MIN_CONFIDENCE } from '../src/domain/previewGeometry';
+import { createJointFilter } from '../src/domain/repCounter/jointFilter';
 
 export const CAMERA_IMAGE = { imageWidth: 480, imageHeight: 640 };
 
@@ -9,14 +9,12 @@ const CLEAR_AREA = { centerX: 240, bottomY: 404, width: 240, height: 140 };
 /** Returns the pixel bounds of the confident joints; null when `frames` have none. */
 function measureBodyBounds(frames: PoseFrame[]) {
   const bounds = { left: Infinity, right: -Infinity, top: Infinity, bottom: -Infinity };
-  for (const { joints, imageWidth, imageHeight } of frames) {
-    for (const { x, y, confidence } of Object.values(joints)) {
-      if (confidence < MIN_CONFIDENCE) continue;
-      bounds.left = Math.min(bounds.left, x * imageWidth);
-      bounds.right = Math.max(bounds.right, x * imageWidth);
-      bounds.top = Math.min(bounds.top, y * imageHeight);
-      bounds.bottom = Math.max(bounds.bottom, y * imageHeight);
-    }
+  const filterJoints = createJointFilter();
+  for (const { x, y } of frames.flatMap((frame) => Object.values(filterJoints(frame)))) {
+    bounds.left = Math.min(bounds.left, x);
+    bounds.right = Math.max(bounds.right, x);
+    bounds.top = Math.min(bounds.top, y);
+    bounds.bottom = Math.max(bounds.bottom, y);
   }
   return bounds.left < bounds.right ? bounds : null;
 }

@@ -1,5 +1,5 @@
 import type { PoseFrame } from '../../src/domain/pose';
-import { projectPose } from '../../src/domain/previewGeometry';
+import { createPoseProjector } from '../../src/domain/previewGeometry';
 import { PHONE_MODELS } from '../phone/phoneModels';
 import { fitFramesToPreview } from '../previewFit';
 
@@ -17,6 +17,7 @@ const LANDSCAPE_FRAME: PoseFrame = {
 };
 
 function projectFittedJoints() {
+  const projectPose = createPoseProjector();
   const [fittedFrame] = fitFramesToPreview([LANDSCAPE_FRAME]);
   const { nose, leftAnkle } = projectPose(fittedFrame!, PREVIEW).joints;
   return { nose: nose!, ankle: leftAnkle! };

@@ -1,5 +1,5 @@
 import type { Joint, PoseFrame } from '../pose';
-import { EMPTY_POSE, projectPose } from '../previewGeometry';
+import { createPoseProjector, EMPTY_POSE } from '../previewGeometry';
 
 /** A 3:4 image covers this preview at 600 x 800 points, so 100 points are cropped on each side. */
 const TALL_PREVIEW = { width: 400, height: 800 };
@@ -9,6 +9,7 @@ function createJoint(x: number, y: number, confidence = 0.9): Joint {
 }
 
 function projectJoints(joints: PoseFrame['joints'], preview = TALL_PREVIEW) {
+  const projectPose = createPoseProjector();
   return projectPose({ timestampMs: 0, imageWidth: 480, imageHeight: 640, joints }, preview);
 }
 

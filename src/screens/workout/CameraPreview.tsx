@@ -5,7 +5,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { PoseFrame } from '../../domain/pose';
-import { EMPTY_POSE, projectPose } from '../../domain/previewGeometry';
+import { createPoseProjector, EMPTY_POSE } from '../../domain/previewGeometry';
 import type { Exercise } from '../../domain/records';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useServices } from '../../services/ServicesContext';
@@ -25,6 +25,7 @@ const RESTART_DELAY_MS = 2_000;
 export function CameraPreview({ exercise, onFrame, onInterrupt }: CameraPreviewProps) {
   const { PoseCamera, clock, system } = useServices();
   const previewSize = useSafeAreaFrame();
+  const [projectPose] = useState(createPoseProjector);
   const pose = useSharedValue(EMPTY_POSE);
   const [hasFailed, setHasFailed] = useState(false);
   const isActive = useIsScreenVisible() && !hasFailed;

@@ -31,7 +31,7 @@ export function FramingGuide({ exercise, isVisible }: FramingGuideProps) {
             strokeWidth={4}
             strokeLinecap="round"
           />
-          <G opacity={0.4}>
+          <G opacity={0.55}>
             <ExerciseFigure exercise={exercise} />
           </G>
         </Svg>

@@ -9,7 +9,7 @@ import { PHONE_MODELS } from '../../../../dev/phone/phoneModels';
 import { generateTopFrame } from '../../../../dev/pose/generateFrames';
 import { pressButton, runTimers, simulateEvent } from '../../../../test/renderApp';
 import { performPushups, startWorkout } from '../../../../test/workoutHelpers';
-import { projectPose } from '../../../domain/previewGeometry';
+import { createPoseProjector } from '../../../domain/previewGeometry';
 import { createAppStore } from '../../../store/createAppStore';
 
 const TOP_FRAME = generateTopFrame('pushup', 0);
@@ -34,6 +34,7 @@ async function startProfiledWorkout() {
 
 it('draws a joint at its position in the cropped preview', async () => {
   const { device } = await startWorkout();
+  const projectPose = createPoseProjector();
   const expected = projectPose(TOP_FRAME, PHONE_MODELS.standard.frame).joints.leftShoulder!;
 
   device.camera.queueFrames([TOP_FRAME]);
