@@ -1,9 +1,7 @@
-import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
 import type { LockSelection, Tier } from '../../domain/records';
 import { getLockedItemIndexes } from '../../domain/selection';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTranslator } from '../../i18n/useTranslator';
 import { ItemRow } from './ItemRow';
 
@@ -16,18 +14,13 @@ interface SelectionListProps {
 /** The saved items. After a lapse, those that are no longer locked are in a section of their own. */
 export function SelectionList({ selection, tier, onChangeKeptItem }: SelectionListProps) {
   const { getText } = useTranslator();
-  const isLargeText = useIsLargeText();
 
   const rows = selection.itemKinds.map((kind, itemIndex) => (
     <ItemRow
       key={itemIndex}
       token={selection.opaqueTokenData}
       itemIndex={itemIndex}
-      accessory={
-        !isLargeText && (
-          <AppText color="secondaryText">{getText(`appPicker.kinds.${kind}.name`)}</AppText>
-        )
-      }
+      kindName={getText(`appPicker.kinds.${kind}.name`)}
     />
   ));
   const lockedIndexes = getLockedItemIndexes(selection, tier);

@@ -13,9 +13,9 @@ interface WelcomePageProps {
   onContinue: () => void;
 }
 
-const MAX_EGG_SIZE = 290;
+const MAX_EGG_SIZE = 320;
 /** Height in points of everything other than the egg. */
-const RESERVED_HEIGHT = 510;
+const RESERVED_HEIGHT = 485;
 /** The empty part of the drawing above and below the egg. */
 const EGG_MARGIN_RATIO = 0.1;
 

@@ -1,10 +1,13 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTranslator } from '../../i18n/useTranslator';
-import { spacing } from '../../theme/layout';
+import { gradients } from '../../theme/colors';
+import { corners, spacing } from '../../theme/layout';
+import { usePalette } from '../../theme/usePalette';
 
 interface SheetBodyProps {
   onClose: () => void;
@@ -18,6 +21,7 @@ interface SheetBodyProps {
  */
 export function SheetBody({ onClose, children }: SheetBodyProps) {
   const { getText } = useTranslator();
+  const palette = usePalette();
   const isLargeText = useIsLargeText();
   return (
     <ScrollView
@@ -25,6 +29,10 @@ export function SheetBody({ onClose, children }: SheetBodyProps) {
       contentInsetAdjustmentBehavior="automatic"
       contentContainerStyle={styles.scrollContent}
     >
+      {/* Fills any height that the content leaves free. In a fitted sheet its height is 0. */}
+      <LinearGradient {...gradients.night} style={styles.backdrop}>
+        <View style={[styles.roundedEdge, { backgroundColor: palette.background }]} />
+      </LinearGradient>
       <View style={styles.content}>
         <View style={isLargeText ? styles.closeRow : styles.closeCorner}>
           <IconButton icon="close" label={getText('common.close')} onPress={onClose} />
@@ -36,8 +44,22 @@ export function SheetBody({ onClose, children }: SheetBodyProps) {
 }
 
 const styles = StyleSheet.create({
-  scrollContent: { flexGrow: 1, justifyContent: 'center' },
-  content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xxl },
+  scrollContent: { flexGrow: 1 },
+  backdrop: { flexGrow: 1, overflow: 'hidden' },
+  roundedEdge: {
+    ...corners.card,
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: -corners.card.borderRadius,
+    height: 2 * corners.card.borderRadius,
+  },
+  content: {
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xxl,
+    paddingBottom: spacing.xl,
+  },
   closeRow: { alignSelf: 'flex-end' },
   closeCorner: { position: 'absolute', top: spacing.lg, right: spacing.lg, zIndex: 1 },
 });

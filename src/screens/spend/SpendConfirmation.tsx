@@ -6,11 +6,9 @@ import { FeatureList } from '../../components/FeatureList';
 import { NightCard } from '../../components/NightCard';
 import { PillButton } from '../../components/PillButton';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useStackNavigation } from '../../navigation/routes';
 import { useAppState } from '../../store/StoreContext';
-import { spacing } from '../../theme/layout';
 import { formatEndTime } from './formatEndTime';
 import { SheetTitle } from './SheetTitle';
 
@@ -26,7 +24,6 @@ export function SpendConfirmation({ endsAt, now }: SpendConfirmationProps) {
   const translator = useTranslator();
   const { getText } = translator;
   const navigation = useStackNavigation();
-  const isLargeText = useIsLargeText();
   const minutes = useAppState((state) => state.data.wallet.balanceMinutes);
   const title = getText('spend.opened.title');
   useAnnouncement(title);
@@ -34,13 +31,13 @@ export function SpendConfirmation({ endsAt, now }: SpendConfirmationProps) {
   return (
     <>
       <SheetTitle title={title} subtitle={getText('home.stillToSpend', { minutes })} />
-      <NightCard style={!isLargeText && styles.row}>
+      <NightCard style={styles.card}>
         <CurrentCreature size={CREATURE_SIZE} expression="happy" />
-        <View accessible style={styles.endTime}>
-          <AppText variant="subhead" color="secondaryText">
+        <View accessible>
+          <AppText variant="subhead" color="secondaryText" isCentered>
             {getText('spend.endTime')}
           </AppText>
-          <AppText variant="largeTitle" color="highlight">
+          <AppText variant="largeTitle" color="highlight" isCentered>
             {formatEndTime(translator, endsAt, now)}
           </AppText>
         </View>
@@ -60,6 +57,5 @@ export function SpendConfirmation({ endsAt, now }: SpendConfirmationProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
-  endTime: { flexShrink: 1 },
+  card: { alignItems: 'center', paddingTop: 0 },
 });

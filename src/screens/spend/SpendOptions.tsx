@@ -66,7 +66,6 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   option: {
     ...corners.option,
-    justifyContent: 'center',
     paddingVertical: spacing.md,
     borderWidth: 2,
   },
