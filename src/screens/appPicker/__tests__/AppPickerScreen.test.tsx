@@ -1,0 +1,141 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import type { DeviceSetup } from '../../../../dev/deviceSetup';
+import { pickItems } from '../../../../test/lockSteps';
+import { pressButton, renderApp, simulateEvent } from '../../../../test/renderApp';
+
+async function openAppPicker(setup: Partial<DeviceSetup>) {
+  const { device } = await renderApp(setup);
+  await pressButton('Settings');
+  await pressButton(/Edit locked apps/);
+  return device;
+}
+
+function createAppIds(appCount: number) {
+  return Array.from({ length: appCount }, (_, index) => `app-${index}`);
+}
+
+it('lists each saved item with its kind', async () => {
+  await openAppPicker({ plan: 'yearly', lockedItemIds: ['chirp', 'games', 'news-site'] });
+
+  for (const text of ['Chirp', 'App', 'Games', 'Group', 'news.example', 'Website']) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+});
+
+describe('picking', () => {
+  it('replaces the lock and goes to Home', async () => {
+    const device = await openAppPicker({ lockedItemIds: ['glimpse'] });
+
+    await pickItems(device, ['tiles']);
+
+    expect(device.screenTime.store.getState().shieldedItemIds).toEqual(['tiles']);
+    expect(screen.getByLabelText('Your minutes: 0 min')).toBeOnTheScreen();
+  });
+
+  it('opens one picker on a double tap', async () => {
+    const device = await openAppPicker({ lockedItemIds: [] });
+    const button = screen.getByRole('button', { name: 'Choose apps' });
+
+    await simulateEvent(() => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+
+    expect(device.screenTime.calls.filter(({ name }) => name === 'presentPicker')).toHaveLength(1);
+  });
+
+  it('keeps the old lock without a message when the picker is cancelled', async () => {
+    const device = await openAppPicker({ lockedItemIds: ['glimpse'] });
+
+    await pickItems(device, null);
+
+    expect(device.screenTime.isShielded('glimpse')).toBe(true);
+    expect(screen.getByText('Glimpse')).toBeOnTheScreen();
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  it('gives the picker a Reload button and help for a list that stops responding', async () => {
+    const device = await openAppPicker({ lockedItemIds: [] });
+
+    await pressButton('Choose apps');
+
+    expect(device.screenTime.store.getState().pickerRequest?.texts).toMatchObject({
+      reloadButton: 'Reload',
+      footer: 'If the list is empty or stops responding, tap Reload.',
+    });
+  });
+
+  it('keeps the old lock and says so when the result is empty', async () => {
+    const device = await openAppPicker({ lockedItemIds: ['glimpse'] });
+
+    await pickItems(device, []);
+
+    expect(device.screenTime.isShielded('glimpse')).toBe(true);
+    expect(screen.getByRole('alert', { name: /Nothing was selected/ })).toBeOnTheScreen();
+  });
+
+  it('accepts 50 apps', async () => {
+    const device = await openAppPicker({ plan: 'yearly' });
+
+    await pickItems(device, createAppIds(50));
+
+    expect(device.screenTime.store.getState().shieldedItemIds).toHaveLength(50);
+  });
+
+  it('keeps the old lock and suggests groups for 51 apps', async () => {
+    const device = await openAppPicker({ plan: 'yearly', lockedItemIds: ['glimpse'] });
+
+    await pickItems(device, createAppIds(51));
+
+    expect(device.screenTime.store.getState().shieldedItemIds).toEqual(['glimpse']);
+    expect(screen.getByRole('alert', { name: /up to 50 apps.*whole groups/ })).toBeOnTheScreen();
+  });
+});
+
+describe('a second item on the free tier', () => {
+  async function pickSecondItem() {
+    const device = await openAppPicker({ lockedItemIds: ['glimpse'] });
+    await pickItems(device, ['glimpse', 'news-site']);
+  }
+
+  it('is left out, with the reason, when the user closes Paid Tier', async () => {
+    await pickSecondItem();
+
+    await pressButton('Close');
+
+    expect(screen.getByRole('alert', { name: /needs Lumova Pro/ })).toBeOnTheScreen();
+    expect(screen.queryByText('news.example')).toBeNull();
+  });
+
+  it('is listed after the user buys Pro', async () => {
+    await pickSecondItem();
+
+    await pressButton(/^Buy/);
+    await pressButton('Continue');
+
+    expect(screen.getByText('news.example')).toBeOnTheScreen();
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+});
+
+describe('clearing', () => {
+  it('lifts the lock after the user confirms', async () => {
+    const device = await openAppPicker({ lockedItemIds: ['glimpse'] });
+
+    await pressButton('Clear selection');
+    await simulateEvent(() => device.alerts.answerConfirmation(true));
+
+    expect(device.screenTime.isShielded('glimpse')).toBe(false);
+    expect(screen.getByText('What takes your time?')).toBeOnTheScreen();
+  });
+
+  it('keeps the lock when the user cancels', async () => {
+    const device = await openAppPicker({ lockedItemIds: ['glimpse'] });
+
+    await pressButton('Clear selection');
+    await simulateEvent(() => device.alerts.answerConfirmation(false));
+
+    expect(device.screenTime.isShielded('glimpse')).toBe(true);
+  });
+});

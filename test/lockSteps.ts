@@ -1,0 +1,14 @@
+import type { FakeDevice } from '../dev/createFakeDevice';
+import { pressButton, runInBackground, simulateEvent } from './renderApp';
+import type { ShieldButton } from './screenTime/shield';
+
+/** Opens the system picker from App Picker and confirms `itemIds`. Null cancels. */
+export async function pickItems(device: FakeDevice, itemIds: string[] | null) {
+  await pressButton(/^(Choose apps|Change selection)$/);
+  await simulateEvent(() => device.screenTime.completePicker(itemIds));
+}
+
+/** Leaves Lumova, presses `button` on the Shield of a locked app, and returns to Lumova. */
+export async function pressShieldButton(device: FakeDevice, button: ShieldButton) {
+  await runInBackground(device, () => device.screenTime.pressShieldButton(button));
+}
