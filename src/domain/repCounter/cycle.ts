@@ -35,35 +35,37 @@ function measureDurationBelow(samples: LimbSample[], bottom: LimbSample, height:
   return 0;
 }
 
+/** Returns the highest sample from `earliestMs` to `bottom` that shares its support. */
+function findTop(samples: LimbSample[], bottom: LimbSample, earliestMs: number): LimbSample | null {
+  let top: LimbSample | null = null;
+  for (const sample of samples) {
+    if (sample === bottom) break;
+    const isHigher = sample.height > (top ?? bottom).height;
+    if (isHigher && sample.timestampMs >= earliestMs && isSupportStationary(sample, bottom)) {
+      top = sample;
+    }
+  }
+  return top;
+}
+
 /**
- * Returns the cycle that ends at the last of `samples`, if any. Searching backward from each new
- * sample leaves no stored top to go stale when the user moves nearer to the camera or away.
+ * Returns the cycle that `end` closes, if any. Searching backward from each new sample leaves no
+ * stored top to go stale when the user moves toward the camera or away from it.
  */
-export function findCycle(samples: LimbSample[]): Cycle | null {
-  const end = samples.at(-1);
-  if (!end) return null;
-  const start =
-    samples.findLast((sample) => sample !== end && sample.height >= end.height) ??
-    samples[0] ??
-    end;
-  const dip = samples.slice(samples.lastIndexOf(start));
-  const bottom = dip.reduceRight((lowest, sample) =>
-    sample.height < lowest.height ? sample : lowest,
+export function findCycle(history: LimbSample[], end: LimbSample): Cycle | null {
+  const lastHigherIndex = history.findLastIndex(({ height }) => height >= end.height);
+  const dip = [...history.slice(Math.max(0, lastHigherIndex)), end];
+  const bottom = dip.reduce(
+    (lowest, sample) => (sample.height < lowest.height ? sample : lowest),
+    end,
   );
-  if (bottom === end) return null;
+  if (bottom === end || !isSupportStationary(end, bottom)) return null;
 
   // The descent began before it passed the height of `end`, and earlier still in a slow rep.
-  const earliestTopMs = start.timestampMs - (end.timestampMs - start.timestampMs);
-  const topCandidates = samples.filter(
-    (sample) =>
-      sample.timestampMs >= earliestTopMs &&
-      sample.timestampMs < bottom.timestampMs &&
-      isSupportStationary(sample, bottom),
-  );
-  if (topCandidates.length === 0 || !isSupportStationary(end, bottom)) return null;
-  const top = topCandidates.reduce((highest, sample) =>
-    sample.height > highest.height ? sample : highest,
-  );
+  const dipStartMs = (dip[0] ?? end).timestampMs;
+  const top = findTop(history, bottom, dipStartMs - (end.timestampMs - dipStartMs));
+  if (!top) return null;
+
   const middleHeight = (top.height + bottom.height) / 2;
   return { top, bottom, end, lowerHalfDurationMs: measureDurationBelow(dip, bottom, middleHeight) };
 }

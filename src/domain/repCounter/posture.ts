@@ -25,6 +25,9 @@ const MAX_PLANK_TORSO_HEIGHT = 0.9;
 /** The shin leans up to about 50° in a deep squat, and lies flat in a lunge or when kneeling. */
 const MAX_SHIN_TILT_DEGREES = 65;
 
+/** In leg lengths above the ankles. Lower hands are on the floor, as in a plank seen head-on. */
+const MIN_SQUAT_HAND_HEIGHT = 0.1;
+
 /** Uses only the joints that are visible: from the front, the torso hides the hips and legs. */
 function isPushupPosture(body: Body, arm: LimbSample): boolean {
   const shoulder = findMidpoint(body, 'Shoulder') ?? arm.root;
@@ -46,7 +49,7 @@ function isSquatPosture(body: Body, leg: LimbSample): boolean {
   const shoulder = findMidpoint(body, 'Shoulder');
   const wrist = findMidpoint(body, 'Wrist');
   const isLying = shoulder && calculateTilt(shoulder, leg.support) > MAX_UPRIGHT_TILT_DEGREES;
-  const isOnHands = wrist && wrist.y > leg.support.y;
+  const isOnHands = wrist && leg.support.y - wrist.y < MIN_SQUAT_HAND_HEIGHT * leg.length;
   const isKneeling = leg.visibleLimbs.some(
     ({ hinge, support }) => calculateTilt(hinge, support) > MAX_SHIN_TILT_DEGREES,
   );

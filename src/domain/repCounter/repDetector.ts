@@ -12,23 +12,27 @@ const RECENT_REP_COUNT = 3;
 
 /** The returned detector takes the samples of one set and gives the grade of each completed rep. */
 export function createRepDetector(exercise: Exercise): (sample: LimbSample) => RepGrade | null {
-  let samples: LimbSample[] = [];
+  let history: LimbSample[] = [];
   let previousTopHeights: number[] = [];
 
-  return function detectRep(sample) {
-    samples.push(sample);
+  function appendToHistory(sample: LimbSample): void {
+    history.push(sample);
     const earliestMs = sample.timestampMs - HISTORY_DURATION_MS;
-    const expiredCount = samples.findIndex(({ timestampMs }) => timestampMs >= earliestMs);
-    samples.splice(0, expiredCount);
+    const expiredCount = history.findIndex(({ timestampMs }) => timestampMs >= earliestMs);
+    history.splice(0, expiredCount);
+  }
 
-    const cycle = findCycle(samples);
+  return function detectRep(sample) {
+    const cycle = findCycle(history, sample);
+    appendToHistory(sample);
     if (!cycle) return null;
+
     const topHeights = [...previousTopHeights, cycle.top.height].slice(-RECENT_REP_COUNT);
     // A top measured nearer to the camera can exceed the length that the limb has now.
     const topHeight = Math.min(Math.max(...topHeights), cycle.top.length);
     if (!isCompletedRep(cycle, topHeight)) return null;
 
-    samples = [sample];
+    history = [sample];
     previousTopHeights = topHeights;
     return classifyRep(correctBottomAngle(exercise, cycle.bottom, topHeight));
   };

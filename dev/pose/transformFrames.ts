@@ -1,0 +1,46 @@
+import { JOINT_NAMES, type Joint, type JointName, type PoseFrame } from '../../src/domain/pose';
+
+/** Replaces every visible joint with the result of `transformJoint`; undefined hides it. */
+export function mapJoints(
+  frames: PoseFrame[],
+  transformJoint: (joint: Joint, jointName: JointName, frame: PoseFrame) => Joint | undefined,
+): PoseFrame[] {
+  return frames.map((frame) => {
+    const joints: PoseFrame['joints'] = {};
+    for (const jointName of JOINT_NAMES) {
+      const joint = frame.joints[jointName];
+      const transformedJoint = joint && transformJoint(joint, jointName, frame);
+      if (transformedJoint) joints[jointName] = transformedJoint;
+    }
+    return { ...frame, joints };
+  });
+}
+
+export function mirrorFrames(frames: PoseFrame[]): PoseFrame[] {
+  return mapJoints(frames, (joint) => ({ ...joint, x: 1 - joint.x }));
+}
+
+/** Scales the body about the centre of the image. */
+export function scaleFrames(frames: PoseFrame[], scale: number): PoseFrame[] {
+  return mapJoints(frames, ({ x, y, confidence }) => ({
+    x: 0.5 + (x - 0.5) * scale,
+    y: 0.5 + (y - 0.5) * scale,
+    confidence,
+  }));
+}
+
+/** Returns a repeatable source of numbers between 0 and 1: the Park-Miller generator. */
+export function createSeededRandom(): () => number {
+  const modulus = 2 ** 31 - 1;
+  let state = 1;
+  return () => {
+    state = (state * 48_271) % modulus;
+    return state / modulus;
+  };
+}
+
+/** Drops each frame with the given `probability`, the same frames on every run. */
+export function dropFrames(frames: PoseFrame[], probability: number): PoseFrame[] {
+  const getRandom = createSeededRandom();
+  return frames.filter(() => getRandom() >= probability);
+}

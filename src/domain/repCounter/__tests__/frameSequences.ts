@@ -1,0 +1,66 @@
+import {
+  generateRepFrames,
+  generateTopFrame,
+  type RepFrameOptions,
+} from '../../../../dev/pose/generateFrames';
+import { createSeededRandom, mapJoints } from '../../../../dev/pose/transformFrames';
+import type { PoseFrame } from '../../pose';
+import type { Exercise, RepGrade } from '../../records';
+import { createRepCounter } from '../repCounter';
+
+export const EXERCISES: Exercise[] = ['pushup', 'squat'];
+export const THREE_FULL_REPS: RepGrade[] = ['full', 'full', 'full'];
+
+const FRAME_INTERVAL_MS = 33;
+
+/** Three full reps, unless `options` say otherwise. */
+export function generateReps(exercise: Exercise, options?: Partial<RepFrameOptions>): PoseFrame[] {
+  return generateRepFrames({ exercise, style: 'full', repCount: 3, ...options });
+}
+
+/** Returns the descent and the ascent of one full rep. */
+export function generateRepHalves(exercise: Exercise): [PoseFrame[], PoseFrame[]] {
+  const frames = generateReps(exercise, { repCount: 1 });
+  return [frames.slice(0, frames.length / 2), frames.slice(frames.length / 2)];
+}
+
+export function repeatFrame(frame: PoseFrame, durationMs: number): PoseFrame[] {
+  return Array.from({ length: durationMs / FRAME_INTERVAL_MS }, (_, frameIndex) => ({
+    ...frame,
+    timestampMs: frameIndex * FRAME_INTERVAL_MS,
+  }));
+}
+
+export function generateRest(exercise: Exercise, durationMs: number): PoseFrame[] {
+  return repeatFrame(generateTopFrame(exercise, 0), durationMs);
+}
+
+export function hideJoints(frames: PoseFrame[], namePattern: RegExp): PoseFrame[] {
+  return mapJoints(frames, (joint, jointName) => (namePattern.test(jointName) ? undefined : joint));
+}
+
+export function generateNoBody(durationMs: number): PoseFrame[] {
+  return hideJoints(generateRest('squat', durationMs), /./);
+}
+
+/** Moves each joint by up to `amplitudePixels` on each axis. */
+export function addJitter(frames: PoseFrame[], amplitudePixels: number): PoseFrame[] {
+  const getRandom = createSeededRandom();
+  return mapJoints(frames, (joint, _, { imageWidth, imageHeight }) => ({
+    ...joint,
+    x: joint.x + ((2 * getRandom() - 1) * amplitudePixels) / imageWidth,
+    y: joint.y + ((2 * getRandom() - 1) * amplitudePixels) / imageHeight,
+  }));
+}
+
+/** Joins 30 fps sequences on one clock. */
+export function concatenateFrames(...sequences: PoseFrame[][]): PoseFrame[] {
+  return sequences
+    .flat()
+    .map((frame, frameIndex) => ({ ...frame, timestampMs: frameIndex * FRAME_INTERVAL_MS }));
+}
+
+export function gradeReps(exercise: Exercise, frames: PoseFrame[]): RepGrade[] {
+  const counter = createRepCounter(exercise);
+  return frames.flatMap((frame) => counter.processFrame(frame).completedRep ?? []);
+}
