@@ -2,8 +2,8 @@
 import path from 'node:path';
 import { chromium } from '@playwright/test';
 import { build } from 'esbuild';
-import which from 'which';
 
+import { CHROMIUM_LAUNCH_OPTIONS } from './chromium';
 const OUTPUT_DIRECTORY = path.join(__dirname, '..', 'assets');
 
 async function bundleAssetPage(): Promise<string> {
@@ -19,9 +19,7 @@ async function bundleAssetPage(): Promise<string> {
 }
 
 async function renderAssets(): Promise<void> {
-  const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
-  });
+  const browser = await chromium.launch(CHROMIUM_LAUNCH_OPTIONS);
   try {
     const page = await browser.newPage();
     await page.addScriptTag({ content: await bundleAssetPage() });

@@ -5,7 +5,7 @@ import { selectTranslator } from './selectors';
 export function createShieldSnapshot(state: AppState): ShieldSnapshot {
   const { getText, localeTag } = selectTranslator(state);
   // The placeholder stays in the text, because the balance changes while the app is closed.
-  const getTemplate = (name: keyof ShieldTexts) =>
+  const getShieldText = (name: keyof ShieldTexts) =>
     getText(`shield.${name}`, { minutes: '%{minutes}' });
 
   return {
@@ -14,20 +14,20 @@ export function createShieldSnapshot(state: AppState): ShieldSnapshot {
     importedEventIds: state.data.importedEventIds,
     localeTag,
     texts: {
-      balanceTitle: getTemplate('balanceTitle'),
-      balanceSubtitle: getTemplate('balanceSubtitle'),
-      spendButton: getTemplate('spendButton'),
-      quickSpendButton: getTemplate('quickSpendButton'),
-      emptyTitle: getTemplate('emptyTitle'),
-      emptySubtitle: getTemplate('emptySubtitle'),
-      workoutButton: getTemplate('workoutButton'),
-      dismissButton: getTemplate('dismissButton'),
-      handOffTitle: getTemplate('handOffTitle'),
-      handOffSubtitle: getTemplate('handOffSubtitle'),
-      handOffNotificationTitle: getTemplate('handOffNotificationTitle'),
-      handOffNotificationBody: getTemplate('handOffNotificationBody'),
-      endingNoticeTitle: getTemplate('endingNoticeTitle'),
-      endingNoticeBody: getTemplate('endingNoticeBody'),
+      balanceTitle: getShieldText('balanceTitle'),
+      balanceSubtitle: getShieldText('balanceSubtitle'),
+      spendButton: getShieldText('spendButton'),
+      quickSpendButton: getShieldText('quickSpendButton'),
+      emptyTitle: getShieldText('emptyTitle'),
+      emptySubtitle: getShieldText('emptySubtitle'),
+      workoutButton: getShieldText('workoutButton'),
+      dismissButton: getShieldText('dismissButton'),
+      handOffTitle: getShieldText('handOffTitle'),
+      handOffSubtitle: getShieldText('handOffSubtitle'),
+      handOffNotificationTitle: getShieldText('handOffNotificationTitle'),
+      handOffNotificationBody: getShieldText('handOffNotificationBody'),
+      endingNoticeTitle: getShieldText('endingNoticeTitle'),
+      endingNoticeBody: getShieldText('endingNoticeBody'),
     },
   };
 }

@@ -1,5 +1,5 @@
 import appConfig from '../../app.config';
-import { findAll, readSource } from '../screenTime/sourceFiles';
+import { findAll, readSource } from './sourceFiles';
 
 it('entitles the app to the App Group that Swift opens', () => {
   const swiftAppGroup = readSource('modules/screen-time/ios/targets/_shared/AppGroup.swift');

@@ -6,7 +6,7 @@ import {
   getPropertyNames,
   getUnionMembers,
   readSource,
-} from '../screenTime/sourceFiles';
+} from './sourceFiles';
 
 const swiftModule = readSource('modules/app-store-billing/ios/AppStoreBillingModule.swift');
 const typeScriptModule = readSource('modules/app-store-billing/src/index.ts');

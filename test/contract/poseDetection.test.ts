@@ -1,7 +1,7 @@
 import moduleConfig from '../../modules/pose-detection/expo-module.config.json';
 import { JOINT_NAMES } from '../../src/domain/pose';
 import poseFrame from '../fixtures/poseFrame.json';
-import { findAll, getPropertyNames, readSource } from '../screenTime/sourceFiles';
+import { findAll, getPropertyNames, readSource } from './sourceFiles';
 
 const swiftModule = readSource('modules/pose-detection/ios/PoseDetectionModule.swift');
 const typeScriptModule = readSource('modules/pose-detection/src/index.ts');

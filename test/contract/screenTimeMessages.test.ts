@@ -2,7 +2,7 @@ import { screenTimeModule } from '../../modules/screen-time/src';
 import { deviceScreenTime } from '../../src/services/device/screenTime';
 import messages from '../fixtures/screen-time/messages.json';
 import { PICKER_TEXTS, SNAPSHOT } from '../screenTime/messages';
-import { getPropertyNames, getUnionMembers, readSource } from '../screenTime/sourceFiles';
+import { getPropertyNames, getUnionMembers, readSource } from './sourceFiles';
 
 jest.mock('expo', () => ({
   requireNativeView: jest.fn(),

@@ -1,6 +1,6 @@
 import appConfig from '../../app.config';
 import moduleConfig from '../../modules/screen-time/expo-module.config.json';
-import { findAll, getInterfaceBody, getPropertyNames, readSource } from '../screenTime/sourceFiles';
+import { findAll, getInterfaceBody, getPropertyNames, readSource } from './sourceFiles';
 
 const TARGETS_DIRECTORY = 'modules/screen-time/ios/targets';
 const swiftModule = readSource('modules/screen-time/ios/ScreenTimeModule.swift');

@@ -1,8 +1,23 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+const REPOSITORY_DIRECTORY = path.join(__dirname, '../..');
+
 export function readSource(repositoryPath: string): string {
-  return readFileSync(path.join(__dirname, '../..', repositoryPath), 'utf8');
+  return readFileSync(path.join(REPOSITORY_DIRECTORY, repositoryPath), 'utf8');
+}
+
+/** Returns the TypeScript and Swift files that the phone build contains. */
+export function listShippedSourcePaths(): string[] {
+  const nestedPaths = ['src', 'modules'].flatMap((directory) =>
+    readdirSync(path.join(REPOSITORY_DIRECTORY, directory), { recursive: true }).map(
+      (entry) => `${directory}/${entry}`,
+    ),
+  );
+  return ['App.tsx', 'index.ts', ...nestedPaths].filter(
+    (sourcePath) =>
+      /\.(tsx?|swift)$/.test(sourcePath) && !/\/(__tests__|Tests|\.build)\//.test(sourcePath),
+  );
 }
 
 /** Returns the first capture group of each match. Throws without a match, so no test is vacuous. */

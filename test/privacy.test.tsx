@@ -1,0 +1,62 @@
+import { inspect } from 'node:util';
+
+import { JOINT_NAMES } from '../src/domain/pose';
+import { listShippedSourcePaths, readSource } from './contract/sourceFiles';
+import { pressButton, renderApp, runTimers, simulateEvent } from './renderApp';
+
+const JOINT_PATTERN = new RegExp(JOINT_NAMES.join('|'));
+
+function findSources(pattern) {
+  return listShippedSourcePaths().filter((sourcePath) => pattern.test(readSource(sourcePath)));
+}
+
+async function completeWorkout(device) {
+  await pressButton('Workout');
+  await pressButton(/^Start/);
+  await runTimers(device.camera.queueReps({ exercise: 'pushup', style: 'full', repCount: 2 }));
+  await pressButton('Finish');
+}
+
+it('uses no networking API', () => {
+  expect(
+    findSources(/\bfetch\(|XMLHttpRequest|WebSocket|URLSession|NWConnection|CloudKit/),
+  ).toEqual([]);
+});
+
+it('names a web address only for billing', () => {
+  expect(
+    findSources(/https?:\/\//).filter(
+      (sourcePath) => !/billing|paidTier|redeemOfferCode/i.test(sourcePath),
+    ),
+  ).toEqual([]);
+});
+
+it('uses no API that records the camera', () => {
+  expect(findSources(/takePhoto|takeSnapshot|startRecording|AVAssetWriter|(png|jpeg)Data/)).toEqual(
+    [],
+  );
+});
+
+it('stores no joint', async () => {
+  const { device } = await renderApp();
+
+  await completeWorkout(device);
+
+  const storedText = [...device.storage.items.values()].join();
+  expect(storedText).toContain('"fullReps":2');
+  expect(storedText).not.toMatch(JOINT_PATTERN);
+});
+
+it('logs no token or joint when writes and native calls fail', async () => {
+  const { device, store, getData } = await renderApp({ balanceMinutes: 15 });
+  device.screenTime.store.setState({ isSchedulingBroken: true });
+  await simulateEvent(() => store.actions.spendMinutes(5));
+  device.storage.store.setState({ isFull: true });
+
+  await completeWorkout(device);
+
+  const logText = inspect(device.system.loggedErrors, { depth: null });
+  expect(logText).toContain('writeAppData');
+  expect(logText).not.toContain(getData().lockSelection.opaqueTokenData);
+  expect(logText).not.toMatch(JOINT_PATTERN);
+});
