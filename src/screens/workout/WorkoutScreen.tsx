@@ -18,6 +18,8 @@ export function WorkoutScreen({ navigation, route }: ScreenProps<'Workout'>) {
   const [cameraStatus, requestCamera] = useCameraAccess();
 
   function handleFinish(session: WorkoutSession | null): void {
+    // The user can close the screen while the session is being saved.
+    if (!navigation.isFocused()) return;
     if (session) navigation.replace('SessionSummary', { session, ...route.params });
     else navigation.goBack();
   }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { FakeDevice } from '../../../../dev/createFakeDevice';
 import { launchStoreOnDevice } from '../../../../test/launchStore';
@@ -88,6 +88,16 @@ describe('leaving', () => {
     const { getData } = await launchStoreOnDevice(device);
 
     expect(getData().ledger).toMatchObject([{ kind: 'reps', minutes: 3 }]);
+  });
+
+  it('stays on Home when Close is tapped while Finish is saving', async () => {
+    const { device } = await startWorkout();
+    await performPushups(device, 1);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Finish' }));
+    await pressButton('Close');
+
+    expect(screen.getByLabelText('Your minutes: 1 min')).toBeOnTheScreen();
   });
 
   it('stores nothing without a rep', async () => {
