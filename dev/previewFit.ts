@@ -4,7 +4,7 @@ import { createJointFilter } from '../src/domain/repCounter/jointFilter';
 export const CAMERA_IMAGE = { imageWidth: 480, imageHeight: 640 };
 
 /** The pixels of `CAMERA_IMAGE` that neither the preview's crop nor Workout's controls hide. */
-const CLEAR_AREA = { centerX: 240, bottomY: 404, width: 240, height: 140 };
+const CLEAR_AREA = { centerX: 240, bottomY: 404, width: 220, height: 140 };
 
 /** Returns the pixel bounds of the confident joints; null when `frames` have none. */
 function measureBodyBounds(frames: PoseFrame[]) {

@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import type { Exercise } from '../../domain/records';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useServices } from '../../services/ServicesContext';
-import { nightPalette } from '../../theme/colors';
+import { fixedColors, nightPalette } from '../../theme/colors';
 import { corners, sizes, spacing } from '../../theme/layout';
 import { springs } from '../../theme/motion';
 import { BAR_MAX_FONT_SCALE } from '../../theme/typography';
@@ -60,7 +60,7 @@ export function ExerciseSelector({ value, onChange }: ExerciseSelectorProps) {
 }
 
 const styles = StyleSheet.create({
-  track: { ...corners.pill, padding: spacing.xs, backgroundColor: nightPalette.card },
+  track: { ...corners.pill, padding: spacing.xs, backgroundColor: fixedColors.opaqueNightFill },
   row: { flexDirection: 'row' },
   thumb: {
     ...corners.pill,

@@ -77,7 +77,7 @@ export function PlacementDrawing({ exercise }: PlacementDrawingProps) {
         >
           {getText('workout.placement.distance')}
         </Text>
-        <TopViewInset />
+        <TopViewInset exercise={exercise} />
         <PhoneFigure />
         <ExerciseFigure exercise={exercise} />
       </Svg>

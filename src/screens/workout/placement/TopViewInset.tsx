@@ -1,13 +1,24 @@
 import { Circle, G, Path, Rect, Text } from 'react-native-svg';
 
+import type { Exercise } from '../../../domain/records';
 import { useTranslator } from '../../../i18n/useTranslator';
 import { fixedColors, nightPalette } from '../../../theme/colors';
 import { placementColors } from '../../../theme/placementColors';
 import { fontNames } from '../../../theme/typography';
 
+interface TopViewInsetProps {
+  exercise: Exercise;
+}
+
+const FIGURES: Record<Exercise, { headX: number; torsoPath: string; limbsPath: string }> = {
+  pushup: { headX: 76, torsoPath: 'M85 36v12l13-3v-6Z', limbsPath: 'M98 39.5h10 M98 44.5h10' },
+  squat: { headX: 92, torsoPath: 'M91 35v14l10-3v-8Z', limbsPath: 'M90 35H76 M90 49H76' },
+};
+
 /** The same scene from above, where the phone is beside the line that runs straight ahead. */
-export function TopViewInset() {
+export function TopViewInset({ exercise }: TopViewInsetProps) {
   const { getText } = useTranslator();
+  const { headX, torsoPath, limbsPath } = FIGURES[exercise];
   return (
     <G transform="translate(16 -14)" strokeLinecap="round" strokeLinejoin="round">
       <Rect width={124} height={80} rx={16} fill={fixedColors.ink} stroke={nightPalette.fill} />
@@ -19,15 +30,24 @@ export function TopViewInset() {
         strokeWidth={1.5}
         strokeDasharray="3 5"
       />
-      <Path d="M98 39.5h10 M98 44.5h10" stroke={placementColors.body} strokeWidth={4} />
+      <Path d={limbsPath} stroke={placementColors.body} strokeWidth={4} />
       <Path
-        d="M85 36v12l13-3v-6Z"
+        d={torsoPath}
         fill={placementColors.shirt}
         stroke={placementColors.shirt}
         strokeWidth={4}
       />
-      <Circle cx={76} cy={42} r={5.5} fill={placementColors.body} />
-      <Path d="M20 10 16 24" stroke={fixedColors.amber} strokeWidth={5} />
+      <Circle cx={headX} cy={42} r={5.5} fill={placementColors.body} />
+      <Rect
+        x={13}
+        y={9}
+        width={11}
+        height={19}
+        rx={3}
+        fill={fixedColors.ink}
+        stroke={fixedColors.amber}
+        strokeWidth={2}
+      />
       <Text
         x={62}
         y={71}
