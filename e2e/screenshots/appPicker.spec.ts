@@ -67,3 +67,16 @@ test('app-picker-repair', async ({ app }) => {
   await app.pressLocalizedButton('common.chooseApps');
   await captureState(app, 'app-picker-refused', 'authorizationRefusals.declined');
 });
+
+test('app-picker-lock-status', async ({ app }) => {
+  await app.loadSetup({ balanceMinutes: 15, light: 1_400 });
+  await app.pressLocalizedButton('titles.settings');
+  await app.pressButton(new RegExp(app.getText('settings.lock.edit')));
+  await app.runScript(({ store }) => store.actions.spendMinutes(5));
+  await captureState(app, 'app-picker-apps-open', 'appPicker.unlocked.title');
+  await app.runScript(({ device, store }) => {
+    device.screenTime.applyLock = () => Promise.reject(new Error('Simulated applyLock error'));
+    return store.actions.reconcileLock();
+  });
+  await captureState(app, 'app-picker-lock-failed', 'appPicker.failed.title');
+});
