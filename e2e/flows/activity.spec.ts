@@ -21,6 +21,16 @@ test('scrolls through archived months to the first day', async ({ app }) => {
   await scrollUntilVisible(app, firstDay);
 });
 
+test('loads the archive without scrolling when no entry is recent', async ({ app }) => {
+  await app.loadSetup({ historyDayCount: 1 });
+  await app.pressPanelButton('Clock', '+30 days');
+  await app.runScript(({ store }) => store.actions.archiveHistory());
+
+  await app.pressButton('Activity');
+
+  await expect(app.findText('20 push-ups')).toBeVisible();
+});
+
 test('retries a failed archive read', async ({ app }) => {
   await app.loadSetup({ historyDayCount: 14 });
   await app.pressButton('Activity');

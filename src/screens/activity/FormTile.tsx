@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     padding: 0,
     paddingTop: spacing.xs,
     paddingBottom: spacing.sm,
-    borderWidth: 2,
+    borderWidth: 1,
     borderColor: 'transparent',
   },
   current: { borderColor: nightPalette.highlightBorder },

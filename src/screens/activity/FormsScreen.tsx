@@ -39,5 +39,5 @@ export function FormsScreen() {
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.sm },
   creature: { alignItems: 'center' },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingVertical: spacing.lg },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, paddingVertical: spacing.lg },
 });
