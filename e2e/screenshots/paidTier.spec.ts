@@ -1,8 +1,7 @@
 import type { DeviceSetup } from '../../dev/deviceSetup';
-import type { TextKey } from '../../src/i18n/translator';
 import type { AppDriver } from '../support/AppDriver';
-import { captureScreenshot } from '../support/captureScreenshot';
-import { expect, test } from '../support/fixtures';
+import { captureState } from '../support/captureState';
+import { test } from '../support/fixtures';
 import { openSettingsPage } from '../support/settingsNavigation';
 
 async function openPaidTier(app: AppDriver, setup: Partial<DeviceSetup> = {}) {
@@ -21,60 +20,55 @@ async function enterCode(app: AppDriver) {
   await app.phone.getByLabel(app.getText('paidTier.code.label')).fill('SPRING27');
 }
 
-async function captureState(app: AppDriver, name: string, textKey: TextKey) {
-  await expect(app.findText(app.getText(textKey))).toBeVisible();
-  await captureScreenshot(app, `paid-tier-${name}`);
-}
-
 test('paid-tier-loading', async ({ app }) => {
   await openPaidTier(app, { billingOutcome: 'slow' });
-  await captureState(app, 'loading', 'paidTier.buy');
+  await captureState(app, 'paid-tier-loading', 'paidTier.buy');
   await app.runScript(({ device }) => device.clock.advanceTime(20_000));
-  await captureState(app, 'loading-failed', 'paidTier.loadFailure.online');
+  await captureState(app, 'paid-tier-loading-failed', 'paidTier.loadFailure.online');
 });
 
 test('paid-tier-plans', async ({ app }) => {
   await openPaidTier(app);
-  await captureState(app, 'plans', 'paidTier.planNames.yearly');
+  await captureState(app, 'paid-tier-plans', 'paidTier.planNames.yearly');
 });
 
 test('paid-tier-in-progress', async ({ app }) => {
   await buyYearlyPlan(app, 'slow');
-  await captureState(app, 'in-progress', 'paidTier.inProgress');
+  await captureState(app, 'paid-tier-in-progress', 'paidTier.inProgress');
   await app.runScript(({ device }) => device.clock.advanceTime(20_000));
-  await captureState(app, 'timeout', 'paidTier.outcomes.timeout');
+  await captureState(app, 'paid-tier-timeout', 'paidTier.outcomes.timeout');
 });
 
 for (const outcome of ['declined', 'unverified', 'pending'] as const) {
   test(`paid-tier-${outcome}`, async ({ app }) => {
     await buyYearlyPlan(app, outcome);
-    await captureState(app, outcome, `paidTier.outcomes.${outcome}`);
+    await captureState(app, `paid-tier-${outcome}`, `paidTier.outcomes.${outcome}`);
   });
 }
 
 test('paid-tier-offline', async ({ app }) => {
   await openPaidTier(app);
   await app.pressPanelButton('Outcome', 'offline');
-  await captureState(app, 'offline', 'paidTier.offlineNote');
+  await captureState(app, 'paid-tier-offline', 'paidTier.offlineNote');
 });
 
 test('paid-tier-offline-without-plans', async ({ app }) => {
   await openPaidTier(app, { billingOutcome: 'offline' });
-  await captureState(app, 'offline-without-plans', 'paidTier.loadFailure.offline');
+  await captureState(app, 'paid-tier-offline-without-plans', 'paidTier.loadFailure.offline');
 });
 
 test('paid-tier-nothing-to-restore', async ({ app }) => {
   await openPaidTier(app, { light: 20 });
   await app.pressLocalizedButton('paidTier.restore');
-  await captureState(app, 'nothing-to-restore', 'paidTier.outcomes.noPurchase');
+  await captureState(app, 'paid-tier-nothing-to-restore', 'paidTier.outcomes.noPurchase');
 });
 
 test('paid-tier-code', async ({ app }) => {
   await openPaidTier(app, { billingOutcome: 'badCode' });
   await enterCode(app);
-  await captureState(app, 'code-entry', 'paidTier.code.message');
+  await captureState(app, 'paid-tier-code-entry', 'paidTier.code.message');
   await app.pressLocalizedButton('paidTier.code.submit');
-  await captureState(app, 'code-unknown', 'paidTier.outcomes.badCode');
+  await captureState(app, 'paid-tier-code-unknown', 'paidTier.outcomes.badCode');
 });
 
 test('paid-tier-purchased', async ({ app }) => {
@@ -82,25 +76,25 @@ test('paid-tier-purchased', async ({ app }) => {
   // An inactive app stays on the confirmation.
   await app.runScript(({ device }) => device.lifecycle.setState('inactive'));
   await app.pressLocalizedButton('paidTier.plans.yearly.buy', { price: '$24.99' });
-  await captureState(app, 'purchased', 'paidTier.status.thanks');
+  await captureState(app, 'paid-tier-purchased', 'paidTier.status.thanks');
 });
 
 test('paid-tier-pro', async ({ app }) => {
   await openPaidTier(app, { plan: 'yearly' });
-  await captureState(app, 'pro', 'paidTier.status.manage');
+  await captureState(app, 'paid-tier-pro', 'paidTier.status.manage');
   await app.pressPanelButton('Outcome', 'offline');
   await app.pressLocalizedButton('paidTier.restore');
-  await captureState(app, 'pro-restore-failed', 'paidTier.status.restoreFailed');
+  await captureState(app, 'paid-tier-pro-restore-failed', 'paidTier.status.restoreFailed');
 });
 
 test('paid-tier-pro-lifetime', async ({ app }) => {
   await openPaidTier(app, { plan: 'lifetime', light: 2_800 });
-  await captureState(app, 'pro-lifetime', 'paidTier.status.neverExpires');
+  await captureState(app, 'paid-tier-pro-lifetime', 'paidTier.status.neverExpires');
 });
 
 test('paid-tier-pro-grace-period', async ({ app }) => {
   await app.loadSetup({ light: 742, plan: 'monthly', billingOutcome: 'offline' });
   await app.runScript(({ device }) => device.clock.setTime(new Date('2027-02-11T09:41:00Z')));
   await openSettingsPage(app, 'titles.paidTier');
-  await captureState(app, 'pro-grace-period', 'paidTier.status.gracePeriod');
+  await captureState(app, 'paid-tier-pro-grace-period', 'paidTier.status.gracePeriod');
 });

@@ -15,7 +15,10 @@ export function usePurchase() {
   const { startRequest, isInProgress, result } = useAppStoreRequest<BillingOutcome>();
   const [requestKind, setRequestKind] = useState<RequestKind>('buy');
 
-  function startPurchase(kind: RequestKind, sendRequest: () => Promise<BillingOutcome>): void {
+  function startBillingRequest(
+    kind: RequestKind,
+    sendRequest: () => Promise<BillingOutcome>,
+  ): void {
     startRequest(() => {
       setRequestKind(kind);
       return sendRequest();
@@ -26,7 +29,7 @@ export function usePurchase() {
     outcome: result,
     activeRequest: isInProgress ? requestKind : null,
     timedOutRequest: result === 'timeout' ? requestKind : null,
-    buyPlan: (planId: PlanId) => startPurchase('buy', () => actions.buyPlan(planId)),
-    restorePurchases: () => startPurchase('restore', actions.restorePurchases),
+    buyPlan: (planId: PlanId) => startBillingRequest('buy', () => actions.buyPlan(planId)),
+    restorePurchases: () => startBillingRequest('restore', actions.restorePurchases),
   };
 }
