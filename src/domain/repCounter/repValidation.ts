@@ -51,12 +51,14 @@ function hasLimbBent(cycle: Cycle): boolean {
 /** `topHeight` is the user's recent top, in pixels. */
 export function isCompletedRep(cycle: Cycle, topHeight: number): boolean {
   const { top, bottom, end, lowerHalfDurationMs } = cycle;
-  const hasStartedAtTop =
-    top.angleDegrees >= MIN_TOP_DEGREES && top.height >= MIN_TOP_HEIGHT * top.length;
+  const hasStartedAtTop = top.height >= MIN_TOP_HEIGHT * top.length;
+  // Either end will do, so that an outlier of the elbow or knee at `top` loses no rep.
+  const hasStraightened = Math.max(top.angleDegrees, end.angleDegrees) >= MIN_TOP_DEGREES;
   const hasReturnedToTop =
     end.height - bottom.height >= MIN_RETURN_FRACTION * (topHeight - bottom.height);
   return (
     hasStartedAtTop &&
+    hasStraightened &&
     hasReturnedToTop &&
     lowerHalfDurationMs >= MIN_LOWER_HALF_DURATION_MS &&
     hasLimbBent(cycle)

@@ -1,4 +1,9 @@
-import { dropFrames, mirrorFrames, scaleFrames } from '../../../../dev/pose/transformFrames';
+import {
+  dropFrames,
+  mapJoints,
+  mirrorFrames,
+  scaleFrames,
+} from '../../../../dev/pose/transformFrames';
 import { classifyRep } from '../repCounter';
 import {
   addJitter,
@@ -158,6 +163,16 @@ describe('push-up variants', () => {
     expect(gradeReps('pushup', generateReps('pushup', { isKneeling: true }))).toEqual(
       THREE_FULL_REPS,
     );
+  });
+
+  it('counts a push-up whose elbows are misplaced at the starting top', () => {
+    const frames = mapJoints(
+      generateReps('pushup', { repCount: 1 }),
+      (joint, jointName, { timestampMs }) =>
+        jointName.endsWith('Elbow') && timestampMs < 600 ? { ...joint, x: joint.x - 0.06 } : joint,
+    );
+
+    expect(gradeReps('pushup', frames)).toEqual(['full']);
   });
 
   it('counts push-ups from the front with the hips and legs hidden', () => {
