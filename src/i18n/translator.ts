@@ -3,8 +3,9 @@ import { I18n } from 'i18n-js';
 import { resolveLocale, type ResolvedLocale } from '../domain/language';
 import type { LanguageSetting } from '../domain/records';
 import type { DeviceLocale } from '../services/system';
+import en from './en.json';
+import es from './es.json';
 import { createFormatters, type Formatters } from './formatters';
-import { en, es } from './fragments';
 
 type KeyPath<Node> = Node extends string | { one: string; other: string }
   ? never
