@@ -19,8 +19,8 @@ import { LanguageScreen } from '../screens/settings/LanguageScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SpendScreen } from '../screens/spend/SpendScreen';
-import { SPEND_SHEET_OPTIONS } from '../screens/spend/sheetOptions';
 import { WorkoutScreen } from '../screens/workout/WorkoutScreen';
+import { useServices } from '../services/ServicesContext';
 import { useAppState } from '../store/StoreContext';
 import { nightPalette } from '../theme/colors';
 import { fontNames } from '../theme/typography';
@@ -44,6 +44,7 @@ const FADE_OPTIONS: NativeStackNavigationOptions = { animation: 'fade' };
 
 export function RootStack() {
   const { getText } = useTranslator();
+  const { sheetOptions } = useServices();
   const palette = usePalette();
   const isOnboarded = useAppState((state) => state.data.settings.disclaimerAcceptedAt !== null);
 
@@ -57,18 +58,28 @@ export function RootStack() {
   return (
     <Stack.Navigator
       initialRouteName={isOnboarded ? 'Home' : 'Onboarding'}
-      screenLayout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
+      screenLayout={({ children, route }) => (
+        <ScreenLayout isSheet={route.name === 'Spend'}>{children}</ScreenLayout>
+      )}
     >
       <Stack.Screen
         name="Home"
         component={HomeScreen}
         options={{ headerShown: false, title: getText('titles.home') }}
       />
-      <Stack.Screen name="Spend" component={SpendScreen} options={SPEND_SHEET_OPTIONS} />
+      <Stack.Screen name="Spend" component={SpendScreen} options={sheetOptions} />
       <Stack.Group screenOptions={NIGHT_OPTIONS}>
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
-        <Stack.Screen name="Workout" component={WorkoutScreen} options={SCENE_OPTIONS} />
-        <Stack.Screen name="DailyReset" component={DailyResetScreen} options={SCENE_OPTIONS} />
+        <Stack.Screen
+          name="Workout"
+          component={WorkoutScreen}
+          options={{ ...SCENE_OPTIONS, title: getText('titles.workout') }}
+        />
+        <Stack.Screen
+          name="DailyReset"
+          component={DailyResetScreen}
+          options={{ ...SCENE_OPTIONS, title: getText('titles.dailyReset') }}
+        />
         <Stack.Screen
           name="PaidTier"
           component={PaidTierScreen}

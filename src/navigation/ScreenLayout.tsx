@@ -1,18 +1,24 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { PropsWithChildren } from 'react';
+import type { ReactNode } from 'react';
 
 import { ErrorBanner } from '../components/ErrorBanner';
 import { ScreenVisibilityContext } from '../hooks/useIsScreenVisible';
 import { useLifecycleState } from '../hooks/useLifecycleState';
 
+interface ScreenLayoutProps {
+  /** A sheet has no room for the error banner, and shows its failures inline. */
+  isSheet: boolean;
+  children: ReactNode;
+}
+
 /** Wraps each screen. The banner is inside the screen, because a native modal covers the root view. */
-export function ScreenLayout({ children }: PropsWithChildren) {
+export function ScreenLayout({ isSheet, children }: ScreenLayoutProps) {
   const isFocused = useIsFocused();
   const isAppActive = useLifecycleState() === 'active';
   return (
     <ScreenVisibilityContext value={isFocused && isAppActive}>
       {children}
-      {isFocused && <ErrorBanner />}
+      {isFocused && !isSheet && <ErrorBanner />}
     </ScreenVisibilityContext>
   );
 }

@@ -6,7 +6,7 @@ import { useActions, useAppState } from '../store/StoreContext';
 import type { RouteParameters } from './routes';
 
 /** A request opens above these screens, so that it discards no exercise in progress. */
-const EXERCISE_ROUTES: (string | undefined)[] = ['Workout', 'DailyReset'];
+const EXERCISE_ROUTES = ['Workout', 'DailyReset'];
 
 /** Opens the screen that the Shield or the reminder asked for. */
 export function useRouteRequests(
@@ -21,9 +21,10 @@ export function useRouteRequests(
     if (!isReady || routeRequest === null) return;
     clearRouteRequest();
 
-    const currentRoute = navigation.getCurrentRoute()?.name;
-    if (currentRoute === 'Onboarding') return;
-    if (!EXERCISE_ROUTES.includes(currentRoute)) navigation.dispatch(StackActions.popTo('Home'));
+    const routeNames = navigation.getRootState()?.routes.map((route) => route.name) ?? [];
+    if (routeNames.includes('Onboarding')) return;
+    const isExercising = routeNames.some((name) => EXERCISE_ROUTES.includes(name));
+    if (!isExercising) navigation.dispatch(StackActions.popTo('Home'));
 
     if (routeRequest === 'spend') {
       navigation.navigate('Spend');

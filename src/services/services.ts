@@ -1,3 +1,4 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ComponentType, PropsWithChildren } from 'react';
 
 import type { Billing } from './billing';
@@ -27,6 +28,8 @@ export interface Services extends StoreServices {
   camera: Camera;
   haptics: Haptics;
   network: Network;
+  /** Presents a screen as a sheet that fits its content. */
+  sheetOptions: NativeStackNavigationOptions;
   speech: Speech;
   LockedItemLabel: ComponentType<LockedItemLabelProps>;
   PoseCamera: ComponentType<PoseCameraProps>;

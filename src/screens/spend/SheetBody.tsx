@@ -1,12 +1,10 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTranslator } from '../../i18n/useTranslator';
-import { gradients } from '../../theme/colors';
-import { corners, spacing } from '../../theme/layout';
+import { spacing } from '../../theme/layout';
 import { usePalette } from '../../theme/usePalette';
 
 interface SheetBodyProps {
@@ -27,12 +25,8 @@ export function SheetBody({ onClose, children }: SheetBodyProps) {
     <ScrollView
       alwaysBounceVertical={false}
       contentInsetAdjustmentBehavior="automatic"
-      contentContainerStyle={styles.scrollContent}
+      style={{ backgroundColor: palette.background }}
     >
-      {/* Fills any height that the content leaves free. In a fitted sheet its height is 0. */}
-      <LinearGradient {...gradients.night} style={styles.backdrop}>
-        <View style={[styles.roundedEdge, { backgroundColor: palette.background }]} />
-      </LinearGradient>
       <View style={styles.content}>
         <View style={isLargeText ? styles.closeRow : styles.closeCorner}>
           <IconButton icon="close" label={getText('common.close')} onPress={onClose} />
@@ -44,16 +38,6 @@ export function SheetBody({ onClose, children }: SheetBodyProps) {
 }
 
 const styles = StyleSheet.create({
-  scrollContent: { flexGrow: 1 },
-  backdrop: { flexGrow: 1, overflow: 'hidden' },
-  roundedEdge: {
-    ...corners.card,
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: -corners.card.borderRadius,
-    height: 2 * corners.card.borderRadius,
-  },
   content: {
     gap: spacing.lg,
     paddingHorizontal: spacing.lg,

@@ -14,6 +14,7 @@ import { deviceNetwork } from './network';
 import { createDeviceNotifications } from './notifications';
 import { PoseCamera } from './PoseCamera';
 import { deviceScreenTime } from './screenTime';
+import { deviceSheetOptions } from './sheetOptions';
 import { deviceSpeech } from './speech';
 import { deviceSteps } from './steps';
 import { deviceSystem } from './system';
@@ -35,6 +36,7 @@ export function createDeviceServices(): Services {
     haptics: deviceHaptics,
     notifications: createDeviceNotifications(),
     screenTime: deviceScreenTime,
+    sheetOptions: deviceSheetOptions,
     speech: deviceSpeech,
     steps: deviceSteps,
     storage: AsyncStorage,

@@ -1,6 +1,6 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 
-export const SPEND_SHEET_OPTIONS: NativeStackNavigationOptions = {
+export const deviceSheetOptions: NativeStackNavigationOptions = {
   headerShown: false,
   presentation: 'formSheet',
   sheetAllowedDetents: 'fitToContents',
