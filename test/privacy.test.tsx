@@ -2,7 +2,8 @@ import { inspect } from 'node:util';
 
 import { JOINT_NAMES } from '../src/domain/pose';
 import { listShippedSourcePaths, readSource } from './contract/sourceFiles';
-import { pressButton, renderApp, runTimers, simulateEvent } from './renderApp';
+import { pressButton, renderApp, simulateEvent } from './renderApp';
+import { performPushups } from './workoutSteps';
 
 const JOINT_PATTERN = new RegExp(JOINT_NAMES.join('|'));
 
@@ -12,8 +13,8 @@ function findSources(pattern) {
 
 async function completeWorkout(device) {
   await pressButton('Workout');
-  await pressButton(/^Start/);
-  await runTimers(device.camera.queueReps({ exercise: 'pushup', style: 'full', repCount: 2 }));
+  await pressButton('Start');
+  await performPushups(device, 2);
   await pressButton('Finish');
 }
 

@@ -1,10 +1,19 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { App } from '../App';
 import { createFakeDevice, type FakeDevice } from '../dev/createFakeDevice';
 import { createFakeServices } from '../dev/createFakeServices';
 import type { DeviceSetup } from '../dev/deviceSetup';
 import { createAppStore } from '../src/store/createAppStore';
+
+/** Sets the Dynamic Type scale. Call it before `renderApp`. */
+export function setFontScale(fontScale: number) {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+}
+
+// React Native's Jest preset starts at an accessibility size.
+beforeEach(() => setFontScale(1));
 
 /** Launches the whole app on a new fake device. */
 export async function renderApp(setup: Partial<DeviceSetup> = {}) {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '../renderApp';
-import { performPushups, startWorkout } from '../workoutHelpers';
+import { performPushups, startWorkout } from '../workoutSteps';
 
 it('leaves 10 minutes, 10 light and the egg after 10 full push-ups', async () => {
   const { device } = await startWorkout();

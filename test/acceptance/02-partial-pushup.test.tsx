@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '../renderApp';
-import { performPushups, startWorkout } from '../workoutHelpers';
+import { performPushups, startWorkout } from '../workoutSteps';
 
 beforeEach(async () => {
   const { device } = await startWorkout();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { performPushups, startWorkout } from '../workoutHelpers';
+import { performPushups, startWorkout } from '../workoutSteps';
 
 it('counts 10 reps when only the first 5 reach full arm extension', async () => {
   const { device } = await startWorkout();

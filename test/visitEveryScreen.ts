@@ -1,0 +1,51 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { selectTranslator } from '../src/store/selectors';
+import { pressButton, simulateEvent } from './renderApp';
+import { performPushups } from './workoutSteps';
+
+/** Sends the event that iOS sends after a swipe back. */
+async function swipeBack() {
+  const topScreen = screen.root.findAllByType('RNSScreen').at(-1);
+  await simulateEvent(() =>
+    fireEvent(topScreen, 'dismissed', { nativeEvent: { dismissCount: 1 } }),
+  );
+}
+
+/** Goes from a fresh install through every route, and calls `inspectScreen` after each step. */
+export async function visitEveryScreen({ device, store }, inspectScreen) {
+  const { getText } = selectTranslator(store.getState());
+
+  async function pressButtons(...keys) {
+    for (const key of keys) {
+      inspectScreen();
+      await pressButton(new RegExp(`^${getText(key)}`));
+    }
+    inspectScreen();
+  }
+
+  await pressButtons('common.continue', 'healthNotice.accept', 'common.continue');
+  await pressButtons('onboarding.notifications.allow', 'common.chooseApps');
+  await simulateEvent(() => device.screenTime.completePicker(['glimpse']));
+
+  await pressButtons('titles.workout', 'healthNotice.accept', 'workout.start');
+  await performPushups(device, 1, 'shallow');
+  await pressButtons('workout.finish', 'common.done');
+
+  device.steps.addSteps(10_000);
+  await pressButtons('home.steps.allow', 'home.steps.claim', 'common.continue');
+  await pressButtons('common.openLockedApps', 'common.close');
+
+  await pressButtons('titles.dailyReset', 'dailyReset.introduction.beginFree', 'common.close');
+  await simulateEvent(() => device.alerts.answerConfirmation(true));
+
+  await pressButtons('titles.activity', 'titles.forms');
+  await swipeBack();
+  await swipeBack();
+
+  await pressButtons('titles.settings', 'titles.paidTier', 'paidTier.redeemCode', 'common.close');
+  for (const page of ['language', 'healthNotice', 'privacy', 'earningGuide']) {
+    await pressButtons(`titles.${page}`);
+    await swipeBack();
+  }
+}
