@@ -4,8 +4,6 @@ import type { AppDriver } from '../support/AppDriver';
 import { captureScreenshot } from '../support/captureScreenshot';
 import { test } from '../support/fixtures';
 
-const EVOLUTION_DURATION_MS = 2_500;
-
 async function openReset(app: AppDriver, setup: Partial<DeviceSetup>) {
   await app.loadSetup(setup);
   await app.pressLocalizedButton('titles.dailyReset');
@@ -72,7 +70,7 @@ test('reset-completed', async ({ app }) => {
 test('reset-evolution', async ({ app }) => {
   await openReset(app, { light: 195 });
   await runReset(app, 540_000);
-  await app.page.waitForTimeout(EVOLUTION_DURATION_MS);
+  await app.waitForEvolution();
   const title = app.getText('celebration.meet', { name: app.getText('creature.forms.3') });
   await captureState(app, 'reset-evolution', title);
 });

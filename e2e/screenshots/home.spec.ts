@@ -1,4 +1,5 @@
 import { captureScreenshot } from '../support/captureScreenshot';
+import { captureState } from '../support/captureState';
 import { test } from '../support/fixtures';
 
 const SETUPS = {
@@ -44,4 +45,34 @@ test('home-save-failed', async ({ app }) => {
   await app.pressPanelButton('Faults', 'Disk full');
   await app.pressLocalizedButton('home.steps.claim');
   await captureScreenshot(app, 'home-save-failed');
+});
+
+test('home-lock-failed', async ({ app }) => {
+  await app.loadSetup({ balanceMinutes: 23.5, light: 742 });
+  await app.runScript(({ device, store }) => {
+    device.screenTime.applyLock = () => Promise.reject(new Error('Simulated failure'));
+    return store.actions.reconcileLock();
+  });
+  await captureScreenshot(app, 'home-lock-failed');
+});
+
+test('home-evolution', async ({ app }) => {
+  await app.loadSetup({ light: 48, todayStepCount: 1_200 });
+  await app.pressLocalizedButton('home.steps.claim');
+  await app.waitForEvolution();
+  await captureScreenshot(app, 'home-evolution');
+});
+
+test('unexpected-error', async ({ app }) => {
+  await app.loadSetup();
+  await app.runScript(({ services }) => {
+    Object.defineProperty(services.system, 'appVersion', {
+      get() {
+        throw new Error('Simulated rendering error');
+      },
+    });
+  });
+  app.expectedErrorText = 'Simulated rendering error';
+  await app.pressLocalizedButton('titles.settings');
+  await captureState(app, 'unexpected-error', 'errors.crash.title');
 });

@@ -6,7 +6,6 @@ import type { AppDriver } from '../support/AppDriver';
 import { captureScreenshot } from '../support/captureScreenshot';
 import { test } from '../support/fixtures';
 
-const EVOLUTION_DURATION_MS = 3_000;
 const VIEW_DEGREES = { pushup: 15, squat: 60 };
 
 async function captureState(app: AppDriver, name: string, textKey: TextKey) {
@@ -83,7 +82,7 @@ test('workout with squats that reach a new form', async ({ app }) => {
   await performFullReps(app, 'squat', 3);
   await captureState(app, 'workout-new-form', 'workout.newForm');
   await app.pressLocalizedButton('workout.finish');
-  await app.page.waitForTimeout(EVOLUTION_DURATION_MS);
+  await app.waitForEvolution();
   await captureState(app, 'summary-evolution', 'sessionSummary.fullReps.squat');
 });
 

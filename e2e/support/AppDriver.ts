@@ -13,9 +13,13 @@ export interface PhoneOptions {
 }
 
 const START_TIME = '2027-01-09T09:41:00Z';
+const EVOLUTION_DURATION_MS = 3_000;
 
 /** Drives the dev entry point: the app inside the phone frame, and the control panel beside it. */
 export class AppDriver {
+  /** The message of an error that the test causes on purpose. */
+  expectedErrorText: string | null = null;
+
   constructor(
     readonly page: Page,
     private readonly options: PhoneOptions,
@@ -75,6 +79,10 @@ export class AppDriver {
       .getByTestId('control-panel')
       .getByRole('group', { name: rowLabel, exact: true });
     await row.getByRole('button', { name, exact: true }).click();
+  }
+
+  async waitForEvolution() {
+    await this.page.waitForTimeout(EVOLUTION_DURATION_MS);
   }
 
   /** Toggles `itemNames` in the open system picker and confirms. */

@@ -36,7 +36,10 @@ export const test = baseTest.extend<PhoneOptions & { app: AppDriver }, WorkerFix
   ],
 
   app: async ({ devPage: { page, problems }, languageTag, phoneModelName }, runTest) => {
-    await runTest(new AppDriver(page, { languageTag, phoneModelName }));
-    expect(problems.splice(0)).toEqual([]);
+    const app = new AppDriver(page, { languageTag, phoneModelName });
+    await runTest(app);
+    const isExpected = (problem: string) =>
+      app.expectedErrorText !== null && problem.includes(app.expectedErrorText);
+    expect(problems.splice(0).filter((problem) => !isExpected(problem))).toEqual([]);
   },
 });

@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.md,
   },
-  actions: { gap: spacing.xs, paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
+  actions: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
 });

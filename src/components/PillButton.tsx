@@ -41,7 +41,9 @@ export function PillButton({
   isLoading,
   style,
 }: PillButtonProps) {
-  const colors = getPillColors(variant, usePalette());
+  // Dimmed amber turns brown on a dark surface.
+  const shownVariant = isDisabled && variant === 'primary' ? 'secondary' : variant;
+  const colors = getPillColors(shownVariant, usePalette());
   return (
     <PressableScale
       aria-label={title}
@@ -58,7 +60,7 @@ export function PillButton({
           { backgroundColor: colors.fill },
         ]}
       >
-        {variant === 'primary' && (
+        {shownVariant === 'primary' && (
           <LinearGradient {...gradients.primaryButton} style={StyleSheet.absoluteFill} />
         )}
         <View style={styles.content}>

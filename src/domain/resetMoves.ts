@@ -12,3 +12,7 @@ export const RESET_MOVES = [
 ] as const;
 
 export type ResetMove = (typeof RESET_MOVES)[number];
+
+export const STANCES = ['standing', 'seated'] as const;
+
+export type Stance = (typeof STANCES)[number];

@@ -8,6 +8,8 @@ import type {
   WorkoutSession,
 } from './records';
 
+export const EXERCISES = ['pushup', 'squat'] as const satisfies Exercise[];
+
 export const MINUTES_PER_FULL_REP: Record<Exercise, number> = { pushup: 1, squat: 0.5 };
 
 /** The value of a partial rep as a fraction of a full one. */

@@ -84,7 +84,6 @@ export const iconTileColors = {
   violet: '#6554E0',
   coral: '#CF3F27',
   green: '#0E8A60',
-  opaqueNightFill: '#393557',
   amber: '#E08A00',
   red: '#FF3B30',
   pink: '#FF2D55',

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { DeviceSetup } from '../../../dev/deviceSetup';
 import { pressButton, renderApp, runInBackground } from '../../../test/renderApp';
-import { performPushups, startWorkout } from '../../../test/workoutHelpers';
+import { performPushups, startWorkout } from '../../../test/workoutSteps';
 
 /** Finishes a workout of two full push-ups and one partial. */
 async function openSummary(setup: Partial<DeviceSetup> = {}) {

@@ -2,13 +2,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { CurrentCreature } from '../../components/CurrentCreature';
+import { FormSummary } from '../../components/FormSummary';
 import { GroupedScreen } from '../../components/GroupedScreen';
 import { NightCard } from '../../components/NightCard';
 import { CREATURE_FORMS } from '../../domain/creature';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useAppState } from '../../store/StoreContext';
 import { spacing } from '../../theme/layout';
-import { FormSummary } from '../home/FormSummary';
 import { FormTile } from './FormTile';
 
 const CREATURE_SIZE = 220;

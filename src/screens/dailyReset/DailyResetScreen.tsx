@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { isResetLocked } from '../../domain/dailyReset';
 import type { ResetRun } from '../../domain/records';
+import type { Stance } from '../../domain/resetMoves';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import type { ScreenProps } from '../../navigation/routes';
 import { useActions, useAppState } from '../../store/StoreContext';
@@ -9,7 +10,6 @@ import { CompletedReset } from './CompletedReset';
 import { LockedReset } from './LockedReset';
 import { ResetIntroduction } from './ResetIntroduction';
 import { RunningReset } from './RunningReset';
-import type { Stance } from './StanceSelector';
 
 export function DailyResetScreen({ navigation }: ScreenProps<'DailyReset'>) {
   const { startReset } = useActions();

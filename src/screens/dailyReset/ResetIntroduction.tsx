@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { NightScreen } from '../../components/NightScreen';
 import { PillButton } from '../../components/PillButton';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { SpokenCuesButton } from '../../components/SpokenCuesButton';
+import { STANCES, type Stance } from '../../domain/resetMoves';
 import { TopBar } from '../../components/TopBar';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useAppState } from '../../store/StoreContext';
@@ -11,7 +13,6 @@ import { gradients } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import { MoveGrid } from './MoveGrid';
 import { RewardChips } from './RewardChips';
-import { StanceSelector, type Stance } from './StanceSelector';
 
 interface ResetIntroductionProps {
   stance: Stance;
@@ -41,7 +42,13 @@ export function ResetIntroduction({
       }
       actions={
         <>
-          <StanceSelector selectedStance={stance} onSelect={onStanceChange} />
+          <SegmentedControl
+            label={getText('dailyReset.stance.label')}
+            options={STANCES}
+            getTitle={(option) => getText(`dailyReset.stance.${option}`)}
+            value={stance}
+            onChange={onStanceChange}
+          />
           <PillButton
             title={getText(
               isFreeRun ? 'dailyReset.introduction.beginFree' : 'dailyReset.introduction.begin',

@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { NightScreen } from '../../components/NightScreen';
 import { SpokenCuesButton } from '../../components/SpokenCuesButton';
 import { TopBar } from '../../components/TopBar';
-import { RESET_MOVES } from '../../domain/resetMoves';
+import { RESET_MOVES, type Stance } from '../../domain/resetMoves';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { formatCountdown } from '../../i18n/formatters';
 import { useTranslator } from '../../i18n/useTranslator';
@@ -13,7 +13,6 @@ import { spacing } from '../../theme/layout';
 import { MoveRing } from './MoveRing';
 import { MoveSegments } from './MoveSegments';
 import { PlaybackControls } from './PlaybackControls';
-import type { Stance } from './StanceSelector';
 import { useMoveCues } from './useMoveCues';
 import { useResetPlayback, type ResetPlaybackOptions } from './useResetPlayback';
 

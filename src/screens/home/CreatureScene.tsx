@@ -4,13 +4,13 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CurrentCreature } from '../../components/CurrentCreature';
+import { FormSummary } from '../../components/FormSummary';
 import { StarField } from '../../components/StarField';
 import { useServices } from '../../services/ServicesContext';
 import { useAppState } from '../../store/StoreContext';
 import { gradients, nightPalette } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import { PaletteContext } from '../../theme/usePalette';
-import { FormSummary } from './FormSummary';
 import { GLOW_ELEVATION, Hills } from './Hills';
 import { HomeBar } from './HomeBar';
 

@@ -39,7 +39,6 @@ export function CodeEntry({ onShowPlans }: CodeEntryProps) {
           <>
             <PillButton
               title={isInProgress ? getText('paidTier.inProgress') : idleTitle}
-              variant={canSubmit ? 'primary' : 'secondary'}
               isLoading={isInProgress}
               isDisabled={!canSubmit}
               onPress={submitCode}

@@ -44,7 +44,6 @@ export function PurchaseControls({
         ) : (
           <PillButton
             title={getBuyTitle()}
-            variant={canBuy ? 'primary' : 'secondary'}
             isLoading={activeRequest === 'buy'}
             isDisabled={!canBuy}
             onPress={() => plan && buyPlan(plan.id)}

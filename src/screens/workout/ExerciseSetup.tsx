@@ -4,15 +4,15 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { NightScreen } from '../../components/NightScreen';
 import { PillButton } from '../../components/PillButton';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { SpokenCuesButton } from '../../components/SpokenCuesButton';
 import { StatGrid } from '../../components/StatGrid';
 import { TopBar } from '../../components/TopBar';
 import type { Exercise } from '../../domain/records';
-import { calculateWorkoutReward } from '../../domain/workout';
+import { calculateWorkoutReward, EXERCISES } from '../../domain/workout';
 import { useTranslator } from '../../i18n/useTranslator';
 import { nightPalette } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
-import { ExerciseSelector } from './ExerciseSelector';
 import { PlacementDrawing } from './placement/PlacementDrawing';
 
 interface ExerciseSetupProps {
@@ -56,7 +56,13 @@ export function ExerciseSetup({
       }
       contentStyle={styles.content}
     >
-      <ExerciseSelector value={exercise} onChange={onExerciseChange} />
+      <SegmentedControl
+        label={getText('workout.exerciseChoice')}
+        options={EXERCISES}
+        getTitle={(option) => getText(`exercises.${option}`)}
+        value={exercise}
+        onChange={onExerciseChange}
+      />
       <PlacementDrawing exercise={exercise} />
       <View style={styles.instructions}>
         <AppText role="heading" variant="title" isCentered>

@@ -4,7 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import type { FakeDevice } from '../../../../dev/createFakeDevice';
 import { generateTopFrame } from '../../../../dev/pose/generateFrames';
 import { pressButton, renderApp, runTimers } from '../../../../test/renderApp';
-import { performPushups, startWorkout } from '../../../../test/workoutHelpers';
+import { performPushups, startWorkout } from '../../../../test/workoutSteps';
 
 const NO_BODY_TEXT = 'Step back so your whole body is in view';
 

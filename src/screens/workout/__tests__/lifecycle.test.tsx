@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { FakeDevice } from '../../../../dev/createFakeDevice';
 import { launchStoreOnDevice } from '../../../../test/launchStore';
 import { pressButton, runInBackground, runTimers, simulateEvent } from '../../../../test/renderApp';
-import { performPushups, startWorkout } from '../../../../test/workoutHelpers';
+import { performPushups, startWorkout } from '../../../../test/workoutSteps';
 
 async function setCameraBroken(device: FakeDevice, isBroken: boolean) {
   await simulateEvent(() => device.camera.store.setState({ isBroken }));

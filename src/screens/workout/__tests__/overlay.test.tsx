@@ -8,7 +8,7 @@ import { createFakeServices } from '../../../../dev/createFakeServices';
 import { PHONE_MODELS } from '../../../../dev/phone/phoneModels';
 import { generateTopFrame } from '../../../../dev/pose/generateFrames';
 import { pressButton, runTimers, simulateEvent } from '../../../../test/renderApp';
-import { performPushups, startWorkout } from '../../../../test/workoutHelpers';
+import { performPushups, startWorkout } from '../../../../test/workoutSteps';
 import { createPoseProjector } from '../../../domain/previewGeometry';
 import { createAppStore } from '../../../store/createAppStore';
 

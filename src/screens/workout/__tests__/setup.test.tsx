@@ -7,7 +7,7 @@ import {
   runTimers,
   simulateEvent,
 } from '../../../../test/renderApp';
-import { openWorkout, startWorkout } from '../../../../test/workoutHelpers';
+import { openWorkout, startWorkout } from '../../../../test/workoutSteps';
 
 describe('the disclaimer', () => {
   it('precedes the first workout', async () => {
