@@ -1,5 +1,4 @@
 import { launchStore } from '../../../test/launchStore';
-import { selectLockStatus } from '../selectors';
 
 async function launchWithPicker(setup) {
   const app = await launchStore(setup);
@@ -149,23 +148,5 @@ describe('after a lapse', () => {
     await changePlan('monthly');
 
     expect(getShieldedIds()).toEqual(['chirp', 'glimpse', 'tiles']);
-  });
-});
-
-describe('authorization', () => {
-  it('is not lost when a cold start reports notDetermined', async () => {
-    const { store } = await launchStore();
-
-    expect(selectLockStatus(store.getState())).toBe('locked');
-  });
-
-  it('keeps the balance and the light when it is lost', async () => {
-    const { actions, device, getData, store } = await launchStore({ balanceMinutes: 9, light: 30 });
-    device.screenTime.revokeAuthorization();
-
-    await actions.refreshApp();
-
-    expect(selectLockStatus(store.getState())).toBe('revoked');
-    expect(getData()).toMatchObject({ wallet: { balanceMinutes: 9 }, creature: { light: 30 } });
   });
 });

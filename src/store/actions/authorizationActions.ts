@@ -1,8 +1,9 @@
 import type { AuthorizationResult } from '../../services/screenTime';
+import { commitUpdate } from '../persistence';
 import type { Runtime } from '../runtime';
-import { updateData } from '../transaction';
+import { runTransaction } from '../transaction';
 
-/** A prompt or a refusal shows that the earlier grant is gone. A failed request shows nothing. */
+/** A prompt or a refusal implies that the earlier grant was revoked. A failed request does not. */
 function indicatesRevocation(result: AuthorizationResult): boolean {
   if (result.status === 'approved') return result.wasPrompted;
   return result.reason !== 'offline' && result.reason !== 'unavailable';
@@ -12,19 +13,29 @@ export function createAuthorizationActions(runtime: Runtime) {
   const { screenTime } = runtime.services;
   let isRequestInProgress = false;
 
-  function markSelectionRevoked(): Promise<void> {
-    return updateData(runtime, (data) =>
-      data.lockSelection
-        ? { ...data, lockSelection: { ...data.lockSelection, isRevoked: true } }
-        : data,
-    );
+  function getSelectionId(): string | undefined {
+    return runtime.getState().data.lockSelection?.id;
+  }
+
+  /** Does nothing once `selectionId` was replaced, because a newer selection has a newer grant. */
+  function markSelectionRevoked(selectionId: string | undefined): Promise<void> {
+    return runTransaction(runtime, async () => {
+      if (getSelectionId() !== selectionId) return;
+      runtime.setState({ pendingItems: null });
+      await commitUpdate(runtime, (data) =>
+        data.lockSelection
+          ? { ...data, lockSelection: { ...data.lockSelection, isRevoked: true } }
+          : data,
+      );
+    });
   }
 
   async function requestAuthorization(): Promise<AuthorizationResult> {
+    const selectionId = getSelectionId();
     isRequestInProgress = true;
     try {
       const result = await screenTime.requestAuthorization();
-      if (indicatesRevocation(result)) await markSelectionRevoked();
+      if (indicatesRevocation(result)) await markSelectionRevoked(selectionId);
       return result;
     } finally {
       isRequestInProgress = false;
@@ -33,11 +44,11 @@ export function createAuthorizationActions(runtime: Runtime) {
 
   /** Detects a lost authorization. `notDetermined` is the status of every new process, not a loss. */
   async function verifyAuthorization(): Promise<void> {
-    const status = await screenTime.getAuthorizationStatus();
     const { lockSelection } = runtime.getState().data;
-    if (!lockSelection || lockSelection.isRevoked || isRequestInProgress) return;
-    if (status === 'denied') await markSelectionRevoked();
-    if (status === 'notDetermined') await requestAuthorization();
+    if (!lockSelection || lockSelection.isRevoked) return;
+    const status = await screenTime.getAuthorizationStatus();
+    if (status === 'denied') await markSelectionRevoked(lockSelection.id);
+    if (status === 'notDetermined' && !isRequestInProgress) await requestAuthorization();
   }
 
   return { requestAuthorization, verifyAuthorization };
