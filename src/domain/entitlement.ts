@@ -1,8 +1,9 @@
 import { addHours } from 'date-fns/addHours';
+import { max } from 'date-fns/max';
 
 import type { AppData, Entitlement } from './records';
 
-/** How long Pro outlasts `validUntil` while the App Store has not confirmed the expiry. */
+/** How long Pro stays valid after `validUntil` while the App Store cannot be reached. */
 const OFFLINE_GRACE_HOURS = 7 * 24;
 
 export const FREE_ENTITLEMENT: Entitlement = {
@@ -23,10 +24,13 @@ export function applyEntitlement(data: AppData, entitlement: Entitlement): AppDa
   return { ...data, entitlement, lockSelection };
 }
 
-/** Ends Pro once the offline grace has run out. Returns `data` itself until then. */
+/** Ends Pro once the offline grace period has elapsed. Returns `data` itself until then. */
 export function expireEntitlement(data: AppData, now: Date): AppData {
   const { validUntil, lastVerifiedAt } = data.entitlement;
-  if (validUntil === null || now < addHours(validUntil, OFFLINE_GRACE_HOURS)) return data;
+  if (validUntil === null) return data;
+  // The App Store can confirm a subscription before it delivers the renewal that moves `validUntil`.
+  const graceStartsAt = max([validUntil, lastVerifiedAt ?? validUntil]);
+  if (now < addHours(graceStartsAt, OFFLINE_GRACE_HOURS)) return data;
   return applyEntitlement(data, { ...FREE_ENTITLEMENT, lastVerifiedAt });
 }
 

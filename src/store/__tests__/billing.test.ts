@@ -69,6 +69,19 @@ describe('restoring', () => {
     expect(await actions.restorePurchases()).toBe(billingOutcome);
     expect(getData().entitlement.tier).toBe('pro');
   });
+
+  it('keeps a purchase that was made while the request was pending', async () => {
+    const { actions, device, getData } = await launchStore();
+    let resolveRestore;
+    device.billing.restore = () => new Promise((resolve) => (resolveRestore = resolve));
+    const restore = actions.restorePurchases();
+    await actions.buyPlan('yearly');
+
+    resolveRestore({ status: 'ok', entitlement: FREE_ENTITLEMENT });
+    await restore;
+
+    expect(getData().entitlement.tier).toBe('pro');
+  });
 });
 
 describe('the entitlement check', () => {
@@ -90,6 +103,19 @@ describe('the entitlement check', () => {
     await jest.advanceTimersByTimeAsync(0);
 
     expect(getData().entitlement.tier).toBe('free');
+  });
+
+  it('keeps Pro that the App Store confirms more than 7 days after validUntil', async () => {
+    const { actions, device, getData } = await launchStore({ plan: 'monthly' });
+    const lastVerifiedAt = '2027-02-20T10:00:00.000Z';
+    const entitlement = { ...getData().entitlement, lastVerifiedAt };
+    device.clock.setTime(new Date(lastVerifiedAt));
+    device.billing.currentEntitlement = async () => ({ status: 'ok', entitlement });
+    await actions.refreshEntitlement();
+
+    await actions.reconcileLock();
+
+    expect(getData().entitlement.tier).toBe('pro');
   });
 
   it('applies a refund when the App Store sends an update', async () => {

@@ -10,7 +10,7 @@ export type BillingOutcome = 'pro' | 'noPurchase' | PurchaseFailure;
 
 export function createBillingActions(runtime: Runtime) {
   const { billing } = runtime.services;
-  /** Increases with each check and each stored entitlement, to detect an outdated answer. */
+  /** Increases with each check and each stored entitlement, to detect an outdated response. */
   let entitlementRevision = 0;
 
   function saveEntitlement(entitlement: Entitlement): Promise<void> {
@@ -28,7 +28,7 @@ export function createBillingActions(runtime: Runtime) {
     return result.entitlement.tier === 'pro' ? 'pro' : 'noPurchase';
   }
 
-  /** Applies what the App Store confirms. Without an answer, the stored entitlement stays in force. */
+  /** Applies what the App Store confirms. Without a response, the stored entitlement is kept. */
   async function refreshEntitlement(): Promise<void> {
     entitlementRevision += 1;
     const requestRevision = entitlementRevision;
@@ -38,10 +38,19 @@ export function createBillingActions(runtime: Runtime) {
     });
   }
 
+  async function restorePurchases(): Promise<BillingOutcome> {
+    const previousTier = runtime.getState().data.entitlement.tier;
+    const result = await billing.restore();
+    // `result` may predate a purchase that completed while the request was pending.
+    const hasUpgraded =
+      previousTier === 'free' && runtime.getState().data.entitlement.tier === 'pro';
+    return hasUpgraded ? 'pro' : applyBillingResult(result);
+  }
+
   return {
     buyPlan: (planId: PlanId) => billing.buy(planId).then(applyBillingResult),
     redeemCode: (code: string) => billing.redeem(normalizeOfferCode(code)).then(applyBillingResult),
-    restorePurchases: () => billing.restore().then(applyBillingResult),
+    restorePurchases,
     refreshEntitlement,
   };
 }
