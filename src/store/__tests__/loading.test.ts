@@ -19,6 +19,12 @@ async function createCorruptDevice(keys, corruptJson = () => '{') {
   return device;
 }
 
+async function launchWithReadError(setup) {
+  const device = await createFakeDevice(setup);
+  device.storage.store.setState({ isUnreadable: true });
+  return launchStoreOnDevice(device);
+}
+
 it.each(CORRUPTIONS)('loads the backup when the primary is %s', async (_, corruptJson) => {
   const { getData } = await launchStoreOnDevice(
     await createCorruptDevice([PRIMARY_KEY], corruptJson),
@@ -45,9 +51,7 @@ it.each(CORRUPTIONS)('writes nothing when both copies are %s', async (_, corrupt
 });
 
 it('opens the data on a retry after a read error', async () => {
-  const device = await createFakeDevice({ balanceMinutes: 15 });
-  device.storage.store.setState({ isUnreadable: true });
-  const { store, actions, getData } = await launchStoreOnDevice(device);
+  const { store, actions, device, getData } = await launchWithReadError({ balanceMinutes: 15 });
   expect(store.getState().loadStatus).toBe('unreadable');
 
   device.storage.store.setState({ isUnreadable: false });
@@ -90,6 +94,34 @@ describe('Start over', () => {
     await actions.replaceUnreadableData();
 
     expect(device.screenTime.isShielded('glimpse')).toBe(false);
+  });
+
+  it('writes nothing while a read error prevents copying the data', async () => {
+    const { actions, device } = await launchWithReadError({ balanceMinutes: 15 });
+    const previousItems = new Map(device.storage.items);
+
+    await expect(actions.replaceUnreadableData()).rejects.toThrow('Simulated read error');
+
+    expect(device.storage.items).toEqual(previousItems);
+  });
+
+  it('opens valid data that has become readable', async () => {
+    const { actions, device, getData } = await launchWithReadError({ balanceMinutes: 15 });
+    device.storage.store.setState({ isUnreadable: false });
+
+    await actions.replaceUnreadableData();
+
+    expect(getData().wallet.balanceMinutes).toBe(15);
+  });
+
+  it('does not overwrite a newer schema version that has become readable', async () => {
+    const { actions, device } = await launchWithReadError({ storedData: 'newerVersion' });
+    const previousItems = new Map(device.storage.items);
+    device.storage.store.setState({ isUnreadable: false });
+
+    await actions.replaceUnreadableData();
+
+    expect(device.storage.items).toEqual(previousItems);
   });
 });
 

@@ -31,6 +31,8 @@ export function createLaunchActions(runtime: Runtime, actions: FeatureActions) {
 
   /** Start over: lifts the lock, keeps a copy of the unreadable data and begins with new data. */
   async function replaceUnreadableData(): Promise<void> {
+    // After a temporary read error, the data may be valid or of a newer version.
+    await loadData(runtime);
     await runtime.enqueueTask(async () => {
       const { loadStatus, data: initialData } = runtime.getState();
       if (loadStatus !== 'unreadable') return;
