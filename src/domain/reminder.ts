@@ -10,8 +10,13 @@ export const EARLIEST_REMINDER_TIME: TimeOfDay = { hour: 5, minute: 0 };
 export const LATEST_REMINDER_TIME: TimeOfDay = { hour: 12, minute: 0 };
 
 export function clampReminderTime(time: TimeOfDay): TimeOfDay {
-  if (time.hour < EARLIEST_REMINDER_TIME.hour) return EARLIEST_REMINDER_TIME;
-  if (time.hour >= LATEST_REMINDER_TIME.hour) return LATEST_REMINDER_TIME;
+  const { hour, minute } = time;
+  if (!Number.isInteger(hour)) throw new RangeError(`hour must be an integer, received ${hour}`);
+  if (!Number.isInteger(minute) || minute < 0 || minute > 59) {
+    throw new RangeError(`minute must be an integer from 0 to 59, received ${minute}`);
+  }
+  if (hour < EARLIEST_REMINDER_TIME.hour) return EARLIEST_REMINDER_TIME;
+  if (hour >= LATEST_REMINDER_TIME.hour) return LATEST_REMINDER_TIME;
   return time;
 }
 

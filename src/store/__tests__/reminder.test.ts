@@ -47,6 +47,18 @@ it.each([
   expect(getReminder(device).firstDeliveryAt).toEqual(new Date(expectedTime));
 });
 
+it.each([
+  [NaN, 0],
+  [7.5, 0],
+  [8, NaN],
+  [8, -1],
+  [8, 60],
+])('rejects hour %d and minute %d, which the schema would not load', async (hour, minute) => {
+  const { actions } = await launchStore();
+
+  await expect(actions.setReminderTime({ hour, minute })).rejects.toThrow(RangeError);
+});
+
 it('is cancelled when the user turns it off', async () => {
   const { actions, device } = await launchWithReminder();
 

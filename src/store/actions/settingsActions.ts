@@ -24,9 +24,9 @@ export function createSettingsActions(runtime: Runtime) {
     await updateSettings({ reminderEnabled });
   }
 
-  function setReminderTime(time: TimeOfDay): Promise<void> {
+  async function setReminderTime(time: TimeOfDay): Promise<void> {
     const { hour, minute } = clampReminderTime(time);
-    return updateSettings({ reminderHour: hour, reminderMinute: minute });
+    await updateSettings({ reminderHour: hour, reminderMinute: minute });
   }
 
   return {
