@@ -3,7 +3,7 @@ import { addDays } from 'date-fns/addDays';
 import { getMonthKey } from './calendar';
 import { addHistoryTotals } from './historyTotals';
 import type { AppData, History, IsoTimestamp, MonthKey } from './records';
-import { countUnclaimedThousands } from './stepCredits';
+import { carryUnclaimedThousands, countThousands } from './stepCredits';
 
 /** Covers the seven-day chart and the pedometer's retention, with a day for time zone changes. */
 const RECENT_HISTORY_DAYS = 8;
@@ -12,7 +12,7 @@ export function createEmptyHistory(): History {
   return { ledger: [], workoutSessions: [], resetRuns: [], stepDays: [] };
 }
 
-/** Groups the records that are no longer recent by month. Unclaimed step days stay recent. */
+/** Groups the records that are no longer recent by month. */
 export function groupArchivableRecords(data: AppData, now: Date): Map<MonthKey, History> {
   const cutoff = addDays(now, -RECENT_HISTORY_DAYS).toISOString();
   const groups = new Map<MonthKey, History>();
@@ -24,7 +24,6 @@ export function groupArchivableRecords(data: AppData, now: Date): Map<MonthKey, 
     return groups.get(month);
   }
 
-  const claimedDays = data.stepDays.filter((day) => countUnclaimedThousands(day) === 0);
   for (const entry of data.ledger) findGroup(entry.at)?.ledger.push(entry);
   for (const session of data.workoutSessions) {
     findGroup(session.endedAt)?.workoutSessions.push(session);
@@ -32,7 +31,8 @@ export function groupArchivableRecords(data: AppData, now: Date): Map<MonthKey, 
   for (const run of data.resetRuns) {
     findGroup(run.completedAt ?? run.startedAt)?.resetRuns.push(run);
   }
-  for (const day of claimedDays) findGroup(day.endsAt)?.stepDays.push(day);
+  // The last step day is never archived, because it receives the others' unclaimed thousands.
+  for (const day of data.stepDays.slice(0, -1)) findGroup(day.endsAt)?.stepDays.push(day);
   return groups;
 }
 
@@ -40,7 +40,7 @@ export function groupArchivableRecords(data: AppData, now: Date): Map<MonthKey, 
 export function removeArchivedRecords(data: AppData, month: MonthKey, records: History): AppData {
   const { id, monthRange, totals, stepsCreditedUntil } = data.archive;
   const creditedEnds = records.stepDays
-    .filter((day) => day.thousandsCredited > 0)
+    .filter((day) => countThousands(day) > 0)
     .map((day) => day.endsAt);
   if (stepsCreditedUntil !== null) creditedEnds.push(stepsCreditedUntil);
   return {
@@ -48,7 +48,10 @@ export function removeArchivedRecords(data: AppData, month: MonthKey, records: H
     ledger: excludeRecords(data.ledger, records.ledger),
     workoutSessions: excludeRecords(data.workoutSessions, records.workoutSessions),
     resetRuns: excludeRecords(data.resetRuns, records.resetRuns),
-    stepDays: excludeRecords(data.stepDays, records.stepDays),
+    stepDays: carryUnclaimedThousands(
+      records.stepDays,
+      excludeRecords(data.stepDays, records.stepDays),
+    ),
     archive: {
       id,
       monthRange: {

@@ -95,6 +95,8 @@ export interface StepDay {
   endsAt: IsoTimestamp;
   steps: number;
   thousandsCredited: number;
+  /** The unclaimed thousands of archived days, which the next claim credits with this day's. */
+  thousandsCarried: number;
 }
 
 export interface CreatureRecord {
@@ -148,7 +150,7 @@ export interface ArchiveIndex {
   /** The first and last archived months; null while nothing is archived. */
   monthRange: { first: MonthKey; last: MonthKey } | null;
   totals: HistoryTotals;
-  /** End of the last archived step day with a credit. No new step day starts before it. */
+  /** End of the last archived step day with a full thousand. No new step day starts before it. */
   stepsCreditedUntil: IsoTimestamp | null;
 }
 

@@ -4,12 +4,29 @@ import type { AppData, StepDay } from './records';
 export const STEPS_PER_CREDIT = 1_000;
 export const STEP_CREDIT_REWARD: Reward = { minutes: 5, light: 5 };
 
-export function countUnclaimedThousands(day: StepDay): number {
-  return Math.floor(day.steps / STEPS_PER_CREDIT) - day.thousandsCredited;
+export function countThousands(day: StepDay): number {
+  return Math.floor(day.steps / STEPS_PER_CREDIT);
+}
+
+function countUnclaimedThousands(stepDays: StepDay[]): number {
+  return stepDays.reduce(
+    (sum, day) => sum + countThousands(day) - day.thousandsCredited + day.thousandsCarried,
+    0,
+  );
+}
+
+/** Adds the unclaimed thousands of `archivedDays` to the last of `recentDays`. */
+export function carryUnclaimedThousands(archivedDays: StepDay[], recentDays: StepDay[]): StepDay[] {
+  const thousands = countUnclaimedThousands(archivedDays);
+  return recentDays.map((day) =>
+    day === recentDays.at(-1)
+      ? { ...day, thousandsCarried: day.thousandsCarried + thousands }
+      : day,
+  );
 }
 
 export function calculateClaimableReward(stepDays: StepDay[]): Reward {
-  const thousands = stepDays.reduce((sum, day) => sum + countUnclaimedThousands(day), 0);
+  const thousands = countUnclaimedThousands(stepDays);
   return {
     minutes: thousands * STEP_CREDIT_REWARD.minutes,
     light: thousands * STEP_CREDIT_REWARD.light,
@@ -23,7 +40,8 @@ export function creditSteps(data: AppData, entryId: string, now: Date): AppData 
 
   const stepDays = data.stepDays.map((day) => ({
     ...day,
-    thousandsCredited: day.thousandsCredited + countUnclaimedThousands(day),
+    thousandsCredited: countThousands(day),
+    thousandsCarried: 0,
   }));
   return creditReward({ ...data, stepDays }, reward, {
     id: entryId,

@@ -79,5 +79,6 @@ function upsertStepDay(
     creditedUntil ?? dayStart,
   ]).toISOString();
   if (startsAt >= endsAt) return stepDays;
-  return [...earlierDays, { date, startsAt, endsAt, steps: 0, thousandsCredited: 0 }, ...laterDays];
+  const newDay = { date, startsAt, endsAt, steps: 0, thousandsCredited: 0, thousandsCarried: 0 };
+  return [...earlierDays, newDay, ...laterDays];
 }

@@ -49,6 +49,7 @@ const historyFields = {
       endsAt: timestamp,
       steps: count,
       thousandsCredited: count,
+      thousandsCarried: count,
     }),
   ),
 };

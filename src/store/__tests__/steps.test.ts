@@ -44,6 +44,47 @@ it('keeps a recorded day claimable after the pedometer has dropped it', async ()
   expect(await claimCurrentSteps(app)).toBe(15);
 });
 
+describe('after 100 days of 2,400 unclaimed steps', () => {
+  async function launchWithUnclaimedDays() {
+    const app = await launchStore();
+    for (let dayIndex = 0; dayIndex < 100; dayIndex++) {
+      app.device.steps.addSteps(2_400);
+      app.device.clock.advanceTime(DAY_MS);
+      await app.actions.refreshSteps();
+      await app.actions.archiveHistory();
+    }
+    return app;
+  }
+
+  it('keeps only the recent days outside the archives', async () => {
+    const { getData } = await launchWithUnclaimedDays();
+
+    expect(getData().stepDays).toHaveLength(9);
+  });
+
+  it('credits every thousand after a restart', async () => {
+    const { device, killApp } = await launchWithUnclaimedDays();
+    killApp();
+
+    expect(await claimCurrentSteps(await launchStoreOnDevice(device))).toBe(1_000);
+  });
+
+  it('credits nothing on a second claim', async () => {
+    const app = await launchWithUnclaimedDays();
+    await claimCurrentSteps(app);
+
+    expect(await claimCurrentSteps(app)).toBe(1_000);
+  });
+
+  it('credits no step twice when the clock returns to the first day', async () => {
+    const app = await launchWithUnclaimedDays();
+
+    app.device.clock.setTime(new Date('2027-01-09T11:00:00Z'));
+
+    expect(await claimCurrentSteps(app)).toBe(1_000);
+  });
+});
+
 it('carries no remainder to the next day', async () => {
   const app = await launchStore({ todayStepCount: 900 });
   app.device.clock.advanceTime(DAY_MS);
@@ -98,6 +139,7 @@ it('credits no step twice when the clock returns to an archived day', async () =
   const app = await launchStore({ todayStepCount: 3_000 });
   await claimCurrentSteps(app);
   app.device.clock.setTime(new Date('2027-03-01T10:00:00Z'));
+  await app.actions.refreshSteps();
   await app.actions.archiveHistory();
 
   app.device.clock.setTime(new Date('2027-01-09T11:00:00Z'));
