@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { appStoreBilling } from '../../../modules/app-store-billing/src';
+import { timeZoneCache } from '../../../modules/time-zone-cache/src';
 import type { Services } from '../services';
 import { deviceAlerts } from './alerts';
 import { createDeviceBilling } from './billing';
@@ -17,11 +18,14 @@ import { deviceScreenTime } from './screenTime';
 import { deviceSheetOptions } from './sheetOptions';
 import { deviceSpeech } from './speech';
 import { deviceSteps } from './steps';
+import { syncTimeZone } from './syncTimeZone';
 import { deviceSystem } from './system';
 import { TimePicker } from './TimePicker';
 
 /** Creates the iPhone's services. Call it once, while the entry point loads. */
 export function createDeviceServices(): Services {
+  syncTimeZone(timeZoneCache, deviceLifecycle);
+
   const baseServices = {
     clock: deviceClock,
     lifecycle: deviceLifecycle,
