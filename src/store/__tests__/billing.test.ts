@@ -72,13 +72,15 @@ describe('restoring', () => {
 
   it('keeps a purchase that was made while the request was pending', async () => {
     const { actions, device, getData } = await launchStore();
+    const buy = jest.spyOn(device.billing, 'buy');
     let resolveRestore;
     device.billing.restore = () => new Promise((resolve) => (resolveRestore = resolve));
     const restore = actions.restorePurchases();
-    await actions.buyPlan('yearly');
+    const purchase = actions.buyPlan('yearly');
+    await buy.mock.results[0].value;
 
     resolveRestore({ status: 'ok', entitlement: FREE_ENTITLEMENT });
-    await restore;
+    await Promise.all([purchase, restore]);
 
     expect(getData().entitlement.tier).toBe('pro');
   });

@@ -12,9 +12,11 @@ export function createBillingActions(runtime: Runtime) {
   const { billing } = runtime.services;
   /** Increases with each check and each stored entitlement, to detect an outdated response. */
   let entitlementRevision = 0;
+  let proGrantCount = 0;
 
   function saveEntitlement(entitlement: Entitlement): Promise<void> {
     entitlementRevision += 1;
+    if (entitlement.tier === 'pro') proGrantCount += 1;
     return runTransaction(runtime, async () => {
       await commitUpdate(runtime, (data) => applyEntitlement(data, entitlement));
       const { pendingItems } = runtime.getState();
@@ -39,12 +41,11 @@ export function createBillingActions(runtime: Runtime) {
   }
 
   async function restorePurchases(): Promise<BillingOutcome> {
-    const previousTier = runtime.getState().data.entitlement.tier;
+    const previousGrantCount = proGrantCount;
     const result = await billing.restore();
+    const isFree = result.status === 'ok' && result.entitlement.tier === 'free';
     // `result` may predate a purchase that completed while the request was pending.
-    const hasUpgraded =
-      previousTier === 'free' && runtime.getState().data.entitlement.tier === 'pro';
-    return hasUpgraded ? 'pro' : applyBillingResult(result);
+    return isFree && proGrantCount > previousGrantCount ? 'pro' : applyBillingResult(result);
   }
 
   return {
