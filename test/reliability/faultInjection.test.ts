@@ -1,118 +1,29 @@
 import { createFakeDevice } from '../../dev/createFakeDevice';
+import { calculateClaimableReward } from '../../src/domain/stepCredits';
+import { APP_DATA_KEY } from '../../src/storage/appDataStorage';
 import { launchStoreOnDevice } from '../launchStore';
+import { FAULT_CASES, INITIAL_STATE } from './faultCases';
 import { createFaultInjector } from './injectFault';
 import { readFullLedger } from './readFullLedger';
-
-const INITIAL = {
-  balance: 15,
-  light: 0,
-  entryCount: 1,
-  shieldedIds: ['glimpse'],
-  tier: 'free',
-  hasReminder: false,
-};
-const UNLOCKED = { balance: 10, entryCount: 2, shieldedIds: [] };
-
-const spendFiveMinutes = ({ actions }) => actions.spendMinutes(5);
-const recordPushup = ({ actions }) => actions.recordRep('pushup', 'full');
-
-function pickItems({ actions, device }, itemIds) {
-  device.screenTime.setNextPickerResult(itemIds);
-  return actions.pickItems();
-}
-
-/** After a fault and a restart, the state is `INITIAL` with all of `before` or all of `after`. */
-const CASES = [
-  { name: 'spending', runAction: spendFiveMinutes, after: UNLOCKED },
-  {
-    name: 'extending a window',
-    prepareState: spendFiveMinutes,
-    runAction: spendFiveMinutes,
-    waitMinutes: 6,
-    before: { balance: 10, entryCount: 2 },
-    after: { balance: 5, entryCount: 3, shieldedIds: [] },
-  },
-  {
-    name: 'relocking',
-    prepareState: spendFiveMinutes,
-    runAction: ({ actions }) => actions.relockApps(),
-    before: UNLOCKED,
-    after: { entryCount: 3 },
-  },
-  {
-    name: 'importing a Shield spend',
-    prepareState: ({ device }) => device.screenTime.pressShieldButton('secondary'),
-    runAction: ({ actions }) => actions.refreshApp(),
-    before: UNLOCKED,
-    after: UNLOCKED,
-  },
-  {
-    name: 'recording a rep',
-    runAction: recordPushup,
-    after: { balance: 16, light: 1, entryCount: 2 },
-  },
-  {
-    name: 'finishing a workout',
-    prepareState: recordPushup,
-    runAction: ({ actions }) => actions.finishWorkout(),
-    before: { balance: 16, light: 1, entryCount: 2 },
-    after: { balance: 16, light: 1, entryCount: 2 },
-  },
-  {
-    name: 'claiming steps',
-    runAction: ({ actions }) => actions.claimSteps(),
-    after: { balance: 25, light: 10, entryCount: 2 },
-  },
-  {
-    name: 'completing a Daily Reset',
-    runAction: async ({ actions }) => actions.recordResetProgress(await actions.startReset(), 9),
-    after: { balance: 20, light: 10, entryCount: 2 },
-  },
-  {
-    name: 'changing the selection',
-    runAction: (app) => pickItems(app, ['chirp']),
-    after: { shieldedIds: ['chirp'] },
-  },
-  {
-    name: 'clearing the selection',
-    runAction: ({ actions }) => actions.clearSelection(),
-    after: { shieldedIds: [] },
-  },
-  {
-    name: 'keeping an item after a lapse',
-    setup: { lockedItemIds: ['glimpse', 'chirp'] },
-    runAction: ({ actions }) => actions.keepItem(1),
-    after: { shieldedIds: ['chirp'] },
-  },
-  {
-    name: 'buying Pro after a lapse',
-    setup: { lockedItemIds: ['glimpse', 'chirp'] },
-    runAction: ({ actions }) => actions.buyPlan('monthly'),
-    after: { tier: 'pro', shieldedIds: ['glimpse', 'chirp'] },
-  },
-  {
-    name: 'enabling the reminder',
-    runAction: ({ actions }) => actions.setReminderEnabled(true),
-    after: { hasReminder: true },
-  },
-  {
-    name: 'archiving',
-    prepareState: ({ device }) => device.clock.setTime(new Date('2027-03-01T10:00:00Z')),
-    runAction: ({ actions }) => actions.archiveHistory(),
-    after: {},
-  },
-];
 
 async function observeState(app) {
   const { screenTime, notifications } = app.device;
   await app.actions.archiveHistory();
+  const { creature, entitlement, lockSelection, settings, stepDays, wallet } = app.getData();
   return {
-    balance: app.getData().wallet.balanceMinutes,
-    light: app.getData().creature.light,
+    balance: wallet.balanceMinutes,
+    light: creature.light,
     entryCount: (await readFullLedger(app)).length,
-    shieldedIds: ['glimpse', 'chirp'].filter(screenTime.isShielded),
-    tier: app.getData().entitlement.tier,
-    hasReminder: notifications.store.getState().reminder !== null,
+    shieldedIds: screenTime.store.getState().shieldedItemIds,
+    tier: entitlement.tier,
+    reminderHour: notifications.store.getState().reminder?.firstDeliveryAt.getHours() ?? null,
+    isRevoked: lockSelection?.isRevoked ?? false,
+    lastShownForm: creature.lastShownForm,
+    claimableMinutes: calculateClaimableReward(stepDays).minutes,
+    shieldLocaleTag: screenTime.store.getState().snapshot.localeTag,
+    spokenCuesEnabled: settings.spokenCuesEnabled,
+    hasAcceptedDisclaimer: settings.disclaimerAcceptedAt !== null,
+    hasAcceptedWorkoutDisclaimer: settings.workoutDisclaimerAcceptedAt !== null,
   };
 }
 
@@ -132,27 +43,48 @@ async function runWithFault(
   app.killApp();
   device.clock.advanceTime(waitMinutes * 60_000);
 
-  return {
-    state: await observeState(await launchStoreOnDevice(device)),
-    hasFaulted: wasFaultReached(),
-  };
+  return { restartedApp: await launchStoreOnDevice(device), hasFaulted: wasFaultReached() };
+}
+
+/** Returns the restarted app after a fault at each call. The last one ran without a fault. */
+async function runWithEachFault(testCase, faultKind) {
+  const results = [];
+  do {
+    results.push(await runWithFault(testCase, faultKind, results.length));
+  } while (results.at(-1).hasFaulted);
+
+  expect(results.length).toBeGreaterThan(2);
+  return results.map((result) => result.restartedApp);
 }
 
 describe.each(['stop', 'failure'])(
   'with a %s at each storage write and native call',
   (faultKind) => {
-    it.each(CASES)('$name is applied wholly or not at all', async (testCase) => {
-      const stateBefore = { ...INITIAL, ...testCase.before };
-      const stateAfter = { ...INITIAL, ...testCase.after };
+    it.each(FAULT_CASES)('$name leaves a committed state', async (testCase) => {
+      const { before, intermediate = before, after } = testCase;
+      const allowedStates = [before, intermediate, after].map((changes) => ({
+        ...INITIAL_STATE,
+        ...changes,
+      }));
 
-      const results = [];
-      do {
-        results.push(await runWithFault(testCase, faultKind, results.length));
-      } while (results.at(-1).hasFaulted);
+      const apps = await runWithEachFault(testCase, faultKind);
 
-      expect(results.length).toBeGreaterThan(2);
-      for (const { state } of results) expect([stateBefore, stateAfter]).toContainEqual(state);
-      expect(results.at(-1).state).toEqual(stateAfter);
+      const states = await Promise.all(apps.map(observeState));
+      for (const state of states) expect(allowedStates).toContainEqual(state);
+      expect(states.at(-1)).toEqual(allowedStates.at(-1));
+    });
+
+    it('Start over keeps the invalid data', async () => {
+      const invalidJson = '{"broken';
+      const testCase = {
+        setup: { storedData: 'invalid' },
+        prepareState: ({ device }) => device.storage.items.set(APP_DATA_KEY, invalidJson),
+        runAction: ({ actions }) => actions.replaceUnreadableData(),
+      };
+
+      for (const { device } of await runWithEachFault(testCase, faultKind)) {
+        expect([...device.storage.items.values()]).toContain(invalidJson);
+      }
     });
   },
 );

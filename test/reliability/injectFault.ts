@@ -1,20 +1,4 @@
-const NATIVE_CALLS = {
-  storage: ['getItem', 'setItem'],
-  screenTime: [
-    'getAuthorizationStatus',
-    'requestAuthorization',
-    'presentPicker',
-    'applyLock',
-    'unlock',
-    'relock',
-    'reconcileLock',
-    'setShieldSnapshot',
-    'consumeRouteRequest',
-  ],
-  notifications: ['getPermission', 'requestPermission', 'scheduleReminder', 'cancelReminder'],
-  steps: ['getPermission', 'todaySteps', 'getStepCount'],
-  billing: ['buy', 'currentEntitlement'],
-};
+import { interceptNativeCalls } from './interceptNativeCalls';
 
 /**
  * Wraps the storage and native calls of `device`. After `armFault(kind, callIndex)`, the call at
@@ -24,22 +8,14 @@ export function createFaultInjector(device) {
   let fault = null;
   let callCount = 0;
 
-  function wrapCall(serviceName, methodName) {
-    return (...args) => {
-      const callIndex = callCount++;
-      if (fault?.kind === 'stop' && callIndex >= fault.callIndex) return new Promise(() => {});
-      if (fault?.kind === 'failure' && callIndex === fault.callIndex) {
-        return Promise.reject(new Error(`Injected failure in ${serviceName}.${methodName}`));
-      }
-      return device[serviceName][methodName](...args);
-    };
-  }
-
-  const faultyDevice = { ...device };
-  for (const [serviceName, methodNames] of Object.entries(NATIVE_CALLS)) {
-    const wrappedMethods = methodNames.map((name) => [name, wrapCall(serviceName, name)]);
-    faultyDevice[serviceName] = { ...device[serviceName], ...Object.fromEntries(wrappedMethods) };
-  }
+  const faultyDevice = interceptNativeCalls(device, (runCall, callName) => {
+    const callIndex = callCount++;
+    if (fault?.kind === 'stop' && callIndex >= fault.callIndex) return new Promise(() => {});
+    if (fault?.kind === 'failure' && callIndex === fault.callIndex) {
+      return Promise.reject(new Error(`Injected failure in ${callName}`));
+    }
+    return runCall();
+  });
 
   return {
     faultyDevice,

@@ -1,14 +1,12 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { sumMinutes } from '../../src/domain/minutes';
+import { calculateClaimableReward } from '../../src/domain/stepCredits';
+import { readAppData } from '../../src/storage/appDataStorage';
 import { launchStore } from '../launchStore';
 import { commandArbitrary, runCommand } from './commands';
+import { PROPERTY_PARAMETERS } from './propertyParameters';
 import { readFullLedger } from './readFullLedger';
-
-const PARAMETERS = {
-  seed: Number(process.env.PROPERTY_SEED ?? 20_270_109),
-  numRuns: Number(process.env.PROPERTY_RUN_COUNT ?? 25),
-};
 
 /** An ordinary day, and 10 minutes before New York repeats an hour. */
 const START_TIMES = ['2027-01-09T10:00:00Z', '2027-11-07T05:50:00Z'];
@@ -37,11 +35,15 @@ function checkInvariant(assertInvariant) {
       }
     },
   );
-  return fc.assert(property, PARAMETERS);
+  return fc.assert(property, PROPERTY_PARAMETERS);
 }
 
 function sumEntries(ledger, kind) {
   return sumMinutes(ledger.filter((entry) => entry.kind === kind).map((entry) => entry.minutes));
+}
+
+function calculateLightAfterClaim({ creature, stepDays }) {
+  return creature.light + calculateClaimableReward(stepDays).light;
 }
 
 it('keeps the balance equal to the sum of the ledger', () =>
@@ -69,6 +71,18 @@ it('credits nothing twice', () =>
     expect(sumEntries(ledger, 'reps')).toBe(repMinutes);
     expect(sumEntries(ledger, 'reset')).toBe(resetCount * 5);
     expect(sumEntries(ledger, 'steps')).toBeLessThanOrEqual(Math.floor(stepCount / 1_000) * 5);
+  }));
+
+it('never loses a recorded thousand steps', () =>
+  checkInvariant(({ app, previousData }) => {
+    expect(calculateLightAfterClaim(app.getData())).toBeGreaterThanOrEqual(
+      calculateLightAfterClaim(previousData),
+    );
+  }));
+
+it('stores only data that loads unchanged', () =>
+  checkInvariant(async ({ app }) => {
+    expect(await readAppData(app.device.storage)).toEqual({ status: 'valid', data: app.getData() });
   }));
 
 it('never overlaps two step days', () =>
@@ -104,7 +118,7 @@ it('leaves apps open after a reconcile only during a paid window', () =>
     expect(elapsedMs).toBeLessThan(unlockStartedWith * 60_000);
   }));
 
-it('raises no error', () =>
+it('logs no error', () =>
   checkInvariant(({ app }) => {
     expect(app.device.system.loggedErrors).toEqual([]);
   }));
