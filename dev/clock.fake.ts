@@ -1,7 +1,7 @@
 import type { Clock } from '../src/services/system';
 
 export interface FakeClock extends Clock {
-  /** Lets `durationMs` pass at once, and fires the timers that become due. */
+  /** Advances the clock by `durationMs` and fires the timers that become due. */
   advanceTime(durationMs: number): void;
   /** Changes the device's date. Timers and the monotonic time are not affected. */
   setTime(time: Date): void;

@@ -13,7 +13,7 @@ import { createFakeSteps } from './steps.fake';
 import { createFakeStorage } from './storage.fake';
 import { createFakeLifecycle, createFakeSystem } from './system.fake';
 
-/** Every service except the native views. It outlives the app's store, as a phone outlives a process. */
+/** Every service except the native views. Its state persists across app restarts. */
 export type FakeDevice = ReturnType<typeof createFakes>;
 
 function createFakes(setup: DeviceSetup) {

@@ -4,7 +4,7 @@ import { createJointFilter } from '../src/domain/repCounter/jointFilter';
 export const CAMERA_IMAGE = { imageWidth: 480, imageHeight: 640 };
 
 /** The pixels of `CAMERA_IMAGE` that neither the preview's crop nor Workout's controls hide. */
-const CLEAR_AREA = { centerX: 240, bottomY: 404, width: 220, height: 140 };
+const VISIBLE_REGION = { centerX: 240, bottomY: 404, width: 220, height: 140 };
 
 /** Returns the pixel bounds of the confident joints; null when `frames` have none. */
 function measureBodyBounds(frames: PoseFrame[]) {
@@ -27,11 +27,14 @@ export function fitFramesToPreview(frames: PoseFrame[], referenceFrames = frames
   const bounds = measureBodyBounds(referenceFrames);
   if (!bounds) return frames;
   const { left, right, top, bottom } = bounds;
-  const scale = Math.min(CLEAR_AREA.width / (right - left), CLEAR_AREA.height / (bottom - top));
+  const scale = Math.min(
+    VISIBLE_REGION.width / (right - left),
+    VISIBLE_REGION.height / (bottom - top),
+  );
 
   function fitJoint({ x, y, confidence }: Joint, frame: PoseFrame): Joint {
-    const pixelX = CLEAR_AREA.centerX + scale * (x * frame.imageWidth - (left + right) / 2);
-    const pixelY = CLEAR_AREA.bottomY + scale * (y * frame.imageHeight - bottom);
+    const pixelX = VISIBLE_REGION.centerX + scale * (x * frame.imageWidth - (left + right) / 2);
+    const pixelY = VISIBLE_REGION.bottomY + scale * (y * frame.imageHeight - bottom);
     return {
       x: pixelX / CAMERA_IMAGE.imageWidth,
       y: pixelY / CAMERA_IMAGE.imageHeight,

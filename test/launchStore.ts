@@ -14,3 +14,12 @@ export async function launchStoreOnDevice(device: FakeDevice) {
   await jest.advanceTimersByTimeAsync(0);
   return { device, store, actions: store.actions, getData: () => store.getState().data, killApp };
 }
+
+/** Runs the `pickItems` action with `itemIds` as the picker's result. Null cancels. */
+export function submitPickerResult(
+  { actions, device }: Awaited<ReturnType<typeof launchStore>>,
+  itemIds: string[] | null,
+) {
+  device.screenTime.setNextPickerResult(itemIds);
+  return actions.pickItems();
+}

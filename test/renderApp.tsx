@@ -42,7 +42,7 @@ export async function simulateEvent(event: () => unknown) {
   await runTimers(0);
 }
 
-/** Lets `durationMs` pass in one step. Use it for minutes and days, and `runTimers` for seconds. */
+/** Advances the clock by `durationMs` in one step. For durations in seconds, use `runTimers`. */
 export async function skipTime(device: FakeDevice, durationMs: number) {
   await simulateEvent(() => device.clock.advanceTime(durationMs));
 }

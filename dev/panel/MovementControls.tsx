@@ -5,7 +5,7 @@ import { simulator } from '../simulator';
 import { PanelButton, PanelRow, PanelSection, type DeviceProps } from './controls';
 import { pickPoseClip } from './pickPoseClip';
 
-const EXERCISES = [
+const EXERCISE_ROWS = [
   { exercise: 'pushup', label: 'Push-ups' },
   { exercise: 'squat', label: 'Squats' },
 ] as const;
@@ -43,7 +43,7 @@ export function MovementControls({ device: { camera, speech, steps } }: DevicePr
       title="Movement"
       note={clipError ?? `Last spoken cue: ${lastUtterance?.text ?? 'none'}`}
     >
-      {EXERCISES.map(({ exercise, label }) => (
+      {EXERCISE_ROWS.map(({ exercise, label }) => (
         <PanelRow key={exercise} label={label}>
           {REP_SETS.map((repSet) => {
             const title = `${repSet.repCount} ${repSet.style}`;

@@ -9,6 +9,7 @@ import { fixedColors, nightPalette } from '../../src/theme/colors';
 import { corners, sizes, spacing } from '../../src/theme/layout';
 import { PaletteContext } from '../../src/theme/usePalette';
 import type { FakeScreenTime } from '../../test/screenTime.fake';
+import type { ShieldButton } from '../../test/screenTime/shield';
 import { simulator } from '../simulator';
 
 interface ShieldPreviewProps {
@@ -19,7 +20,7 @@ interface ShieldPreviewProps {
 export function ShieldPreview({ screenTime }: ShieldPreviewProps) {
   const content = useStore(screenTime.store, useShallow(screenTime.getShieldContent));
 
-  function handlePress(button: 'primary' | 'secondary'): void {
+  function handlePress(button: ShieldButton): void {
     const outcome = screenTime.pressShieldButton(button);
     if (outcome === 'openApp' || outcome === 'close') simulator.switchApp(null);
   }

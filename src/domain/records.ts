@@ -41,7 +41,7 @@ export interface LockSelection extends PickedItems {
   websiteCount: number;
   /** Index of the item that the user keeps locked after a lapse; null until the user chooses. */
   keptItemIndex: number | null;
-  /** True once Screen Time authorization was lost, which voids the tokens. */
+  /** True once Screen Time authorization was lost, which invalidates the tokens. */
   isRevoked: boolean;
   updatedAt: IsoTimestamp;
 }
@@ -143,7 +143,7 @@ export interface HistoryTotals {
   completedResetCount: number;
 }
 
-/** What the app needs to know about the archived history without reading it. */
+/** A summary of the archived history, which is available without reading an archive. */
 export interface ArchiveIndex {
   /** Part of each archive's storage key, so that Start over never mixes two histories. */
   id: string;

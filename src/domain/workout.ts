@@ -10,7 +10,7 @@ import type {
 
 export const EXERCISES = ['pushup', 'squat'] as const satisfies Exercise[];
 
-export const MINUTES_PER_FULL_REP: Record<Exercise, number> = { pushup: 1, squat: 0.5 };
+const MINUTES_PER_FULL_REP: Record<Exercise, number> = { pushup: 1, squat: 0.5 };
 
 /** The value of a partial rep as a fraction of a full one. */
 const PARTIAL_REP_WEIGHT = 0.5;

@@ -22,7 +22,7 @@ export interface Billing {
   buy(planId: PlanId): Promise<BillingResult>;
   /** Resolves to the entitlement that the App Store confirms, which may be the free tier. */
   restore(): Promise<BillingResult<'cancelled' | 'offline'>>;
-  /** Hands `code` to the App Store. Resolves to `badCode` when no transaction follows. */
+  /** Passes `code` to the App Store. Resolves to `badCode` when no transaction follows. */
   redeem(code: string): Promise<BillingResult>;
   /** Resolves to `offline` when no purchase is active and the App Store cannot confirm that. */
   currentEntitlement(): Promise<BillingResult<'offline'>>;

@@ -10,7 +10,7 @@ export interface PoseCameraProps {
   isActive: boolean;
   /** Joints are in the coordinates of the mirrored preview, before the crop. */
   onFrame: (frame: PoseFrame) => void;
-  /** The capture session failed or another app took the camera. */
+  /** The capture session failed or another app interrupted it. */
   onError: (error: Error) => void;
   style?: StyleProp<ViewStyle>;
 }

@@ -9,7 +9,7 @@ export type AuthorizationRefusal =
   'declined' | 'noPasscode' | 'invalidAccount' | 'restricted' | 'offline' | 'unavailable';
 
 export type AuthorizationResult =
-  /** `wasPrompted` is true for a new grant. Tokens from an earlier grant are then void. */
+  /** `wasPrompted` is true for a new grant. Tokens from an earlier grant are then invalid. */
   | { status: 'approved'; wasPrompted: boolean }
   | { status: 'refused'; reason: AuthorizationRefusal };
 
@@ -34,7 +34,7 @@ export interface ShieldTexts {
   endingNoticeBody: string;
 }
 
-/** Everything that the extensions know about the app's state. */
+/** The part of the app's state that the extensions read. */
 export interface ShieldSnapshot {
   form: CreatureForm;
   /** The Shield shows this balance less the journal's spends that are not in `importedEventIds`. */

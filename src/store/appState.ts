@@ -3,10 +3,10 @@ import type { PermissionStatus } from '../services/permission';
 import type { ShieldRoute } from '../services/screenTime';
 import type { DeviceLocale } from '../services/system';
 
-export type LoadStatus = 'loading' | 'ready' | 'unreadable' | 'newerVersion';
+type LoadStatus = 'loading' | 'ready' | 'unreadable' | 'newerVersion';
 
 /** A request from outside the app, which the navigator has not handled yet. */
-export type RouteRequest = ShieldRoute | 'reminder';
+type RouteRequest = ShieldRoute | 'reminder';
 
 export interface AppState {
   loadStatus: LoadStatus;
@@ -14,9 +14,9 @@ export interface AppState {
   data: AppData;
   /** True from a failed write until a retry succeeds. */
   hasUnsavedChanges: boolean;
-  /** True when the native journal could not be read, so the wallet may be out of date. */
+  /** True when the native journal could not be read, so the wallet may be stale. */
   hasJournalError: boolean;
-  /** True when the lock could not be sent to the native layer, so it may not be in force. */
+  /** True when the lock could not be sent to the native layer, so it may not be applied. */
   hasLockError: boolean;
   hasUnexpectedError: boolean;
   /** A choice above the free limit. It is applied when the user gets Pro. */

@@ -17,7 +17,7 @@ export async function saveData(runtime: Runtime): Promise<boolean> {
   return isSaved;
 }
 
-/** Shows the result of `update` at once, then writes it. Call it inside a queued task. */
+/** Sets the state to the result of `update`, then writes it. Call it inside a queued task. */
 export async function commitUpdate(runtime: Runtime, update: DataUpdate): Promise<void> {
   const { data } = runtime.getState();
   const updatedData = update(data, runtime.services.clock.getCurrentTime());

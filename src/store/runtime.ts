@@ -4,7 +4,7 @@ import { createInitialData } from '../domain/initialData';
 import type { StoreServices } from '../services/services';
 import type { AppState } from './appState';
 
-/** What every action works with: the zustand state, the services and the task queue. */
+/** The dependencies of every action: the zustand state, the services and the task queue. */
 export interface Runtime extends StoreApi<AppState> {
   services: StoreServices;
   /** Runs tasks one at a time, in call order. A task that awaits `enqueueTask` deadlocks. */

@@ -3,13 +3,13 @@ import type { AppActions } from './createAppStore';
 import type { Runtime } from './runtime';
 import { startMidnightTimer, startReconcileTimer } from './timers';
 
-/** Launches the app's state and connects the system's events to actions. */
+/** Loads the app's state and connects the system's events to actions. */
 export function connectSystemEvents(runtime: Runtime, actions: AppActions): Unsubscribe {
   const { lifecycle, billing, notifications } = runtime.services;
 
   function handleLifecycleChange(state: LifecycleState): void {
     if (state === 'active') actions.refreshApp().catch(actions.reportError);
-    // Archiving runs when the user has left, so that it delays no tap.
+    // Archiving runs in the background, so that it delays no tap.
     if (state === 'background') actions.archiveHistory().catch(actions.reportError);
   }
 

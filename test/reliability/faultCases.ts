@@ -1,4 +1,5 @@
 import { createAppStore } from '../../src/store/createAppStore';
+import { submitPickerResult } from '../launchStore';
 
 export const INITIAL_STATE = {
   balance: 15,
@@ -31,11 +32,6 @@ const PRO_WITH_TWO_ITEMS = { tier: 'pro', shieldedIds: TWO_ITEM_IDS };
 const enableReminder = ({ actions }) => actions.setReminderEnabled(true);
 const spendFiveMinutes = ({ actions }) => actions.spendMinutes(5);
 const recordPushup = ({ actions }) => actions.recordRep('pushup', 'full');
-
-function pickItems({ actions, device }, itemIds) {
-  device.screenTime.setNextPickerResult(itemIds);
-  return actions.pickItems();
-}
 
 /**
  * After a fault and a restart, the state is `INITIAL_STATE` with all of `before` or all of `after`.
@@ -111,7 +107,7 @@ export const FAULT_CASES = [
   },
   {
     name: 'changing the selection',
-    runAction: (app) => pickItems(app, ['chirp']),
+    runAction: (app) => submitPickerResult(app, ['chirp']),
     after: { shieldedIds: ['chirp'] },
   },
   {

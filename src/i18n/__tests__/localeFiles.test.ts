@@ -53,9 +53,13 @@ it('has no unused key', () => {
   ]);
 });
 
-it('uses no gendered greeting in Spanish', () => {
+it('uses no gendered word for the user in Spanish', () => {
   const genderedWord =
-    /\b(bienvenid[oa]s?(?<!la bienvenida)|listo|preparad[oa]|sentad[oa]|cansad[oa]|usuari[oa])\b/i;
+    /\b(bienvenid[oa]s?(?<!la bienvenida)|listo|preparad[oa]|sentad[oa]|cansad[oa]|usuari[oa])\b|(¿|estás )lista\b/i;
 
   expect(Object.values(flattenTexts(es)).filter((text) => genderedWord.test(text))).toEqual([]);
+});
+
+it('never uses the formal "usted" in Spanish', () => {
+  expect(JSON.stringify(es)).not.toMatch(/\busted/i);
 });

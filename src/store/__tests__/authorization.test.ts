@@ -1,10 +1,5 @@
-import { launchStore } from '../../../test/launchStore';
+import { launchStore, submitPickerResult } from '../../../test/launchStore';
 import { selectLockStatus } from '../selectors';
-
-function pickItems({ actions, device }, itemIds) {
-  device.screenTime.setNextPickerResult(itemIds);
-  return actions.pickItems();
-}
 
 /** Starts a request that stays pending until the returned function is called with its result. */
 function startPendingRequest({ actions, device }) {
@@ -57,7 +52,7 @@ it('detects a loss while an earlier request is pending', async () => {
 it('does not revoke a selection that was saved after the request started', async () => {
   const app = await launchStore();
   const completeRequest = startPendingRequest(app);
-  await pickItems(app, ['chirp']);
+  await submitPickerResult(app, ['chirp']);
 
   await completeRequest({ status: 'approved', wasPrompted: true });
 
@@ -66,7 +61,7 @@ it('does not revoke a selection that was saved after the request started', async
 
 it('does not save a revoked over-limit choice after a purchase', async () => {
   const app = await launchStore();
-  await pickItems(app, ['glimpse', 'chirp']);
+  await submitPickerResult(app, ['glimpse', 'chirp']);
   app.device.screenTime.revokeAuthorization();
   await app.actions.refreshApp();
 

@@ -129,7 +129,7 @@ describe('the entitlement check', () => {
     expect(getData().entitlement.tier).toBe('free');
   });
 
-  it('blocks neither launch nor an action while the App Store does not answer', async () => {
+  it('blocks neither launch nor an action while the App Store does not respond', async () => {
     const device = await createFakeDevice({ balanceMinutes: 15 });
     device.billing.currentEntitlement = () => new Promise(() => {});
 
@@ -138,17 +138,28 @@ describe('the entitlement check', () => {
     expect(await actions.spendMinutes(5)).toMatchObject({ status: 'unlocked' });
   });
 
-  it('keeps Pro when the check throws', async () => {
-    const device = await createFakeDevice({ plan: 'monthly' });
-    device.billing.currentEntitlement = () => Promise.reject(new Error('Simulated StoreKit error'));
+  describe('that throws', () => {
+    async function launchWithFailingCheck() {
+      const device = await createFakeDevice({ plan: 'monthly' });
+      device.billing.currentEntitlement = () =>
+        Promise.reject(new Error('Simulated StoreKit error'));
+      return launchStoreOnDevice(device);
+    }
 
-    const { getData } = await launchStoreOnDevice(device);
+    it('keeps Pro', async () => {
+      const { getData } = await launchWithFailingCheck();
 
-    expect(getData().entitlement.tier).toBe('pro');
-    expect(device.system.loggedErrors).toMatchObject([{ operationName: 'currentEntitlement' }]);
+      expect(getData().entitlement.tier).toBe('pro');
+    });
+
+    it('is logged', async () => {
+      const { device } = await launchWithFailingCheck();
+
+      expect(device.system.loggedErrors).toMatchObject([{ operationName: 'currentEntitlement' }]);
+    });
   });
 
-  it('discards an answer that was requested before a purchase', async () => {
+  it('discards a response that was requested before a purchase', async () => {
     const { actions, device, getData } = await launchStore();
     let resolveCheck;
     device.billing.currentEntitlement = () => new Promise((resolve) => (resolveCheck = resolve));

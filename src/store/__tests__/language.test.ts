@@ -1,5 +1,4 @@
 import { launchStore, launchStoreOnDevice } from '../../../test/launchStore';
-import es from '../../i18n/es.json';
 import { selectTranslator } from '../selectors';
 
 function getLanguage(store) {
@@ -36,33 +35,33 @@ describe('a change to Spanish on an English phone', () => {
     return app;
   }
 
-  it('reaches dates', async () => {
+  it('updates date formats', async () => {
     const { store } = await launchAndChooseSpanish();
 
     const { formatDate } = selectTranslator(store.getState());
     expect(formatDate(new Date('2027-01-09'), { dateStyle: 'long' })).toBe('9 de enero de 2027');
   });
 
-  it('reaches the Shield', async () => {
+  it('updates the Shield', async () => {
     const { device } = await launchAndChooseSpanish();
 
     expect(device.screenTime.getShieldContent().title).toBe('Tienes 7,75 min');
   });
 
-  it('reaches the scheduled reminder', async () => {
+  it('updates the scheduled reminder', async () => {
     const { device } = await launchAndChooseSpanish();
 
     expect(device.notifications.store.getState().reminder.title).toBe('Es hora de tu Pausa diaria');
   });
 
-  it('reaches the text of the ending notice', async () => {
+  it('updates the text of the ending notice', async () => {
     const { device } = await launchAndChooseSpanish();
 
     const { texts } = device.screenTime.store.getState().snapshot;
     expect(texts.endingNoticeTitle).toBe('Queda un minuto');
   });
 
-  it('outlasts a restart', async () => {
+  it('persists across a restart', async () => {
     const { device, killApp } = await launchAndChooseSpanish();
     killApp();
 
@@ -70,8 +69,4 @@ describe('a change to Spanish on an English phone', () => {
 
     expect(getLanguage(store)).toBe('es');
   });
-});
-
-it('addresses the user in Spanish without a gendered greeting or "usted"', () => {
-  expect(JSON.stringify(es)).not.toMatch(/(?<!la )bienvenid[oa]|(¿|estás )list[oa]\b|\busted/i);
 });

@@ -1,4 +1,4 @@
-import { launchStore } from '../../../test/launchStore';
+import { launchStore, submitPickerResult } from '../../../test/launchStore';
 
 async function launchWithPicker(setup) {
   const app = await launchStore(setup);
@@ -6,10 +6,7 @@ async function launchWithPicker(setup) {
   return {
     ...app,
     getShieldedIds: () => screenTime.store.getState().shieldedItemIds,
-    pickItems(itemIds) {
-      screenTime.setNextPickerResult(itemIds);
-      return app.actions.pickItems();
-    },
+    pickItems: (itemIds) => submitPickerResult(app, itemIds),
     async changePlan(planId) {
       billing.sendUpdate(planId);
       await jest.advanceTimersByTimeAsync(0);
@@ -68,7 +65,7 @@ describe('an over-limit choice', () => {
     expect(getShieldedIds()).toEqual(['glimpse', 'chirp']);
   });
 
-  it('outlasts a check that confirms the free tier', async () => {
+  it('is kept after a check that confirms the free tier', async () => {
     const { actions, changePlan, getShieldedIds } = await launchWithPendingChoice();
     await actions.refreshEntitlement();
 

@@ -79,7 +79,7 @@ describe('the end of a window', () => {
     expect(device.screenTime.isShielded('glimpse')).toBe(true);
   });
 
-  it('locks at zero while the app runs, even when the monitor callback is lost', async () => {
+  it('locks at the deadline while the app runs, even when the monitor callback is lost', async () => {
     const { device } = await launchWithOpenWindow(5);
     device.screenTime.store.setState({ isMonitorRunning: false });
 

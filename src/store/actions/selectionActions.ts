@@ -11,7 +11,7 @@ import type { Runtime } from '../runtime';
 import { selectTranslator } from '../selectors';
 import { runTransaction, updateData } from '../transaction';
 
-/** Every result other than `valid` leaves the saved selection in force. */
+/** Every result other than `valid` leaves the saved selection unchanged. */
 export type PickResult = SelectionValidity | 'cancelled';
 
 /** Saves `items` when the tier allows them. Call it inside a transaction. */

@@ -20,7 +20,7 @@ export function createWalletActions(runtime: Runtime) {
   async function executeSpend(choice: SpendChoice): Promise<SpendResult> {
     const lockStatus = selectLockStatus(runtime.getState());
     if (lockStatus !== 'locked' && lockStatus !== 'unlocked') return { status: 'unlockFailed' };
-    // A spend needs working storage, which only a write can show.
+    // A spend requires writable storage, which only a write can verify.
     if (!(await saveData(runtime))) return { status: 'saveFailed' };
 
     const { minutes, endsAt } = quoteSpend(
@@ -37,7 +37,7 @@ export function createWalletActions(runtime: Runtime) {
     return isUnlocked ? { status: 'unlocked', minutes, endsAt } : { status: 'unlockFailed' };
   }
 
-  /** A call made while a spend is in progress joins that spend, so a double tap pays once. */
+  /** A call during a pending spend returns its promise, so a double tap is charged once. */
   function spendMinutes(choice: SpendChoice): Promise<SpendResult> {
     spendInProgress ??= runTransaction(runtime, () => executeSpend(choice)).finally(() => {
       spendInProgress = null;
@@ -53,7 +53,7 @@ export function createWalletActions(runtime: Runtime) {
     });
   }
 
-  /** Retries a failed write and brings the wallet and the native lock into agreement. */
+  /** Retries a failed write and synchronizes the wallet with the native lock. */
   function reconcileLock(): Promise<void> {
     return updateData(runtime, (data) => data);
   }

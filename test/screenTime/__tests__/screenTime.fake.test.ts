@@ -47,7 +47,7 @@ describe('the Screen Time fake', () => {
     });
   });
 
-  it('voids a token on revocation until its items are picked again', async () => {
+  it('invalidates a token on revocation until its items are picked again', async () => {
     screenTime.revokeAuthorization();
     await screenTime.requestAuthorization();
     await screenTime.applyLock(SOCIAL_TOKEN, [0]);
