@@ -1,13 +1,6 @@
-import { checkEqual } from './assertions';
 import { runCommand } from './runCommand';
 
-/** time-zone-cache has no Expo module class, because it registers itself with React Native. */
-const EXPECTED_CLASS_COUNTS = {
-  'app-store-billing': 1,
-  'pose-detection': 1,
-  'screen-time': 1,
-  'time-zone-cache': 0,
-};
+const LOCAL_MODULE_NAMES = ['app-store-billing', 'pose-detection', 'screen-time'];
 
 interface LinkedPackage {
   packageName: string;
@@ -18,12 +11,11 @@ interface LinkedPackage {
 export function checkAutolinking(projectDirectory: string): string[] {
   const args = ['expo-modules-autolinking', 'resolve', '--platform=apple', '--json'];
   const packages: LinkedPackage[] = JSON.parse(runCommand(projectDirectory, 'npx', args)).modules;
+  const linkedNames = packages
+    .filter(({ pods, modules }) => pods.length > 0 && modules.length > 0)
+    .map(({ packageName }) => packageName);
 
-  return Object.entries(EXPECTED_CLASS_COUNTS).flatMap(([name, classCount]) => {
-    const linkedPackage = packages.find(({ packageName }) => packageName === name);
-    return [
-      ...checkEqual(`Pod count of modules/${name}`, linkedPackage?.pods.length, 1),
-      ...checkEqual(`Class count of modules/${name}`, linkedPackage?.modules.length, classCount),
-    ];
-  });
+  return LOCAL_MODULE_NAMES.filter((name) => !linkedNames.includes(name)).map(
+    (name) => `modules/${name} has no linked pod or no module class`,
+  );
 }

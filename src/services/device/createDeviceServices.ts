@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { appStoreBilling } from '../../../modules/app-store-billing/src';
-import { timeZoneCache } from '../../../modules/time-zone-cache/src';
 import type { Services } from '../services';
 import { deviceAlerts } from './alerts';
 import { createDeviceBilling } from './billing';
@@ -14,17 +13,17 @@ import { LockedItemLabel } from './LockedItemLabel';
 import { deviceNetwork } from './network';
 import { createDeviceNotifications } from './notifications';
 import { PoseCamera } from './PoseCamera';
+import { reloadOnTimeZoneChange } from './reloadOnTimeZoneChange';
 import { deviceScreenTime } from './screenTime';
 import { deviceSheetOptions } from './sheetOptions';
 import { deviceSpeech } from './speech';
 import { deviceSteps } from './steps';
-import { syncTimeZone } from './syncTimeZone';
 import { deviceSystem } from './system';
 import { TimePicker } from './TimePicker';
 
 /** Creates the iPhone's services. Call it once, while the entry point loads. */
 export function createDeviceServices(): Services {
-  syncTimeZone(timeZoneCache, deviceLifecycle);
+  reloadOnTimeZoneChange(deviceLifecycle);
 
   const baseServices = {
     clock: deviceClock,
