@@ -1,5 +1,5 @@
 import { createFakeDevice } from '../../../dev/createFakeDevice';
-import { launchStore, launchStoreOnDevice } from '../../../test/launchStore';
+import { launchStore, launchStoreOnDevice, submitPickerResult } from '../../../test/launchStore';
 
 const PRIMARY_KEY = 'lumova.data';
 const BACKUP_KEY = 'lumova.data.backup';
@@ -96,6 +96,17 @@ describe('Start over', () => {
     expect(device.screenTime.isShielded('glimpse')).toBe(false);
   });
 
+  it('ends a window that the replaced data paid for', async () => {
+    const device = await createCorruptDevice([PRIMARY_KEY, BACKUP_KEY]);
+    device.screenTime.pressShieldButton('secondary');
+    const app = await launchStoreOnDevice(device);
+    await app.actions.replaceUnreadableData();
+
+    await submitPickerResult(app, ['chirp']);
+
+    expect(device.screenTime.isShielded('chirp')).toBe(true);
+  });
+
   it('writes nothing while a read error prevents copying the data', async () => {
     const { actions, device } = await launchWithReadError({ balanceMinutes: 15 });
     const previousItems = new Map(device.storage.items);
@@ -141,6 +152,15 @@ describe('archives', () => {
 
     expect(getData()).toMatchObject({ wallet: { balanceMinutes: 60 }, ledger: [] });
     expect(getItem.mock.calls).toEqual([[PRIMARY_KEY]]);
+  });
+
+  it('keeps Daily Reset locked once the free run is archived', async () => {
+    const { actions, device } = await launchStore({ hasCompletedReset: true });
+    device.clock.setTime(new Date('2027-03-01T10:00:00Z'));
+
+    await actions.archiveHistory();
+
+    expect(await actions.startReset()).toBeNull();
   });
 
   it('keeps records recent when their archive is unreadable', async () => {

@@ -138,6 +138,16 @@ describe('after a lapse', () => {
     await expect(actions.keepItem(3)).rejects.toThrow('itemIndex must be from 0 to 2, received 3');
   });
 
+  it('locks the first saved item again after a second lapse', async () => {
+    const { actions, changePlan, getShieldedIds } = await launchAfterLapse();
+    await actions.keepItem(2);
+    await changePlan('monthly');
+
+    await changePlan(null);
+
+    expect(getShieldedIds()).toEqual(['chirp']);
+  });
+
   it('locks every item again on renewal', async () => {
     const { actions, changePlan, getShieldedIds } = await launchAfterLapse();
     await actions.keepItem(2);
