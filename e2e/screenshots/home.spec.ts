@@ -75,4 +75,6 @@ test('unexpected-error', async ({ app }) => {
   app.expectedErrorText = 'Simulated rendering error';
   await app.pressLocalizedButton('titles.settings');
   await captureState(app, 'unexpected-error', 'errors.crash.title');
+  // The next test reuses the page, where React's development build reads the previous props.
+  await app.runScript(({ services }) => Reflect.deleteProperty(services.system, 'appVersion'));
 });

@@ -1,17 +1,11 @@
 import type { DeviceSetup } from '../../dev/deviceSetup';
 import type { RepStyle } from '../../dev/pose/generateFrames';
 import type { Exercise } from '../../src/domain/records';
-import type { TextKey } from '../../src/i18n/translator';
 import type { AppDriver } from '../support/AppDriver';
-import { captureScreenshot } from '../support/captureScreenshot';
+import { captureState } from '../support/captureState';
 import { test } from '../support/fixtures';
 
 const VIEW_DEGREES = { pushup: 15, squat: 60 };
-
-async function captureState(app: AppDriver, name: string, textKey: TextKey) {
-  await app.findText(app.getText(textKey)).waitFor();
-  await captureScreenshot(app, name);
-}
 
 async function openWorkout(app: AppDriver, setup: Partial<DeviceSetup> = {}) {
   await app.loadSetup({ balanceMinutes: 4, light: 742, ...setup });
