@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -8,7 +7,6 @@ import { spacing } from '../theme/layout';
 export function GroupedScreen({ children }: PropsWithChildren) {
   return (
     <ScrollView contentInsetAdjustmentBehavior="automatic" contentContainerStyle={styles.content}>
-      <StatusBar style="auto" />
       {children}
     </ScrollView>
   );

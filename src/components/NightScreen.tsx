@@ -1,5 +1,4 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -36,7 +35,6 @@ export function NightScreen({
   };
   return (
     <PaletteContext value={nightPalette}>
-      <StatusBar style="light" />
       <LinearGradient {...gradient} style={[styles.screen, safeAreaStyle]}>
         <StarField />
         {topBar}

@@ -58,8 +58,10 @@ export function RootStack() {
   return (
     <Stack.Navigator
       initialRouteName={isOnboarded ? 'Home' : 'Onboarding'}
-      screenLayout={({ children, route }) => (
-        <ScreenLayout isSheet={route.name === 'Spend'}>{children}</ScreenLayout>
+      screenLayout={({ children, options, route }) => (
+        <ScreenLayout isSheet={route.name === 'Spend'} hasHeader={options.headerShown !== false}>
+          {children}
+        </ScreenLayout>
       )}
     >
       <Stack.Screen

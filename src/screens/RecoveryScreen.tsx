@@ -1,13 +1,10 @@
 import { ErrorBanner } from '../components/ErrorBanner';
-import { HeroMessage } from '../components/HeroMessage';
-import { IconTile } from '../components/IconTile';
-import { NightScreen } from '../components/NightScreen';
+import { ErrorScreen } from '../components/ErrorScreen';
 import { PillButton } from '../components/PillButton';
 import { useAsyncHandler } from '../hooks/useAsyncHandler';
 import { useTranslator } from '../i18n/useTranslator';
 import { useServices } from '../services/ServicesContext';
 import { useActions } from '../store/StoreContext';
-import { sizes } from '../theme/layout';
 
 interface RecoveryScreenProps {
   reason: 'unreadable' | 'newerVersion';
@@ -47,15 +44,12 @@ export function RecoveryScreen({ reason }: RecoveryScreenProps) {
 
   return (
     <>
-      <NightScreen actions={actions}>
-        <HeroMessage
-          illustration={
-            <IconTile name={ICON_NAMES[reason]} color="violet" size={sizes.heroIconTile} />
-          }
-          title={getText(`errors.${reason}.title`)}
-          message={getText(`errors.${reason}.message`)}
-        />
-      </NightScreen>
+      <ErrorScreen
+        icon={ICON_NAMES[reason]}
+        title={getText(`errors.${reason}.title`)}
+        message={getText(`errors.${reason}.message`)}
+        actions={actions}
+      />
       <ErrorBanner />
     </>
   );

@@ -74,6 +74,7 @@ export const fixedColors = {
   white: '#FFFFFF',
   ink: '#1A1240',
   opaqueNightFill: '#393557',
+  violetHalo: 'rgba(101, 84, 224, 0.18)',
   amber: '#FFC24D',
   onAmber: '#2A1600',
   switchOn: '#34C759',

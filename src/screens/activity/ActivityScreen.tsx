@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
 import { SectionList, StyleSheet, type SectionListRenderItemInfo } from 'react-native';
 
@@ -25,24 +24,21 @@ export function ActivityScreen() {
 
   // The large title collapses only when the list is the screen's first native view.
   return (
-    <>
-      <SectionList
-        contentInsetAdjustmentBehavior="automatic"
-        contentContainerStyle={styles.content}
-        sections={sections}
-        keyExtractor={({ entry }) => entry.id}
-        renderItem={renderLedgerRow}
-        renderSectionHeader={({ section }) => <LedgerDayHeader day={section.day} today={today} />}
-        stickySectionHeadersEnabled={false}
-        ListHeaderComponent={<ActivityOverview today={today} />}
-        ListFooterComponent={
-          <LedgerFooter isLoading={isLoading} hasReadError={hasReadError} onRetry={retryRead} />
-        }
-        onEndReached={loadOlderEntries}
-        onEndReachedThreshold={LOAD_THRESHOLD}
-      />
-      <StatusBar style="auto" />
-    </>
+    <SectionList
+      contentInsetAdjustmentBehavior="automatic"
+      contentContainerStyle={styles.content}
+      sections={sections}
+      keyExtractor={({ entry }) => entry.id}
+      renderItem={renderLedgerRow}
+      renderSectionHeader={({ section }) => <LedgerDayHeader day={section.day} today={today} />}
+      stickySectionHeadersEnabled={false}
+      ListHeaderComponent={<ActivityOverview today={today} />}
+      ListFooterComponent={
+        <LedgerFooter isLoading={isLoading} hasReadError={hasReadError} onRetry={retryRead} />
+      }
+      onEndReached={loadOlderEntries}
+      onEndReachedThreshold={LOAD_THRESHOLD}
+    />
   );
 }
 

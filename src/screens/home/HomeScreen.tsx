@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -33,7 +32,6 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
 
   return (
     <>
-      <StatusBar style="light" />
       <ScrollView contentContainerStyle={{ paddingBottom: insets.bottom }}>
         <View style={[styles.sky, styles.overscrollSky]} />
         <CreatureScene />

@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -46,7 +45,6 @@ export function LiveWorkout({ exercise, onFinish, onClose }: LiveWorkoutProps) {
 
   return (
     <PaletteContext value={nightPalette}>
-      <StatusBar style="light" />
       <CameraPreview exercise={exercise} onFrame={handleFrame} onInterrupt={handleInterruption} />
       <View style={[styles.controls, { marginTop: insets.top }]}>
         <TopBar
