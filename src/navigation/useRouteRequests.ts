@@ -5,8 +5,8 @@ import { isResetLocked } from '../domain/dailyReset';
 import { useActions, useAppState } from '../store/StoreContext';
 import type { RouteParameters } from './routes';
 
-/** A request opens above these screens, so that it discards no exercise in progress. */
-const EXERCISE_ROUTES = ['Workout', 'DailyReset'];
+/** A request opens above these screens, so that it discards no exercise and no evolution. */
+const RETAINED_ROUTES = ['Workout', 'DailyReset', 'Evolution'];
 
 /** Opens the screen that the Shield or the reminder asked for. */
 export function useRouteRequests(
@@ -23,8 +23,9 @@ export function useRouteRequests(
 
     const routeNames = navigation.getRootState()?.routes.map((route) => route.name) ?? [];
     if (routeNames.includes('Onboarding')) return;
-    const isExercising = routeNames.some((name) => EXERCISE_ROUTES.includes(name));
-    if (!isExercising) navigation.dispatch(StackActions.popTo('Home'));
+    // This also closes Spend: iOS presents any screen above a sheet as a modal.
+    const baseRouteName = routeNames.findLast((name) => RETAINED_ROUTES.includes(name)) ?? 'Home';
+    navigation.dispatch(StackActions.popTo(baseRouteName, undefined, { merge: true }));
 
     if (routeRequest === 'spend') {
       navigation.navigate('Spend');
