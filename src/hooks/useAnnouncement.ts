@@ -1,9 +1,12 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has VoiceOver read `message` when it appears or changes. */
+import { useIsScreenVisible } from './useIsScreenVisible';
+
+/** Has VoiceOver read `message` when it appears or changes on a visible screen. */
 export function useAnnouncement(message: string | null): void {
+  const isVisible = useIsScreenVisible();
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    if (isVisible && message) AccessibilityInfo.announceForAccessibility(message);
+  }, [isVisible, message]);
 }

@@ -18,7 +18,7 @@ export function PurchaseConfirmation() {
   const navigation = useStackNavigation();
   const isVisible = useIsScreenVisible();
   const title = getText('paidTier.status.title');
-  useAnnouncement(isVisible ? title : null);
+  useAnnouncement(title);
 
   useEffect(() => haptics.playHaptic('success'), [haptics]);
 
