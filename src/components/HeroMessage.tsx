@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { nightPalette } from '../theme/colors';
 import { spacing } from '../theme/layout';
+import { usePalette } from '../theme/usePalette';
 import { AppText } from './AppText';
+import { StarField } from './StarField';
 
 interface HeroMessageProps {
   /** The creature or a large `IconTile`. */
@@ -21,9 +24,13 @@ export function HeroMessage({
   titleVariant = 'title',
   message,
 }: HeroMessageProps) {
+  const isOnNightSky = usePalette() === nightPalette;
   return (
     <View style={styles.container}>
-      <View style={styles.illustration}>{illustration}</View>
+      <View style={styles.illustration}>
+        {isOnNightSky && <StarField />}
+        {illustration}
+      </View>
       {overline && (
         <AppText variant="subheadStrong" color="highlight" isCentered>
           {overline}

@@ -4,14 +4,12 @@ import { StyleSheet, type ViewProps } from 'react-native';
 import { gradients, nightPalette } from '../theme/colors';
 import { corners, spacing } from '../theme/layout';
 import { PaletteContext } from '../theme/usePalette';
-import { StarField } from './StarField';
 
 /** A card with the night sky and the night palette, in both appearances. */
 export function NightCard({ style, children }: Pick<ViewProps, 'style' | 'children'>) {
   return (
     <PaletteContext value={nightPalette}>
       <LinearGradient {...gradients.nightCard} style={[styles.card, style]}>
-        <StarField />
         {children}
       </LinearGradient>
     </PaletteContext>

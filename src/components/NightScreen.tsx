@@ -7,7 +7,6 @@ import { useIsLargeText } from '../hooks/useIsLargeText';
 import { gradients, nightPalette, type Gradient } from '../theme/colors';
 import { spacing } from '../theme/layout';
 import { PaletteContext } from '../theme/usePalette';
-import { StarField } from './StarField';
 
 interface NightScreenProps {
   gradient?: Gradient;
@@ -36,7 +35,6 @@ export function NightScreen({
   return (
     <PaletteContext value={nightPalette}>
       <LinearGradient {...gradient} style={[styles.screen, safeAreaStyle]}>
-        <StarField />
         {topBar}
         <ScrollView
           alwaysBounceVertical={false}

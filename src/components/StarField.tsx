@@ -3,8 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
 
 import { fixedColors } from '../theme/colors';
+import { spacing } from '../theme/layout';
 
-const STAR_COUNT = 44;
+const STAR_COUNT = 56;
+const FIELD_HEIGHT = 420;
 
 /** Returns a fixed pseudorandom number in [0, 1) for `seed`. */
 function hashToUnitInterval(seed: number): number {
@@ -21,7 +23,10 @@ const STARS = Array.from({ length: STAR_COUNT }, (_, index) => {
   };
 });
 
-/** Stars across the upper half of the parent view. */
+/**
+ * Stars from the bottom of the parent view upward, until a card or a scroll view clips them. The
+ * parent is an illustration, because a star behind text reads as punctuation.
+ */
 export const StarField = memo(function StarField() {
   return (
     <View aria-hidden style={styles.field}>
@@ -35,5 +40,12 @@ export const StarField = memo(function StarField() {
 });
 
 const styles = StyleSheet.create({
-  field: { position: 'absolute', top: 0, left: 0, right: 0, height: '50%', pointerEvents: 'none' },
+  field: {
+    position: 'absolute',
+    bottom: spacing.sm,
+    left: -spacing.xl,
+    right: -spacing.xl,
+    height: FIELD_HEIGHT,
+    pointerEvents: 'none',
+  },
 });

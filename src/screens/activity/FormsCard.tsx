@@ -1,16 +1,15 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
+import { NightCard } from '../../components/NightCard';
 import { PressableScale } from '../../components/PressableScale';
 import { CREATURE_FORMS } from '../../domain/creature';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useStackNavigation } from '../../navigation/routes';
 import { useAppState } from '../../store/StoreContext';
-import { gradients, nightPalette } from '../../theme/colors';
-import { corners, spacing } from '../../theme/layout';
-import { PaletteContext } from '../../theme/usePalette';
+import { nightPalette } from '../../theme/colors';
+import { spacing } from '../../theme/layout';
 import { FormImage } from './FormImage';
 
 /** Seven images of this size fit across the narrowest iPhone. */
@@ -27,36 +26,28 @@ export function FormsCard() {
       aria-label={`${title}: ${reachedCount}`}
       onPress={() => navigation.navigate('Forms')}
     >
-      <PaletteContext value={nightPalette}>
-        <LinearGradient {...gradients.nightCard} style={styles.card}>
-          <View style={styles.header}>
-            <AppText variant="headline" style={styles.title}>
-              {title}
-            </AppText>
-            <AppText variant="subhead" color="secondaryText">
-              {reachedCount}
-            </AppText>
-            <Icon name="chevron-forward" size={16} color={nightPalette.secondaryText} />
-          </View>
-          <View style={styles.forms}>
-            {CREATURE_FORMS.map((form) => (
-              <FormImage key={form} form={form} size={IMAGE_SIZE} />
-            ))}
-          </View>
-        </LinearGradient>
-      </PaletteContext>
+      <NightCard style={styles.card}>
+        <View style={styles.header}>
+          <AppText variant="headline" style={styles.title}>
+            {title}
+          </AppText>
+          <AppText variant="subhead" color="secondaryText">
+            {reachedCount}
+          </AppText>
+          <Icon name="chevron-forward" size={16} color={nightPalette.secondaryText} />
+        </View>
+        <View style={styles.forms}>
+          {CREATURE_FORMS.map((form) => (
+            <FormImage key={form} form={form} size={IMAGE_SIZE} />
+          ))}
+        </View>
+      </NightCard>
     </PressableScale>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    ...corners.card,
-    gap: spacing.xs,
-    padding: spacing.lg,
-    paddingBottom: spacing.md,
-    overflow: 'hidden',
-  },
+  card: { gap: spacing.xs, paddingBottom: spacing.md },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
   title: { flexGrow: 1 },
   forms: { flexDirection: 'row', justifyContent: 'space-between', marginHorizontal: -spacing.sm },

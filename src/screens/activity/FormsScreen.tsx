@@ -5,6 +5,7 @@ import { CurrentCreature } from '../../components/CurrentCreature';
 import { FormSummary } from '../../components/FormSummary';
 import { GroupedScreen } from '../../components/GroupedScreen';
 import { NightCard } from '../../components/NightCard';
+import { StarField } from '../../components/StarField';
 import { CREATURE_FORMS } from '../../domain/creature';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useAppState } from '../../store/StoreContext';
@@ -20,6 +21,7 @@ export function FormsScreen() {
     <GroupedScreen>
       <NightCard style={styles.card}>
         <View style={styles.creature}>
+          <StarField />
           <CurrentCreature size={CREATURE_SIZE} />
         </View>
         <FormSummary light={light} />

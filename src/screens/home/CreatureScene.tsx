@@ -35,7 +35,9 @@ export function CreatureScene() {
     <PaletteContext value={nightPalette}>
       <View style={[styles.scene, { paddingTop: insets.top }]}>
         <LinearGradient {...gradients.homeSky}>
-          <StarField />
+          <View style={styles.upperSky}>
+            <StarField />
+          </View>
           <Hills />
           <HomeBar />
           <Pressable
@@ -66,6 +68,7 @@ const styles = StyleSheet.create({
     borderCurve: 'continuous',
     overflow: 'hidden',
   },
+  upperSky: { position: 'absolute', width: '100%', height: '55%' },
   creature: { alignSelf: 'center' },
   ground: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { CurrentCreature } from '../../components/CurrentCreature';
 import { NightScreen } from '../../components/NightScreen';
+import { StarField } from '../../components/StarField';
 import { TopBar } from '../../components/TopBar';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStackNavigation } from '../../navigation/routes';
@@ -62,6 +63,7 @@ function FlexibleCreature() {
       style={styles.creatureArea}
       onLayout={(event) => setSize(Math.floor(event.nativeEvent.layout.height))}
     >
+      <StarField />
       <View style={[StyleSheet.absoluteFill, styles.creature]}>
         {size >= MIN_CREATURE_SIZE && <CurrentCreature size={size} expression="happy" />}
       </View>

@@ -5,10 +5,12 @@ import { CurrentCreature } from '../../components/CurrentCreature';
 import { FeatureList } from '../../components/FeatureList';
 import { NightCard } from '../../components/NightCard';
 import { PillButton } from '../../components/PillButton';
+import { StarField } from '../../components/StarField';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useStackNavigation } from '../../navigation/routes';
 import { useAppState } from '../../store/StoreContext';
+import { spacing } from '../../theme/layout';
 import { formatEndTime } from './formatEndTime';
 import { SheetTitle } from './SheetTitle';
 
@@ -32,7 +34,10 @@ export function SpendConfirmation({ endsAt, now }: SpendConfirmationProps) {
     <>
       <SheetTitle title={title} subtitle={getText('home.stillToSpend', { minutes })} />
       <NightCard style={styles.card}>
-        <CurrentCreature size={CREATURE_SIZE} expression="happy" />
+        <View style={styles.creature}>
+          <StarField />
+          <CurrentCreature size={CREATURE_SIZE} expression="happy" />
+        </View>
         <View accessible>
           <AppText variant="subhead" color="secondaryText" isCentered>
             {getText('spend.endTime')}
@@ -57,5 +62,6 @@ export function SpendConfirmation({ endsAt, now }: SpendConfirmationProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', paddingTop: 0 },
+  card: { paddingTop: spacing.xs },
+  creature: { alignItems: 'center' },
 });

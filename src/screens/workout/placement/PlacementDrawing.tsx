@@ -3,6 +3,7 @@ import { Ellipse, G, Path, Rect, Svg, Text } from 'react-native-svg';
 
 import { GradientFill } from '../../../components/creature/drawing/GradientFill';
 import type { Paint } from '../../../components/creature/drawing/paints';
+import { StarField } from '../../../components/StarField';
 import type { Exercise } from '../../../domain/records';
 import { useTranslator } from '../../../i18n/useTranslator';
 import { fixedColors } from '../../../theme/colors';
@@ -45,6 +46,7 @@ export function PlacementDrawing({ exercise }: PlacementDrawingProps) {
   const { getText } = useTranslator();
   return (
     <View aria-hidden style={styles.container}>
+      <StarField />
       <Svg width="100%" height="100%" viewBox="0 -20 370 268" style={StyleSheet.absoluteFill}>
         <GradientFill paint={FLOOR_PAINT}>
           <Ellipse cx={185} cy={193} rx={181} ry={54} />
@@ -86,5 +88,5 @@ export function PlacementDrawing({ exercise }: PlacementDrawingProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, minHeight: 170, marginHorizontal: -spacing.sm },
+  container: { flexGrow: 1, minHeight: 170, marginHorizontal: -spacing.sm, overflow: 'hidden' },
 });
