@@ -6,7 +6,7 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 import { IconTile, type IconTileProps } from './IconTile';
 
-export interface Feature {
+interface Feature {
   icon: IconTileProps;
   title: string;
   detail: string;

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
-import { ProgressBar } from './ProgressBar';
 import { getFormProgress } from '../domain/creature';
 import { describeRemainingLight, getFormName } from '../i18n/creatureTexts';
 import { useTranslator } from '../i18n/useTranslator';
 import { spacing } from '../theme/layout';
+import { AppText } from './AppText';
+import { ProgressBar } from './ProgressBar';
 
 interface FormSummaryProps {
   light: number;

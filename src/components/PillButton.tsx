@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 
-type PillVariant = 'primary' | 'secondary' | 'steps' | 'plain' | 'destructive';
+type PillVariant = 'primary' | 'secondary' | 'steps' | 'plain';
 
 interface PillButtonProps {
   title: string;
@@ -27,7 +27,6 @@ function getPillColors(variant: PillVariant, palette: Palette): { label: string;
     secondary: { label: palette.text, fill: palette.fill },
     steps: { label: palette.steps, fill: palette.stepsFill },
     plain: { label: palette.tint },
-    destructive: { label: palette.danger },
   }[variant];
 }
 
