@@ -24,6 +24,7 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={getMaxFontScale(variant)}
+      lineBreakStrategyIOS="standard"
       style={[
         textStyles[variant],
         { color: palette[color] },
