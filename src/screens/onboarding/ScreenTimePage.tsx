@@ -1,3 +1,4 @@
+import { HaloIcon } from '../../components/HaloIcon';
 import { HeroMessage } from '../../components/HeroMessage';
 import { IconTile } from '../../components/IconTile';
 import { InlineNotice } from '../../components/InlineNotice';
@@ -30,7 +31,13 @@ export function ScreenTimePage({ onContinue, onSkip }: ScreenTimePageProps) {
   return (
     <OnboardingPage name="screenTime" actions={actions}>
       <HeroMessage
-        illustration={<IconTile name="hourglass" color="violet" size={sizes.heroIconTile} />}
+        illustration={
+          refusal ? (
+            <HaloIcon name="hourglass" />
+          ) : (
+            <IconTile name="hourglass" color="violet" size={sizes.heroIconTile} />
+          )
+        }
         title={getText(refusal ? 'onboarding.refused.title' : 'onboarding.screenTime.title')}
         message={getText('onboarding.screenTime.message')}
       />
