@@ -41,5 +41,5 @@ export function StatGrid({ stats }: StatGridProps) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  tile: { flexGrow: 1, paddingVertical: spacing.md },
+  tile: { flexGrow: 1, paddingVertical: spacing.md, paddingRight: spacing.xs },
 });

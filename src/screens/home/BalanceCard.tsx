@@ -37,7 +37,9 @@ export function BalanceCard({ lockStatus }: BalanceCardProps) {
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <MinutesFigure label={getText('home.balance')} minutes={balanceMinutes} />
+        <View style={styles.figure}>
+          <MinutesFigure label={getText('home.balance')} minutes={balanceMinutes} />
+        </View>
         <PillButton isCompact {...buttons[status]} style={styles.button} />
       </View>
       {(status === 'empty' || status === 'zero') && (
@@ -53,13 +55,14 @@ export function BalanceCard({ lockStatus }: BalanceCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs },
+  card: { gap: spacing.sm },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  button: { flexShrink: 1 },
+  // The figure takes a shared line's free width, so the button grows only when it has wrapped.
+  figure: { flexGrow: 1_000, flexShrink: 1 },
+  button: { flexGrow: 1, flexShrink: 1 },
 });

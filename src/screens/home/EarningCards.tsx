@@ -72,5 +72,12 @@ const styles = StyleSheet.create({
   cards: { gap: spacing.md },
   row: { flexDirection: 'row' },
   column: { flex: 1 },
-  card: { ...corners.card, flexGrow: 1, gap: spacing.lg, padding: spacing.lg, overflow: 'hidden' },
+  card: {
+    ...corners.card,
+    flexGrow: 1,
+    gap: spacing.lg,
+    padding: spacing.lg,
+    paddingRight: spacing.sm,
+    overflow: 'hidden',
+  },
 });

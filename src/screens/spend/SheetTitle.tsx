@@ -6,14 +6,15 @@ import { sizes, spacing } from '../../theme/layout';
 
 interface SheetTitleProps {
   title: string;
+  titleVariant?: 'title' | 'smallTitle';
   subtitle: string;
 }
 
-export function SheetTitle({ title, subtitle }: SheetTitleProps) {
+export function SheetTitle({ title, titleVariant = 'title', subtitle }: SheetTitleProps) {
   const isLargeText = useIsLargeText();
   return (
     <View style={!isLargeText && styles.besideCloseButton}>
-      <AppText role="heading" variant="title" isCentered>
+      <AppText role="heading" variant={titleVariant} isCentered>
         {title}
       </AppText>
       <AppText color="secondaryText" isCentered>

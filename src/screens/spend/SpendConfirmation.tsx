@@ -32,7 +32,11 @@ export function SpendConfirmation({ endsAt, now }: SpendConfirmationProps) {
 
   return (
     <>
-      <SheetTitle title={title} subtitle={getText('home.stillToSpend', { minutes })} />
+      <SheetTitle
+        title={title}
+        titleVariant="smallTitle"
+        subtitle={getText('home.stillToSpend', { minutes })}
+      />
       <NightCard style={styles.card}>
         <View style={styles.creature}>
           <StarField />
