@@ -43,7 +43,7 @@ test('keeps one item through a lapse and restores the rest on renewal', async ({
   await app.loadSetup({ plan: 'monthly', lockedItemIds: ['chirp', 'glimpse', 'games'] });
 
   await app.pressPanelButton('Subscription', 'Expire');
-  await expect(app.findText('Lumova Pro has ended')).toBeVisible();
+  await expect(app.findText('Pro has ended')).toBeVisible();
   await expectShieldedItems(app, ['chirp']);
 
   await app.pressButton('Choose');
