@@ -15,8 +15,10 @@ interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'>
   subtitle?: string;
   value?: string;
   icon?: IconTileProps;
-  /** A view at the trailing edge. In a row without `onPress`, VoiceOver reaches it separately. */
+  /** A small view at the trailing edge. */
   accessory?: ReactNode;
+  /** A switch or a picker. In a row without `onPress`, VoiceOver reaches it separately. */
+  control?: ReactNode;
   hasChevron?: boolean;
   hasSeparator?: boolean;
   onPress?: () => void;
@@ -31,7 +33,7 @@ export function ListRow({
   const palette = usePalette();
   if (!onPress) {
     return (
-      <View accessible={!content.accessory}>
+      <View accessible={!content.control}>
         <RowContent {...content} />
       </View>
     );
@@ -55,6 +57,7 @@ function RowContent({
   value,
   icon,
   accessory,
+  control,
   hasChevron,
   hasSeparator = true,
 }: ListRowProps) {
@@ -63,7 +66,7 @@ function RowContent({
   const valueText = value && <AppText color="secondaryText">{value}</AppText>;
   return (
     <View style={styles.row}>
-      {icon && <IconTile {...icon} />}
+      {icon && !isLargeText && <IconTile {...icon} />}
       <View
         style={[styles.body, hasSeparator && styles.separator, { borderColor: palette.separator }]}
       >
@@ -75,8 +78,10 @@ function RowContent({
             </AppText>
           )}
           {isLargeText && valueText}
+          {isLargeText && control && <View style={styles.stackedControl}>{control}</View>}
         </View>
         {!isLargeText && valueText}
+        {!isLargeText && control}
         {accessory}
         {hasChevron && <Icon name="chevron-forward" size={16} color={palette.secondaryText} />}
       </View>
@@ -95,5 +100,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.lg,
   },
   separator: { borderTopWidth: StyleSheet.hairlineWidth },
+  stackedControl: { alignItems: 'flex-end', paddingVertical: spacing.sm },
   labels: { flex: 1, paddingVertical: spacing.sm },
 });

@@ -14,6 +14,7 @@ interface NightScreenProps {
   topBar?: ReactNode;
   /** The screen's buttons. They stay below the content, or scroll with it at large text sizes. */
   actions?: ReactNode;
+  hasNarrowMargins?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -23,6 +24,7 @@ export function NightScreen({
   gradient = gradients.night,
   topBar,
   actions,
+  hasNarrowMargins,
   contentStyle,
   children,
 }: NightScreenProps) {
@@ -32,6 +34,10 @@ export function NightScreen({
     paddingTop: insets.top,
     paddingBottom: Math.max(insets.bottom, spacing.lg),
   };
+  const marginStyle = {
+    paddingHorizontal: hasNarrowMargins || isLargeText ? spacing.lg : spacing.xl,
+  };
+  const actionsView = actions && <View style={[styles.actions, marginStyle]}>{actions}</View>;
   return (
     <PaletteContext value={nightPalette}>
       <LinearGradient {...gradient} style={[styles.screen, safeAreaStyle]}>
@@ -41,10 +47,10 @@ export function NightScreen({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.scrollContent}
         >
-          <View style={[styles.content, contentStyle]}>{children}</View>
-          {actions && isLargeText && <View style={styles.actions}>{actions}</View>}
+          <View style={[styles.content, marginStyle, contentStyle]}>{children}</View>
+          {isLargeText && actionsView}
         </ScrollView>
-        {actions && !isLargeText && <View style={styles.actions}>{actions}</View>}
+        {!isLargeText && actionsView}
       </LinearGradient>
     </PaletteContext>
   );
@@ -57,8 +63,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     gap: spacing.xl,
-    paddingHorizontal: spacing.xl,
     paddingVertical: spacing.md,
   },
-  actions: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
+  actions: { gap: spacing.sm, paddingTop: spacing.sm },
 });

@@ -1,6 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { fixedColors, gradients, type Palette } from '../theme/colors';
 import { corners, sizes, spacing } from '../theme/layout';
 import { usePalette } from '../theme/usePalette';
@@ -20,6 +21,9 @@ interface PillButtonProps {
   isLoading?: boolean;
   style?: StyleProp<ViewStyle>;
 }
+
+/** The largest scale at which the longest word in a title fits a 375-point screen. */
+const MAX_FONT_SCALE = 2.5;
 
 function getPillColors(variant: PillVariant, palette: Palette): { label: string; fill?: string } {
   return {
@@ -43,6 +47,7 @@ export function PillButton({
   // Dimmed amber turns brown on a dark surface.
   const shownVariant = isDisabled && variant === 'primary' ? 'secondary' : variant;
   const colors = getPillColors(shownVariant, usePalette());
+  const isLargeText = useIsLargeText();
   return (
     <PressableScale
       aria-label={title}
@@ -64,12 +69,13 @@ export function PillButton({
         )}
         <View style={styles.content}>
           {isLoading && <ActivityIndicator color={colors.label} />}
-          {icon && !isLoading && (
+          {icon && !isLoading && !isLargeText && (
             <Icon name={icon} size={isCompact ? 16 : 18} color={colors.label} />
           )}
           <AppText
             variant={isCompact ? 'subheadStrong' : 'headline'}
             isCentered
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={[styles.title, { color: colors.label }]}
           >
             {title}

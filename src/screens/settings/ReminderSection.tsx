@@ -1,15 +1,11 @@
-import { StyleSheet, View } from 'react-native';
-
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
 import { EARLIEST_REMINDER_TIME, LATEST_REMINDER_TIME, setTimeOfDay } from '../../domain/reminder';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useServices } from '../../services/ServicesContext';
 import { useActions, useAppState } from '../../store/StoreContext';
-import { spacing } from '../../theme/layout';
 import { usePalette } from '../../theme/usePalette';
 import { SwitchRow } from './SwitchRow';
 
@@ -17,7 +13,6 @@ export function ReminderSection() {
   const { getText, formatTime, localeTag } = useTranslator();
   const { clock, TimePicker } = useServices();
   const { setReminderEnabled, setReminderTime, reportError } = useActions();
-  const isLargeText = useIsLargeText();
   const settings = useAppState((state) => state.data.settings);
   const isPermissionDenied = useAppState((state) => state.notificationPermission === 'denied');
 
@@ -60,9 +55,8 @@ export function ReminderSection() {
       <ListRow
         icon={{ name: 'time', color: 'blue' }}
         title={getText('settings.reminder.time')}
-        accessory={!isLargeText && timePicker}
+        control={timePicker}
       />
-      {isLargeText && <View style={styles.stackedPicker}>{timePicker}</View>}
     </ListSection>
   );
 }
@@ -83,7 +77,3 @@ function SystemSettingsRow() {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  stackedPicker: { alignItems: 'flex-end', padding: spacing.lg, paddingTop: 0 },
-});

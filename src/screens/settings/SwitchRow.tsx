@@ -34,7 +34,7 @@ export function SwitchRow({ isChecked, onChange, ...rowProps }: SwitchRowProps) 
       role="switch"
       aria-checked={isChecked}
       onPress={toggleSwitch}
-      accessory={
+      control={
         <View aria-hidden style={styles.switch}>
           <Switch
             value={isChecked}

@@ -51,9 +51,8 @@ export function ExerciseSetup({
           accessory={<SpokenCuesButton />}
         />
       }
-      actions={
-        <PillButton title={getText('workout.start')} onPress={onStart} style={styles.startButton} />
-      }
+      actions={<PillButton title={getText('workout.start')} onPress={onStart} />}
+      hasNarrowMargins
       contentStyle={styles.content}
     >
       <SegmentedControl
@@ -84,9 +83,7 @@ export function ExerciseSetup({
 }
 
 const styles = StyleSheet.create({
-  // The margins match the camera view that follows, and fit the longest rate on one line.
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
-  startButton: { marginHorizontal: spacing.lg - spacing.xl },
+  content: { gap: spacing.md, paddingBottom: spacing.xs },
   instructions: { gap: spacing.xs, marginBottom: spacing.xs },
   privacyNote: {
     flexDirection: 'row',
