@@ -6,6 +6,7 @@ import { useTranslator } from '../i18n/useTranslator';
 import { useServices } from '../services/ServicesContext';
 import { useActions, useAppState } from '../store/StoreContext';
 import { corners, floatingShadow, sizes, spacing } from '../theme/layout';
+import { BAR_MAX_FONT_SCALE } from '../theme/typography';
 import { InlineNotice } from './InlineNotice';
 
 const ERROR_DISPLAY_MS = 6_000;
@@ -28,6 +29,7 @@ export function ErrorBanner() {
     <View style={[styles.banner, { top: insets.top + sizes.button }]}>
       <InlineNotice
         message={getText(hasUnsavedChanges ? 'errors.unsaved' : 'errors.actionFailed')}
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
       />
     </View>
   );

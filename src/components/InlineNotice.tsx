@@ -9,6 +9,7 @@ import { Icon } from './Icon';
 interface InlineNoticeProps {
   message: string;
   tone?: keyof typeof TONES;
+  maxFontSizeMultiplier?: number;
 }
 
 const TONES = {
@@ -17,14 +18,14 @@ const TONES = {
 } as const;
 
 /** A message beside the control that it concerns. VoiceOver reads it when it appears. */
-export function InlineNotice({ message, tone = 'error' }: InlineNoticeProps) {
+export function InlineNotice({ message, tone = 'error', ...textProps }: InlineNoticeProps) {
   const palette = usePalette();
   const { icon, iconColor, fill } = TONES[tone];
   useAnnouncement(message);
   return (
     <View accessible role="alert" style={[styles.notice, { backgroundColor: palette[fill] }]}>
       <Icon name={icon} size={20} color={palette[iconColor]} />
-      <AppText variant="subhead" style={styles.message}>
+      <AppText variant="subhead" style={styles.message} {...textProps}>
         {message}
       </AppText>
     </View>

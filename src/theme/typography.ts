@@ -41,5 +41,5 @@ export function getMaxFontScale(variant: TextVariant): number {
   return Math.max(1, MAX_SCALED_FONT_SIZE / textStyles[variant].fontSize);
 }
 
-/** The Dynamic Type limit for text in a bar that does not scroll. */
+/** The Dynamic Type limit for bars, banners and the camera view, which must fit unscrolled. */
 export const BAR_MAX_FONT_SCALE = 1.35;

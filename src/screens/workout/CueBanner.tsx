@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
 import type { Exercise } from '../../domain/records';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTranslator } from '../../i18n/useTranslator';
 import { fixedColors, iconTileColors, lightPalette } from '../../theme/colors';
 import { corners, spacing } from '../../theme/layout';
+import { BAR_MAX_FONT_SCALE } from '../../theme/typography';
 import { getCueText, type DisplayedCue } from './cueTexts';
 
 interface CueBannerProps {
@@ -37,19 +37,27 @@ const CUE_STYLES: Record<DisplayedCue, { icon: IconName; tone: keyof typeof TONE
 
 export function CueBanner({ cue, exercise }: CueBannerProps) {
   const translator = useTranslator();
-  const isLargeText = useIsLargeText();
   const { icon, tone } = CUE_STYLES[cue];
   const colors = TONES[tone];
   return (
     <View accessible style={[styles.banner, { backgroundColor: colors.fill }]}>
-      <View style={[styles.headline, !isLargeText && styles.row]}>
+      <View style={styles.headline}>
         <Icon name={icon} size={32} color={colors.icon} />
-        <AppText variant="title" style={[styles.text, { color: colors.text }]}>
+        <AppText
+          variant="title"
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          style={[styles.text, { color: colors.text }]}
+        >
           {getCueText(translator, cue, exercise)}
         </AppText>
       </View>
       {cue === 'interrupted' && (
-        <AppText variant="subhead" color="secondaryText" isCentered>
+        <AppText
+          variant="subhead"
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          color="secondaryText"
+          isCentered
+        >
           {translator.getText('workout.interruptedNote')}
         </AppText>
       )}
@@ -59,7 +67,11 @@ export function CueBanner({ cue, exercise }: CueBannerProps) {
 
 const styles = StyleSheet.create({
   banner: { ...corners.card, gap: spacing.xs, padding: spacing.lg },
-  headline: { gap: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  headline: {
+    gap: spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   text: { flexShrink: 1 },
 });

@@ -11,6 +11,7 @@ import { useTranslator } from '../../i18n/useTranslator';
 import { useAppState } from '../../store/StoreContext';
 import { fixedColors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
+import { BAR_MAX_FONT_SCALE } from '../../theme/typography';
 
 interface LightCardProps {
   addedLight: number;
@@ -39,10 +40,15 @@ export function LightCard({ addedLight, repCount }: LightCardProps) {
       />
       <View style={styles.details}>
         <View style={styles.labels}>
-          <AppText variant="subheadStrong" isTabular>
+          <AppText variant="subheadStrong" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} isTabular>
             {translator.getText('workout.addedLight', { light: addedLight })}
           </AppText>
-          <AppText variant="subhead" color={hasNewForm ? 'highlight' : 'secondaryText'} isTabular>
+          <AppText
+            variant="subhead"
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            color={hasNewForm ? 'highlight' : 'secondaryText'}
+            isTabular
+          >
             {hasNewForm
               ? translator.getText('workout.newForm')
               : describeRemainingLight(translator, progress)}

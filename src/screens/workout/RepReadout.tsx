@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText';
 import { useTranslator } from '../../i18n/useTranslator';
 import { fixedColors } from '../../theme/colors';
 import { corners, spacing } from '../../theme/layout';
+import { BAR_MAX_FONT_SCALE } from '../../theme/typography';
 
 interface RepReadoutProps {
   repCount: number;
@@ -20,7 +21,12 @@ export function RepReadout({ repCount, minutes }: RepReadoutProps) {
         </AppText>
       </View>
       <View style={styles.minutes}>
-        <AppText variant="smallTitle" color="highlight" isTabular>
+        <AppText
+          variant="smallTitle"
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          color="highlight"
+          isTabular
+        >
           {getText('common.addedMinutes', { minutes })}
         </AppText>
       </View>
