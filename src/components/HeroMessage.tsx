@@ -1,10 +1,9 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { nightPalette } from '../theme/colors';
 import { spacing } from '../theme/layout';
-import { usePalette } from '../theme/usePalette';
 import { AppText } from './AppText';
+import { HasStarsContext } from './NightSky';
 import { StarField } from './StarField';
 
 interface HeroMessageProps {
@@ -24,11 +23,11 @@ export function HeroMessage({
   titleVariant = 'title',
   message,
 }: HeroMessageProps) {
-  const isOnNightSky = usePalette() === nightPalette;
+  const hasStars = useContext(HasStarsContext);
   return (
     <View style={styles.container}>
       <View style={styles.illustration}>
-        {isOnNightSky && <StarField />}
+        {hasStars && <StarField />}
         {illustration}
       </View>
       {overline && (

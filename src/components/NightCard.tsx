@@ -1,18 +1,18 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, type ViewProps } from 'react-native';
 
-import { gradients, nightPalette } from '../theme/colors';
+import { gradients } from '../theme/colors';
 import { corners, spacing } from '../theme/layout';
-import { PaletteContext } from '../theme/usePalette';
+import { NightSky } from './NightSky';
 
 /** A card with the night sky and the night palette, in both appearances. */
 export function NightCard({ style, children }: Pick<ViewProps, 'style' | 'children'>) {
   return (
-    <PaletteContext value={nightPalette}>
+    <NightSky>
       <LinearGradient {...gradients.nightCard} style={[styles.card, style]}>
         {children}
       </LinearGradient>
-    </PaletteContext>
+    </NightSky>
   );
 }
 

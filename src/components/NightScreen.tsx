@@ -4,9 +4,9 @@ import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 're
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsLargeText } from '../hooks/useIsLargeText';
-import { gradients, nightPalette, type Gradient } from '../theme/colors';
+import { gradients, type Gradient } from '../theme/colors';
 import { spacing } from '../theme/layout';
-import { PaletteContext } from '../theme/usePalette';
+import { NightSky } from './NightSky';
 
 interface NightScreenProps {
   gradient?: Gradient;
@@ -39,7 +39,7 @@ export function NightScreen({
   };
   const actionsView = actions && <View style={[styles.actions, marginStyle]}>{actions}</View>;
   return (
-    <PaletteContext value={nightPalette}>
+    <NightSky>
       <LinearGradient {...gradient} style={[styles.screen, safeAreaStyle]}>
         {topBar}
         <ScrollView
@@ -52,7 +52,7 @@ export function NightScreen({
         </ScrollView>
         {!isLargeText && actionsView}
       </LinearGradient>
-    </PaletteContext>
+    </NightSky>
   );
 }
 

@@ -5,7 +5,7 @@ import { Circle, Svg } from 'react-native-svg';
 import { fixedColors } from '../theme/colors';
 import { spacing } from '../theme/layout';
 
-const STAR_COUNT = 56;
+const STAR_COUNT = 76;
 const FIELD_HEIGHT = 420;
 
 /** Returns a fixed pseudorandom number in [0, 1) for `seed`. */
