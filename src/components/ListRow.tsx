@@ -68,7 +68,12 @@ function RowContent({
     <View style={styles.row}>
       {icon && !isLargeText && <IconTile {...icon} />}
       <View
-        style={[styles.body, hasSeparator && styles.separator, { borderColor: palette.separator }]}
+        style={[
+          styles.body,
+          isLargeText && styles.wideBody,
+          hasSeparator && styles.separator,
+          { borderColor: palette.separator },
+        ]}
       >
         <View style={styles.labels}>
           <AppText color={titleColor}>{title}</AppText>
@@ -99,7 +104,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingRight: spacing.lg,
   },
+  wideBody: { paddingRight: spacing.xs },
   separator: { borderTopWidth: StyleSheet.hairlineWidth },
-  stackedControl: { alignItems: 'flex-end', paddingVertical: spacing.sm },
+  stackedControl: { alignItems: 'flex-end', padding: spacing.md },
   labels: { flex: 1, paddingVertical: spacing.sm },
 });
