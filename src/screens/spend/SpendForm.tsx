@@ -25,6 +25,8 @@ interface SpendFormProps {
   onConfirm: (choice: SpendChoice) => void;
 }
 
+const [SHORTEST_CHOICE] = SPEND_CHOICES;
+
 /** Names the limit that capped `choice`, or else the note about refunds. */
 function getNoteName(choice: SpendChoice, { minutes, remainingBalance }: SpendQuote) {
   const isCapped = choice === 'all' ? remainingBalance > 0 : minutes < choice;
@@ -35,7 +37,9 @@ function getNoteName(choice: SpendChoice, { minutes, remainingBalance }: SpendQu
 export function SpendForm({ wallet, now, failure, isSpending, onConfirm }: SpendFormProps) {
   const translator = useTranslator();
   const { getText } = translator;
-  const [choice, setChoice] = useState<SpendChoice>(SPEND_CHOICES[0]);
+  const [choice, setChoice] = useState<SpendChoice>(
+    wallet.balanceMinutes < SHORTEST_CHOICE ? 'all' : SHORTEST_CHOICE,
+  );
   const quote = quoteSpend(wallet, choice, now);
   const mode = getOpenWindow(wallet, now) ? 'extend' : 'open';
 

@@ -10,6 +10,12 @@ describe('the choice', () => {
     expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName('5 min');
   });
 
+  it('preselects All when the balance is below the shortest time', async () => {
+    await openSpend(3);
+
+    expect(screen.getByRole('radio', { name: 'All 3 min' })).toBeChecked();
+  });
+
   it('shows the end time and the remaining balance', async () => {
     await openSpend(42.5);
 
