@@ -1,6 +1,5 @@
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, {
-  ReduceMotion,
   interpolate,
   useAnimatedStyle,
   useReducedMotion,
@@ -10,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { useServices } from '../services/ServicesContext';
-import { FADE_DURATION_MS, PRESSED_SCALE, springs } from '../theme/motion';
+import { FADE_TIMING, PRESSED_SCALE, springs } from '../theme/motion';
 
 interface PressableScaleProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
@@ -34,9 +33,7 @@ export function PressableScale({ onPress, style, ...pressableProps }: PressableS
 
   function animatePress(target: number): void {
     pressProgress.set(
-      isMotionReduced
-        ? withTiming(target, { duration: FADE_DURATION_MS, reduceMotion: ReduceMotion.Never })
-        : withSpring(target, springs.press),
+      isMotionReduced ? withTiming(target, FADE_TIMING) : withSpring(target, springs.press),
     );
   }
 

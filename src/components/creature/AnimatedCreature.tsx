@@ -1,9 +1,9 @@
 import { useDerivedValue, useReducedMotion, withTiming } from 'react-native-reanimated';
 
+import { FADE_TIMING } from '../../theme/motion';
 import { APPEARANCES, getLightSurfaceY } from './drawing/appearance';
 import { CreatureFigure } from './drawing/CreatureFigure';
 import { getCreaturePose, IDLE_PERIOD_MS } from './motion/creaturePose';
-import { FADE_TIMING } from './motion/fadeTiming';
 import { useLoopPhase } from './motion/useLoopPhase';
 import { useReaction } from './motion/useReaction';
 import { AnimatedCanvas } from './rendering/AnimatedCanvas';

@@ -6,8 +6,7 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 
-import { springs } from '../../../theme/motion';
-import { FADE_TIMING } from '../motion/fadeTiming';
+import { FADE_TIMING, springs } from '../../../theme/motion';
 import { getRamp, getSine } from '../motion/waveforms';
 import { BRIGHTENING_DURATION_MS } from './useEvolutionStage';
 

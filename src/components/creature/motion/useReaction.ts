@@ -7,7 +7,7 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 
-import { FADE_TIMING } from './fadeTiming';
+import { FADE_TIMING } from '../../../theme/motion';
 
 const HOP_DURATION_MS = 620;
 const HAPPY_FACE_HOLD_MS = 650;
