@@ -56,6 +56,15 @@ export const darkPalette: Palette = {
   resetSeries: '#A99FFF',
 };
 
+/** The lighter surfaces of a sheet in dark mode, which separate it from the screen beneath. */
+export const elevatedPalette: Palette = {
+  ...darkPalette,
+  background: '#1C1C1E',
+  card: '#2C2C2E',
+  fill: '#363638',
+  separator: '#48484A',
+};
+
 export const nightPalette: Palette = {
   ...darkPalette,
   background: '#0D0B2B',

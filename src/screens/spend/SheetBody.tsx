@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useColorScheme, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTranslator } from '../../i18n/useTranslator';
+import { elevatedPalette, lightPalette } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
-import { usePalette } from '../../theme/usePalette';
+import { PaletteContext } from '../../theme/usePalette';
 
 interface SheetBodyProps {
   onClose: () => void;
@@ -19,21 +20,23 @@ interface SheetBodyProps {
  */
 export function SheetBody({ onClose, children }: SheetBodyProps) {
   const { getText } = useTranslator();
-  const palette = usePalette();
+  const palette = useColorScheme() === 'dark' ? elevatedPalette : lightPalette;
   const isLargeText = useIsLargeText();
   return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      contentInsetAdjustmentBehavior="automatic"
-      style={{ backgroundColor: palette.background }}
-    >
-      <View style={styles.content}>
-        <View style={isLargeText ? styles.closeRow : styles.closeCorner}>
-          <IconButton icon="close" label={getText('common.close')} onPress={onClose} />
+    <PaletteContext value={palette}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentInsetAdjustmentBehavior="automatic"
+        style={{ backgroundColor: palette.background }}
+      >
+        <View style={styles.content}>
+          <View style={isLargeText ? styles.closeRow : styles.closeCorner}>
+            <IconButton icon="close" label={getText('common.close')} onPress={onClose} />
+          </View>
+          {children}
         </View>
-        {children}
-      </View>
-    </ScrollView>
+      </ScrollView>
+    </PaletteContext>
   );
 }
 

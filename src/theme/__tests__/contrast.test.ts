@@ -2,6 +2,7 @@ import { processColor } from 'react-native';
 
 import {
   darkPalette,
+  elevatedPalette,
   fixedColors,
   gradients,
   hillColors,
@@ -46,6 +47,7 @@ const TEXT_TOKENS = ['text', 'secondaryText', 'tint', 'highlight', 'steps', 'dan
 describe.each([
   ['light', lightPalette],
   ['dark', darkPalette],
+  ['elevated', elevatedPalette],
 ])('the %s palette', (_, palette) => {
   it.each([
     ...listPairs(TEXT_TOKENS, ['background', 'card']),
