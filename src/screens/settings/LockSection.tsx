@@ -1,3 +1,5 @@
+import { startOfSecond } from 'date-fns/startOfSecond';
+
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
 import type { AppData } from '../../domain/records';
@@ -47,7 +49,8 @@ function RelockRow() {
   const { getText } = useTranslator();
   const [relockApps] = useAsyncHandler(useActions().relockApps);
   const wallet = useAppState((state) => state.data.wallet);
-  const minutes = calculateRefundMinutes(wallet, useCurrentTime());
+  // The journal records a relock in whole seconds.
+  const minutes = calculateRefundMinutes(wallet, startOfSecond(useCurrentTime()));
   return (
     <ListRow
       icon={{ name: 'lock-closed', color: 'amber' }}
