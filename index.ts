@@ -20,6 +20,7 @@ const { logError } = services.system;
 defineTask(STEP_TASK_NAME, async () => {
   try {
     await store.actions.refreshSteps();
+    await store.actions.archiveHistory();
     return BackgroundTaskResult.Success;
   } catch (error) {
     logError('refreshSteps', error);
