@@ -15,7 +15,7 @@ export function createFormatters(localeTag: string, uses24HourClock: boolean): F
     formatNumber: (value) => numberFormat.format(value),
     formatTime: (time) =>
       time.toLocaleTimeString(localeTag, { hour: 'numeric', minute: '2-digit', hourCycle }),
-    formatDate: (time, options) => time.toLocaleDateString(localeTag, options),
+    formatDate: (time, options) => new Intl.DateTimeFormat(localeTag, options).format(time),
     formatCurrency: (amount, currency) =>
       amount.toLocaleString(localeTag, { style: 'currency', currency }),
   };

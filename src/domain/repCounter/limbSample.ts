@@ -3,7 +3,7 @@ import { calculateAngle, calculateDistance, type Point } from './geometry';
 import { findMidpoint, type Body, type PairedJoint } from './jointFilter';
 
 /** An arm in a push-up, or a leg in a squat. Lengths are in pixels. */
-export interface Limb {
+interface Limb {
   /** Shoulder or hip. */
   root: Point;
   /** Elbow or knee. */
