@@ -5,7 +5,6 @@ import { AppText } from '../../components/AppText';
 import { ResetCreature } from '../../components/creature/ResetCreature';
 import { Icon, type IconName } from '../../components/Icon';
 import { ProgressRing } from '../../components/ProgressRing';
-import { StarField } from '../../components/StarField';
 import type { ResetMove } from '../../domain/resetMoves';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useAppState } from '../../store/StoreContext';
@@ -36,7 +35,6 @@ export function MoveRing({ move, fraction, isPlaying, badge }: MoveRingProps) {
   const name = getText(`dailyReset.moves.${move}.name`);
   return (
     <View style={styles.container}>
-      <StarField />
       <ProgressRing
         size={size}
         strokeWidth={RING_STROKE_WIDTH}

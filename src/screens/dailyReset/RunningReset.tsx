@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { NightScreen } from '../../components/NightScreen';
 import { SpokenCuesButton } from '../../components/SpokenCuesButton';
+import { StarField } from '../../components/StarField';
 import { TopBar } from '../../components/TopBar';
 import { RESET_MOVES, type Stance } from '../../domain/resetMoves';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
@@ -49,12 +50,15 @@ export function RunningReset({ stance, ...playbackOptions }: RunningResetProps) 
         <PlaybackControls isPlaying={isPlaying} nextMove={nextMove} onToggle={togglePause} />
       }
     >
-      <MoveRing
-        move={move}
-        fraction={moveFraction}
-        isPlaying={isPlaying}
-        badge={isPlaying ? undefined : { icon: 'pause', label: getText('dailyReset.paused') }}
-      />
+      <View>
+        <StarField />
+        <MoveRing
+          move={move}
+          fraction={moveFraction}
+          isPlaying={isPlaying}
+          badge={isPlaying ? undefined : { icon: 'pause', label: getText('dailyReset.paused') }}
+        />
+      </View>
       <View style={styles.texts}>
         <AppText
           role="timer"

@@ -46,7 +46,9 @@ export function PlacementDrawing({ exercise }: PlacementDrawingProps) {
   const { getText } = useTranslator();
   return (
     <View aria-hidden style={styles.container}>
-      <StarField />
+      <View style={styles.sky}>
+        <StarField />
+      </View>
       <Svg width="100%" height="100%" viewBox="0 -20 370 268" style={StyleSheet.absoluteFill}>
         <GradientFill paint={FLOOR_PAINT}>
           <Ellipse cx={185} cy={193} rx={181} ry={54} />
@@ -88,5 +90,6 @@ export function PlacementDrawing({ exercise }: PlacementDrawingProps) {
 }
 
 const styles = StyleSheet.create({
+  sky: { position: 'absolute', width: '100%', height: '58%' },
   container: { flexGrow: 1, minHeight: 170, marginHorizontal: -spacing.sm, overflow: 'hidden' },
 });
