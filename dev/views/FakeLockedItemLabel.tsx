@@ -12,11 +12,12 @@ export function FakeLockedItemLabel({ token, itemIndex, style }: LockedItemLabel
   return (
     <View style={[styles.label, style]}>
       {item && <SampleItemIcon item={item} size={sizes.iconTile} />}
-      <AppText>{item?.name ?? itemId}</AppText>
+      <AppText style={styles.name}>{item?.name ?? itemId}</AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   label: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  name: { flexShrink: 1 },
 });
