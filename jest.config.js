@@ -7,4 +7,6 @@ module.exports = {
   testMatch: ['**/*.test.ts?(x)'],
   // The first test of a cold run includes the time that Babel takes to transform React Native.
   testTimeout: 120_000,
+  // Each screen test file loads all of React Native, so a long-lived worker is restarted.
+  workerIdleMemoryLimit: '1GB',
 };

@@ -8,11 +8,8 @@ import {
   countSvgViews,
   FORMS,
   getJointStyle,
-  installFakeTimers,
   withVisibility,
 } from './animationHelpers';
-
-beforeEach(installFakeTimers);
 
 function getFigureTranslateY() {
   return getJointStyle('figure').transform.find((operation) => 'translateY' in operation)

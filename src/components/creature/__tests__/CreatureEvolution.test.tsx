@@ -1,11 +1,9 @@
 import { render, screen } from '@testing-library/react-native';
 
 import { CreatureEvolution } from '../CreatureEvolution';
-import { advanceTime, installFakeTimers, withVisibility } from './animationHelpers';
+import { advanceTime, withVisibility } from './animationHelpers';
 
 const STEP_MS = 100;
-
-beforeEach(installFakeTimers);
 
 /** Each stage schedules the next from an effect, so React must render between the timeouts. */
 function advanceTimeInSteps(durationMs: number) {

@@ -7,11 +7,8 @@ import {
   countSvgViews,
   FORMS,
   getJointStyle,
-  installFakeTimers,
   withVisibility,
 } from './animationHelpers';
-
-beforeEach(installFakeTimers);
 
 function createNeckTilts({ isPlaying = true, isVisible = true } = {}) {
   return withVisibility(

@@ -7,18 +7,6 @@ import type { JointName } from '../rendering/figurePose';
 
 export const FORMS = [1, 2, 3, 4, 5, 6, 7] as const;
 
-const FRAME_INTERVAL_MS = 50;
-
-/** Reanimated computes every frame under Jest, so a low frame rate keeps the tests fast. */
-export function installFakeTimers() {
-  jest.useFakeTimers();
-  jest
-    .spyOn(global, 'requestAnimationFrame')
-    .mockImplementation((callback) =>
-      setTimeout(() => callback(performance.now()), FRAME_INTERVAL_MS),
-    );
-}
-
 export function advanceTime(durationMs: number) {
   act(() => jest.advanceTimersByTime(durationMs));
 }
