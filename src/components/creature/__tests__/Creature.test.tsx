@@ -3,13 +3,8 @@ import { Profiler } from 'react';
 import { ClipPath, LinearGradient, RadialGradient } from 'react-native-svg';
 
 import { Creature } from '../Creature';
-import {
-  advanceTime,
-  countSvgViews,
-  FORMS,
-  getJointStyle,
-  withVisibility,
-} from './animationHelpers';
+import { CREATURE_FORMS } from '../../../domain/creature';
+import { advanceTime, countSvgViews, getJointStyle, withVisibility } from './animationHelpers';
 
 function getFigureTranslateY() {
   return getJointStyle('figure').transform.find((operation) => 'translateY' in operation)
@@ -17,7 +12,7 @@ function getFigureTranslateY() {
 }
 
 describe.each([true, false])('when isAnimated is %s', (isAnimated) => {
-  it.each(FORMS)('exposes form %i as an image named by label', (form) => {
+  it.each(CREATURE_FORMS)('exposes form %i as an image named by label', (form) => {
     render(<Creature form={form} size={200} isAnimated={isAnimated} label="Your creature" />);
 
     expect(screen.getByRole('img', { name: 'Your creature' })).toBeOnTheScreen();

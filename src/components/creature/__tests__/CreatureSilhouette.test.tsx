@@ -1,9 +1,9 @@
 import { render, screen } from '@testing-library/react-native';
 
 import { CreatureSilhouette } from '../CreatureSilhouette';
-import { FORMS } from './animationHelpers';
+import { CREATURE_FORMS } from '../../../domain/creature';
 
-it.each(FORMS)('exposes form %i as an image named by label', (form) => {
+it.each(CREATURE_FORMS)('exposes form %i as an image named by label', (form) => {
   render(<CreatureSilhouette form={form} size={44} color="white" label="Not reached yet" />);
 
   expect(screen.getByRole('img', { name: 'Not reached yet' })).toBeOnTheScreen();

@@ -2,13 +2,8 @@ import { render, screen } from '@testing-library/react-native';
 
 import { RESET_MOVES } from '../../../domain/resetMoves';
 import { ResetCreature } from '../ResetCreature';
-import {
-  advanceTime,
-  countSvgViews,
-  FORMS,
-  getJointStyle,
-  withVisibility,
-} from './animationHelpers';
+import { CREATURE_FORMS } from '../../../domain/creature';
+import { advanceTime, countSvgViews, getJointStyle, withVisibility } from './animationHelpers';
 
 function createNeckTilts({ isPlaying = true, isVisible = true } = {}) {
   return withVisibility(
@@ -23,7 +18,7 @@ function getHeadTiltDegrees() {
   );
 }
 
-it.each(FORMS)('exposes form %i as an image named by label', (form) => {
+it.each(CREATURE_FORMS)('exposes form %i as an image named by label', (form) => {
   render(<ResetCreature form={form} move="marching" size={300} isPlaying label="Marching" />);
 
   expect(screen.getByRole('img', { name: 'Marching' })).toBeOnTheScreen();

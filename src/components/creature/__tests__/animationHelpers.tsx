@@ -5,8 +5,6 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 import { ScreenVisibilityContext } from '../../../hooks/useIsScreenVisible';
 import type { JointName } from '../rendering/figurePose';
 
-export const FORMS = [1, 2, 3, 4, 5, 6, 7] as const;
-
 export function advanceTime(durationMs: number) {
   act(() => jest.advanceTimersByTime(durationMs));
 }

@@ -5,10 +5,10 @@ import {
   scaleFrames,
 } from '../../../../dev/pose/transformFrames';
 import { classifyRep } from '../repCounter';
+import { EXERCISES } from '../../workout';
 import {
   addJitter,
   concatenateFrames,
-  EXERCISES,
   generateRepHalves,
   generateReps,
   generateRest,

@@ -1,9 +1,9 @@
 import { mapJoints } from '../../../../dev/pose/transformFrames';
 import type { JointName, PoseFrame } from '../../pose';
+import { EXERCISES } from '../../workout';
 import {
   addJitter,
   concatenateFrames,
-  EXERCISES,
   generateNoBody,
   generateRepHalves,
   generateReps,

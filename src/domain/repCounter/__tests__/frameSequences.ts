@@ -8,7 +8,6 @@ import type { PoseFrame } from '../../pose';
 import type { Exercise, RepGrade } from '../../records';
 import { createRepCounter } from '../repCounter';
 
-export const EXERCISES: Exercise[] = ['pushup', 'squat'];
 export const THREE_FULL_REPS: RepGrade[] = ['full', 'full', 'full'];
 
 const FRAME_INTERVAL_MS = 33;

@@ -14,9 +14,9 @@ import { generateTopFrame } from '../../../../dev/pose/generateFrames';
 import { mapJoints } from '../../../../dev/pose/transformFrames';
 import { JOINT_NAMES } from '../../pose';
 import { createRepCounter } from '../repCounter';
+import { EXERCISES } from '../../workout';
 import {
   concatenateFrames,
-  EXERCISES,
   generateNoBody,
   generateRepHalves,
   generateReps,
