@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
@@ -6,6 +6,7 @@ import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import { CrashScreen } from './src/screens/CrashScreen';
 import { RecoveryScreen } from './src/screens/RecoveryScreen';
+import { addCallTimeouts } from './src/services/callTimeouts';
 import type { Services } from './src/services/services';
 import { ServicesContext } from './src/services/ServicesContext';
 import type { AppStore } from './src/store/createAppStore';
@@ -17,15 +18,16 @@ interface AppProps {
   store: AppStore;
 }
 
-export function App({ services, store }: AppProps) {
-  const { SafeAreaProvider, system } = services;
+export function App({ services: givenServices, store }: AppProps) {
+  const services = useMemo(() => addCallTimeouts(givenServices), [givenServices]);
+  const { SafeAreaProvider, operatingSystem } = services;
   const loadStatus = useStore(store, (state) => state.loadStatus);
 
   useEffect(() => store.connectSystemEvents(), [store]);
 
   useEffect(() => {
-    if (loadStatus !== 'loading') system.hideSplashScreen();
-  }, [loadStatus, system]);
+    if (loadStatus !== 'loading') operatingSystem.hideSplashScreen();
+  }, [loadStatus, operatingSystem]);
 
   return (
     <ServicesContext value={services}>
@@ -34,10 +36,10 @@ export function App({ services, store }: AppProps) {
           <SafeAreaProvider>
             <ErrorBoundary
               Fallback={CrashScreen}
-              onError={(error) => system.logError('render', error)}
+              onError={(error) => operatingSystem.logError('render', error)}
             >
               {loadStatus === 'ready' && <AppNavigator />}
-              {(loadStatus === 'unreadable' || loadStatus === 'newerVersion') && (
+              {loadStatus !== 'ready' && loadStatus !== 'loading' && (
                 <RecoveryScreen reason={loadStatus} />
               )}
             </ErrorBoundary>

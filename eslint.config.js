@@ -10,6 +10,11 @@ const fakeImports = {
   message: 'The app must not import dev/, test/ or e2e/. Fakes are passed in through Services.',
 };
 
+const testImports = {
+  regex: '(^|/)(test|e2e)/',
+  message: 'dev/ must not import test/ or e2e/. Tests import dev/, never the reverse.',
+};
+
 const deviceImports = {
   group: [
     '**/modules/**',
@@ -72,6 +77,17 @@ module.exports = defineConfig([
   globalIgnores(['ios', '**/dist', '**/.expo', '**/.build', 'coverage', 'test-results']),
   expoConfig,
   {
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'parent', 'sibling'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
+  {
     files: ['**/*.ts', '**/*.tsx'],
     ignores: [...TEST_FILES, 'test/**', 'e2e/**'],
     languageOptions: {
@@ -109,6 +125,7 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: { 'no-restricted-syntax': ['error', literalText, literalColor] },
   },
+  restrictImports(['dev/**'], [testImports]),
   restrictImports(APP_FILES, [fakeImports, deviceImports]),
   restrictImports(['index.ts', 'src/services/device/**'], [fakeImports]),
   restrictImports(['src/domain/**'], [fakeImports, deviceImports, impureImports]),

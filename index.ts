@@ -14,14 +14,15 @@ const STEP_TASK_NAME = 'refresh-steps';
 
 const services = createDeviceServices();
 const store = createAppStore(services);
-const { logError } = services.system;
+const { logError } = services.operatingSystem;
 
 // A task must be defined at module scope, because it can run with no component mounted.
 defineTask(STEP_TASK_NAME, async () => {
   try {
     await store.actions.refreshSteps();
     await store.actions.archiveHistory();
-    return BackgroundTaskResult.Success;
+    const { hasStepReadError } = store.getState();
+    return hasStepReadError ? BackgroundTaskResult.Failed : BackgroundTaskResult.Success;
   } catch (error) {
     logError('refreshSteps', error);
     return BackgroundTaskResult.Failed;

@@ -29,12 +29,12 @@ export function DevApp() {
   const { appProcess, foregroundItem, phoneModelName } = useStore(simulator.state);
   if (!areFontsLoaded || !appProcess) return null;
 
-  const { id, device, services, store } = appProcess;
+  const { id, device, services, store, isRunning } = appProcess;
   return (
     <ScrollView style={{ backgroundColor: palette.fill }} contentContainerStyle={styles.page}>
       <PhoneFrame key={id} modelName={phoneModelName}>
         <View aria-hidden={foregroundItem !== null} style={styles.app}>
-          <App services={services} store={store} />
+          {isRunning && <App services={services} store={store} />}
         </View>
         <SystemPicker screenTime={device.screenTime} />
         <AlertDialog alerts={device.alerts} />

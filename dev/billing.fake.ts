@@ -1,10 +1,10 @@
 import { addMonths } from 'date-fns/addMonths';
 import { createStore } from 'zustand/vanilla';
 
-import { FREE_ENTITLEMENT } from '../src/domain/entitlement';
+import { FREE_ENTITLEMENT } from '../src/domain/billing/entitlement';
 import type { Entitlement, PlanId } from '../src/domain/records';
 import type { Billing, BillingResult, Plan } from '../src/services/billing';
-import type { Clock, Network } from '../src/services/system';
+import type { Clock, Network } from '../src/services/operatingSystem';
 
 export const SCRIPTED_OUTCOMES = [
   'ok',

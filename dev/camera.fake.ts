@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { PoseFrame } from '../src/domain/pose';
+import type { PoseFrame } from '../src/domain/workout/pose';
 import type { PermissionStatus } from '../src/services/permission';
 import { createFakePermission } from './permission.fake';
 import { generateRepFrames, type RepFrameOptions } from './pose/generateFrames';

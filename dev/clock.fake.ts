@@ -1,10 +1,14 @@
-import type { Clock } from '../src/services/system';
+import type { Clock, Unsubscribe } from '../src/services/operatingSystem';
 
 export interface FakeClock extends Clock {
   /** Advances the clock by `durationMs` and fires the timers that become due. */
   advanceTime(durationMs: number): void;
   /** Changes the device's date. Timers and the monotonic time are not affected. */
   setTime(time: Date): void;
+  addDateChangeListener(listener: () => void): Unsubscribe;
+  /** Starts a new boot, which cannot be compared with monotonic times of the previous one. */
+  reboot(): void;
+  getBootId(): number;
 }
 
 interface PendingTimer {
@@ -16,6 +20,8 @@ interface PendingTimer {
 /** A clock that runs with the host's time, which Jest's fake timers control in tests. */
 export function createFakeClock(startTime: Date): FakeClock {
   const timers = new Set<PendingTimer>();
+  const dateChangeListeners = new Set<() => void>();
+  let bootId = 1;
   let skippedMs = 0;
   let dateOffsetMs = startTime.getTime() - Date.now();
 
@@ -57,6 +63,15 @@ export function createFakeClock(startTime: Date): FakeClock {
     },
     setTime(time) {
       dateOffsetMs = time.getTime() - getMonotonicMs();
+      dateChangeListeners.forEach((listener) => listener());
     },
+    addDateChangeListener(listener) {
+      dateChangeListeners.add(listener);
+      return () => void dateChangeListeners.delete(listener);
+    },
+    reboot() {
+      bootId += 1;
+    },
+    getBootId: () => bootId,
   };
 }

@@ -1,5 +1,5 @@
 import type { Services } from '../src/services/services';
-import type { FakeDevice } from './createFakeDevice';
+import type { FakeDevice } from './createFakes';
 import { FakeLockedItemLabel } from './views/FakeLockedItemLabel';
 import { FakePoseCamera } from './views/FakePoseCamera';
 import { FakeSafeAreaProvider } from './views/FakeSafeAreaProvider';

@@ -1,5 +1,5 @@
-import type { Joint, PoseFrame } from '../src/domain/pose';
 import { createJointFilter } from '../src/domain/repCounter/jointFilter';
+import type { Joint, PoseFrame } from '../src/domain/workout/pose';
 
 export const CAMERA_IMAGE = { imageWidth: 480, imageHeight: 640 };
 

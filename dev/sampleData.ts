@@ -1,10 +1,10 @@
 import { addDays } from 'date-fns/addDays';
 
-import { addLight } from '../src/domain/creature';
+import { addLight } from '../src/domain/creature/creature';
 import { createInitialData } from '../src/domain/initialData';
-import { appendLedgerEntry } from '../src/domain/ledger';
+import { createLockSelection } from '../src/domain/lock/selection';
 import type { AppData } from '../src/domain/records';
-import { createLockSelection } from '../src/domain/selection';
+import { appendLedgerEntry } from '../src/domain/wallet/ledger';
 import { createProEntitlement } from './billing.fake';
 import type { DeviceSetup } from './deviceSetup';
 import { addCompletedReset, addSampleHistory, createEntryId } from './sampleHistory';
@@ -17,7 +17,7 @@ export function createSampleData(setup: DeviceSetup, now: Date): AppData {
   if (setup.hasCompletedReset) data = addCompletedReset(data, now);
   if (setup.balanceMinutes > 0) {
     data = appendLedgerEntry(data, {
-      id: createEntryId(data),
+      id: createEntryId(data, now),
       at,
       kind: 'reps',
       minutes: setup.balanceMinutes,

@@ -1,37 +1,46 @@
 import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
+import { getUnixTime } from 'date-fns/getUnixTime';
 import { startOfDay } from 'date-fns/startOfDay';
 
-import { createResetRun, recordResetRun } from '../src/domain/dailyReset';
-import { appendLedgerEntry } from '../src/domain/ledger';
+import { createResetRun, recordResetRun } from '../src/domain/dailyReset/dailyReset';
+import { RESET_MOVES } from '../src/domain/dailyReset/resetMoves';
 import type { AppData } from '../src/domain/records';
-import { RESET_MOVES } from '../src/domain/resetMoves';
-import { creditSteps } from '../src/domain/stepCredits';
-import { recordStepReadings } from '../src/domain/stepDays';
-import { createWorkout, creditActiveWorkout } from '../src/domain/workout';
-import { formatSequentialId } from './system.fake';
+import { creditSteps } from '../src/domain/steps/stepCredits';
+import { recordStepReadings } from '../src/domain/steps/stepDays';
+import { appendLedgerEntry } from '../src/domain/wallet/ledger';
+import { createWorkout, creditActiveWorkout } from '../src/domain/workout/workout';
+import { formatSequentialId } from './operatingSystem.fake';
 
-export function createEntryId(data: AppData): string {
-  return formatSequentialId('a', data.ledger.length);
+/** The time keeps ids unique after archiving has shortened the ledger. */
+export function createEntryId(data: AppData, time: Date): string {
+  return formatSequentialId(getUnixTime(time).toString(16), 2 * data.ledger.length);
 }
 
-function createRecordId(data: AppData): string {
-  return formatSequentialId('b', data.ledger.length);
+function createRecordId(data: AppData, time: Date): string {
+  return formatSequentialId(getUnixTime(time).toString(16), 2 * data.ledger.length + 1);
 }
 
 export function addCompletedReset(data: AppData, time: Date): AppData {
-  const run = { ...createResetRun(createRecordId(data), time), stepsDone: RESET_MOVES.length };
-  return recordResetRun(data, run, createEntryId(data), time);
+  const run = {
+    ...createResetRun(createRecordId(data, time), time),
+    stepsDone: RESET_MOVES.length,
+  };
+  return recordResetRun(data, run, createEntryId(data, time), time);
 }
 
 function addWorkout(data: AppData, time: Date, seed: number): AppData {
-  const workout = createWorkout(createRecordId(data), seed % 3 === 1 ? 'squat' : 'pushup', time);
+  const workout = createWorkout(
+    createRecordId(data, time),
+    seed % 3 === 1 ? 'squat' : 'pushup',
+    time,
+  );
   const activeWorkout = {
     ...workout,
     fullReps: 10 + ((seed * 7 + 8) % 15),
     partialReps: (seed + 2) % 3,
   };
-  return creditActiveWorkout({ ...data, activeWorkout }, createEntryId(data));
+  return creditActiveWorkout({ ...data, activeWorkout }, createEntryId(data, time));
 }
 
 function addClaimedSteps(data: AppData, time: Date, seed: number): AppData {
@@ -39,14 +48,14 @@ function addClaimedSteps(data: AppData, time: Date, seed: number): AppData {
     startsAt: startOfDay(time).toISOString(),
     steps: 1_400 + ((seed * 1_730) % 5_000),
   };
-  return creditSteps(recordStepReadings(data, [reading], time), createEntryId(data), time);
+  return creditSteps(recordStepReadings(data, [reading], time), createEntryId(data, time), time);
 }
 
 function addSpend(data: AppData, time: Date): AppData {
   const minutes = [30, 15, 5].find((choice) => choice + 5 <= data.wallet.balanceMinutes);
   if (!minutes) return data;
   return appendLedgerEntry(data, {
-    id: createEntryId(data),
+    id: createEntryId(data, time),
     at: time.toISOString(),
     kind: 'spend',
     minutes: -minutes,
@@ -61,6 +70,16 @@ const DAILY_EVENTS = [
   { minuteOffset: 18 * 60 + 20, dayInterval: 1, addEvent: addClaimedSteps },
   { minuteOffset: 20 * 60 + 45, dayInterval: 1, addEvent: addSpend },
 ];
+
+/** Adds `entryCount` ledger entries to the day of `dayStart`: a step claim, workouts and spends. */
+export function addSampleDay(previousData: AppData, dayStart: Date, entryCount: number): AppData {
+  let data = addClaimedSteps(previousData, addMinutes(dayStart, 7 * 60), dayStart.getDate());
+  for (let index = 1; index < entryCount; index++) {
+    const time = addMinutes(dayStart, 7 * 60 + (index / entryCount) * 16 * 60);
+    data = index % 2 === 1 ? addWorkout(data, time, index) : addSpend(data, time);
+  }
+  return data;
+}
 
 /** Adds `dayCount` days of activity up to `now`, with one inactive day a week. */
 export function addSampleHistory(initialData: AppData, dayCount: number, now: Date): AppData {

@@ -1,6 +1,6 @@
 import type Ionicons from '@expo/vector-icons/Ionicons';
 
-import type { LockItemKind, PickedItems } from '../src/domain/records';
+import { LOCK_ITEM_KINDS, type LockItemKind, type PickedItems } from '../src/domain/records';
 
 export interface SampleItem {
   id: string;
@@ -50,11 +50,19 @@ export function findSampleItem(itemId: string): SampleItem | undefined {
   return SAMPLE_ITEMS.find((item) => item.id === itemId);
 }
 
-/** Returns the picker's result for `itemIds`. An id that is not in `SAMPLE_ITEMS` is an app. */
+/**
+ * Returns the picker's result for `itemIds`. An id that is not in `SAMPLE_ITEMS` is of the kind
+ * that it starts with, or else an app.
+ */
 export function createPickedItems(itemIds: readonly string[]): PickedItems {
   return {
     opaqueTokenData: btoa(JSON.stringify(itemIds)),
-    itemKinds: itemIds.map((itemId) => findSampleItem(itemId)?.kind ?? 'app'),
+    itemKinds: itemIds.map(
+      (itemId) =>
+        findSampleItem(itemId)?.kind ??
+        LOCK_ITEM_KINDS.find((kind) => itemId.startsWith(kind)) ??
+        'app',
+    ),
   };
 }
 

@@ -2,7 +2,9 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Services } from '../src/services/services';
 import { createAppStore, type AppStore } from '../src/store/createAppStore';
-import { createFakeDevice, type FakeDevice } from './createFakeDevice';
+import { startProcess } from './appProcess';
+import { createFakeDevice } from './createFakeDevice';
+import type { FakeDevice } from './createFakes';
 import { createFakeServices } from './createFakeServices';
 import type { DeviceSetup } from './deviceSetup';
 import type { PhoneModelName } from './phone/phoneModels';
@@ -13,6 +15,9 @@ export interface AppProcess {
   device: FakeDevice;
   services: Services;
   store: AppStore;
+  /** False from a kill until the next launch. */
+  isRunning: boolean;
+  killProcess(): void;
 }
 
 interface SimulatorState {
@@ -34,18 +39,30 @@ function getProcess(): AppProcess {
   return appProcess;
 }
 
+/** Ends the process as iOS does: none of the app's unmount code has an effect. */
+function killApp(): void {
+  const { appProcess } = state.getState();
+  if (!appProcess) return;
+  appProcess.killProcess();
+  state.setState({ appProcess: { ...appProcess, isRunning: false } });
+}
+
 function launchApp(device: FakeDevice): void {
+  killApp();
   const id = (state.getState().appProcess?.id ?? 0) + 1;
-  device.screenTime.restartProcess();
-  state.setState({
-    appProcess: { id, device, services: createFakeServices(device), store: createAppStore(device) },
-  });
+  const { services: processDevice, killProcess } = startProcess(device);
+  const services = createFakeServices(processDevice);
+  const store = createAppStore(services);
+  state.setState({ appProcess: { id, device, services, store, isRunning: true, killProcess } });
   switchApp(null);
 }
 
+/** Null opens Lumova, and launches it if it was killed. */
 function switchApp(foregroundItem: SampleItem | null): void {
+  const { device, isRunning } = getProcess();
+  if (!foregroundItem && !isRunning) return launchApp(device);
   state.setState({ foregroundItem });
-  getProcess().device.lifecycle.setState(foregroundItem ? 'background' : 'active');
+  device.lifecycle.setState(foregroundItem ? 'background' : 'active');
 }
 
 async function loadSetup(setup: Partial<DeviceSetup>): Promise<void> {
@@ -53,6 +70,6 @@ async function loadSetup(setup: Partial<DeviceSetup>): Promise<void> {
 }
 
 /** The simulated phone: its fake device, Lumova's process and the app in the foreground. */
-export const simulator = { state, getProcess, launchApp, switchApp, loadSetup };
+export const simulator = { state, getProcess, killApp, launchApp, switchApp, loadSetup };
 
 export type Simulator = typeof simulator;

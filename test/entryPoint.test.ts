@@ -8,11 +8,16 @@ import { APP_DATA_KEY } from '../src/storage/appDataStorage';
 
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
-  requireNativeModule: () => ({}),
+  requireNativeModule: () => ({
+    reconcileLock: async () => JSON.stringify({ events: [], hasSnapshot: false }),
+    applyLock: async () => {},
+    setShieldSnapshot: async () => {},
+  }),
   requireNativeView: jest.fn(),
 }));
 jest.mock('@notifee/react-native', () => ({
   AuthorizationStatus: {},
+  cancelNotification: async () => {},
   onForegroundEvent: jest.fn(),
   onBackgroundEvent: jest.fn(),
 }));
@@ -54,6 +59,6 @@ it('logs an error of the step task and reports the failure to iOS', async () => 
 
   expect(await runStepTask()).toBe(BackgroundTaskResult.Failed);
 
-  expect(consoleError).toHaveBeenCalledWith('refreshSteps failed: Error: No sensor');
+  expect(consoleError).toHaveBeenCalledWith('getStepsPermission failed: Error: No sensor');
   consoleError.mockClear();
 });

@@ -1,6 +1,6 @@
-import type { FakeDevice } from '../dev/createFakeDevice';
+import type { FakeDevice } from '../dev/createFakes';
+import type { ShieldButton } from '../dev/screenTime/shield';
 import { pressButton, runInBackground, simulateEvent } from './renderApp';
-import type { ShieldButton } from './screenTime/shield';
 
 /** Opens the system picker from App Picker and confirms `itemIds`. Null cancels. */
 export async function pickItems(device: FakeDevice, itemIds: string[] | null) {

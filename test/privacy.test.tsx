@@ -1,6 +1,6 @@
 import { inspect } from 'node:util';
 
-import { JOINT_NAMES } from '../src/domain/pose';
+import { JOINT_NAMES } from '../src/domain/workout/pose';
 import { listShippedSourcePaths, readSource } from './contract/sourceFiles';
 import { pressButton, renderApp, simulateEvent } from './renderApp';
 import { performPushups } from './workoutSteps';
@@ -56,7 +56,7 @@ it('logs no token or joint when writes and native calls fail', async () => {
 
   await completeWorkout(device);
 
-  const logText = inspect(device.system.loggedErrors, { depth: null });
+  const logText = inspect(device.operatingSystem.loggedErrors, { depth: null });
   expect(logText).toContain('writeAppData');
   expect(logText).not.toContain(getData().lockSelection.opaqueTokenData);
   expect(logText).not.toMatch(JOINT_PATTERN);

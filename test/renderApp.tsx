@@ -2,10 +2,13 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { App } from '../App';
-import { createFakeDevice, type FakeDevice } from '../dev/createFakeDevice';
+import { startProcess } from '../dev/appProcess';
+import { createFakeDevice } from '../dev/createFakeDevice';
+import type { FakeDevice } from '../dev/createFakes';
 import { createFakeServices } from '../dev/createFakeServices';
 import type { DeviceSetup } from '../dev/deviceSetup';
 import { createAppStore } from '../src/store/createAppStore';
+import { createFakeScreenTime } from './screenTime.fake';
 
 /** Sets the Dynamic Type scale. Call it before `renderApp`. */
 export function setFontScale(fontScale: number) {
@@ -20,13 +23,25 @@ export async function renderApp(setup: Partial<DeviceSetup> = {}) {
   return renderAppOnDevice(await createFakeDevice(setup));
 }
 
-/** Launches a new process on `device`. Call `screen.unmount()` first to end the previous one. */
+/** Launches a new process on `device`. Call `killApp` first to end the previous one. */
 export async function renderAppOnDevice(device: FakeDevice) {
-  device.screenTime.restartProcess();
-  const store = createAppStore(device);
-  render(<App services={createFakeServices(device)} store={store} />);
+  const { services: processDevice, killProcess } = startProcess(device);
+  const screenTime = createFakeScreenTime(processDevice.screenTime);
+  const services = { ...createFakeServices(processDevice), screenTime };
+  const store = createAppStore(services);
+  const { unmount } = render(<App services={services} store={store} />);
   await runTimers(0);
-  return { device, store, getData: () => store.getState().data };
+  return {
+    device,
+    store,
+    getData: () => store.getState().data,
+    screenTimeCalls: screenTime.calls,
+    /** Ends the process as iOS does: none of the app's unmount code has an effect. */
+    killApp() {
+      killProcess();
+      unmount();
+    },
+  };
 }
 
 /** Runs timers, animation frames and camera frames for `durationMs`, and all pending promises. */
@@ -61,4 +76,12 @@ export async function pressControl(role: string, name: string | RegExp) {
 
 export async function pressButton(name: string | RegExp) {
   await pressControl('button', name);
+}
+
+/** Sends the event that iOS sends after a swipe back. */
+export async function swipeBack() {
+  const topScreen = screen.root.findAllByType('RNSScreen').at(-1);
+  await simulateEvent(() =>
+    fireEvent(topScreen, 'dismissed', { nativeEvent: { dismissCount: 1 } }),
+  );
 }

@@ -1,16 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { selectTranslator } from '../src/store/selectors';
-import { pressButton, simulateEvent } from './renderApp';
+import { pressButton, simulateEvent, swipeBack } from './renderApp';
 import { performPushups } from './workoutSteps';
-
-/** Sends the event that iOS sends after a swipe back. */
-async function swipeBack() {
-  const topScreen = screen.root.findAllByType('RNSScreen').at(-1);
-  await simulateEvent(() =>
-    fireEvent(topScreen, 'dismissed', { nativeEvent: { dismissCount: 1 } }),
-  );
-}
 
 /** Goes from a fresh install through every route, and calls `inspectScreen` after each step. */
 export async function visitEveryScreen({ device, store }, inspectScreen) {

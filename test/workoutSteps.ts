@@ -1,4 +1,4 @@
-import type { FakeDevice } from '../dev/createFakeDevice';
+import type { FakeDevice } from '../dev/createFakes';
 import type { DeviceSetup } from '../dev/deviceSetup';
 import type { RepStyle } from '../dev/pose/generateFrames';
 import { pressButton, renderApp, runTimers } from './renderApp';

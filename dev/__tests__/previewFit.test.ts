@@ -1,5 +1,5 @@
-import type { PoseFrame } from '../../src/domain/pose';
-import { createPoseProjector } from '../../src/domain/previewGeometry';
+import type { PoseFrame } from '../../src/domain/workout/pose';
+import { createPoseProjector } from '../../src/domain/workout/previewGeometry';
 import { PHONE_MODELS } from '../phone/phoneModels';
 import { fitFramesToPreview } from '../previewFit';
 

@@ -5,6 +5,7 @@ import { SCENARIOS } from '../scenarios';
 import { simulator } from '../simulator';
 import { BillingControls } from './BillingControls';
 import { PanelButton, PanelRow, PanelSection, type DeviceProps } from './controls';
+import { FaultControls } from './FaultControls';
 import { MovementControls } from './MovementControls';
 import { PhoneControls } from './PhoneControls';
 import { SystemControls } from './SystemControls';
@@ -30,6 +31,7 @@ export function ControlPanel({ device }: DeviceProps) {
       <MovementControls device={device} />
       <BillingControls device={device} />
       <SystemControls device={device} />
+      <FaultControls device={device} />
     </View>
   );
 }

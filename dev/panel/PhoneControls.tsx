@@ -1,3 +1,4 @@
+import { addMinutes } from 'date-fns/addMinutes';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useStore } from 'zustand';
 
@@ -14,10 +15,19 @@ const CLOCK_STEP_MINUTES = {
   '+30 days': 43_200,
 };
 
+const DATE_SHIFT_MINUTES = { '20 min back': -20, '1 year back': -525_600, '1 year ahead': 525_600 };
+
 export function PhoneControls({ device }: DeviceProps) {
   const { foregroundItem } = useStore(simulator.state);
-  const { reminder } = useStore(device.notifications.store);
+  const { reminder, deliveredReminder } = useStore(device.notifications.store);
+  const { handOffNotification } = useStore(device.screenTime.store);
   const time = useDeviceTime(device.clock);
+
+  function tapReminder(): void {
+    device.notifications.pressReminder();
+    simulator.switchApp(null);
+  }
+
   return (
     <PanelSection
       title={`Phone · ${time.toLocaleString('en-US', { dateStyle: 'medium', timeStyle: 'short' })}`}
@@ -46,12 +56,33 @@ export function PhoneControls({ device }: DeviceProps) {
           />
         ))}
       </PanelRow>
-      <PanelRow label="App">
-        <PanelButton title="Restart" onPress={() => simulator.launchApp(device)} />
-        {reminder && (
-          <PanelButton title="Tap the reminder" onPress={device.notifications.pressReminder} />
-        )}
+      <PanelRow label="Set the date">
+        {Object.entries(DATE_SHIFT_MINUTES).map(([title, minutes]) => (
+          <PanelButton
+            key={title}
+            title={title}
+            onPress={() => device.clock.setTime(addMinutes(device.clock.getCurrentTime(), minutes))}
+          />
+        ))}
       </PanelRow>
+      <PanelRow label="App">
+        <PanelButton title="Kill" onPress={simulator.killApp} />
+        <PanelButton title="Restart" onPress={() => simulator.launchApp(device)} />
+        {reminder && <PanelButton title="Tap the reminder" onPress={tapReminder} />}
+      </PanelRow>
+      {(deliveredReminder ?? handOffNotification) && (
+        <PanelRow label="Notifications">
+          {deliveredReminder && (
+            <PanelButton title={deliveredReminder.title} onPress={tapReminder} />
+          )}
+          {handOffNotification && (
+            <PanelButton
+              title={handOffNotification.title}
+              onPress={() => simulator.switchApp(null)}
+            />
+          )}
+        </PanelRow>
+      )}
     </PanelSection>
   );
 }

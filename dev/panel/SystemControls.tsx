@@ -7,12 +7,10 @@ import { ChoiceRow, PanelButton, PanelRow, PanelSection, type DeviceProps } from
 const PERMISSION_STATUSES = ['notDetermined', 'granted', 'denied', 'unavailable'] as const;
 
 export function SystemControls({ device }: DeviceProps) {
-  const { camera, notifications, screenTime, steps, storage, system } = device;
+  const { camera, notifications, screenTime, steps, operatingSystem } = device;
   const { phoneModelName } = useStore(simulator.state);
-  const { languageTags, openedUrls } = useStore(system.store);
-  const { authorizationRefusal, isSchedulingBroken, canHandOff } = useStore(screenTime.store);
-  const { isFull } = useStore(storage.store);
-  const { isBroken } = useStore(camera.store);
+  const { languageTags, openedUrls } = useStore(operatingSystem.store);
+  const { authorizationRefusal, handOff } = useStore(screenTime.store);
 
   return (
     <PanelSection title="System settings" note={`Last opened link: ${openedUrls.at(-1) ?? 'none'}`}>
@@ -40,7 +38,7 @@ export function SystemControls({ device }: DeviceProps) {
         options={['en-US', 'es-ES']}
         value={languageTags[0]}
         onChange={(tag) =>
-          changeSystemSetting(() => system.store.setState({ languageTags: [tag] }))
+          changeSystemSetting(() => operatingSystem.store.setState({ languageTags: [tag] }))
         }
       />
       <ChoiceRow
@@ -49,28 +47,12 @@ export function SystemControls({ device }: DeviceProps) {
         value={phoneModelName}
         onChange={(name) => simulator.state.setState({ phoneModelName: name })}
       />
-      <PanelRow label="Faults">
-        <PanelButton
-          title="Disk full"
-          isSelected={isFull}
-          onPress={() => storage.store.setState({ isFull: !isFull })}
-        />
-        <PanelButton
-          title="Camera fails"
-          isSelected={isBroken}
-          onPress={() => camera.store.setState({ isBroken: !isBroken })}
-        />
-        <PanelButton
-          title="Scheduling fails"
-          isSelected={isSchedulingBroken}
-          onPress={() => screenTime.store.setState({ isSchedulingBroken: !isSchedulingBroken })}
-        />
-        <PanelButton
-          title="No Shield hand-off"
-          isSelected={!canHandOff}
-          onPress={() => screenTime.store.setState({ canHandOff: !canHandOff })}
-        />
-      </PanelRow>
+      <ChoiceRow
+        label="Shield hand-off"
+        options={['direct', 'notification', 'manual']}
+        value={handOff}
+        onChange={(option) => screenTime.store.setState({ handOff: option })}
+      />
     </PanelSection>
   );
 }

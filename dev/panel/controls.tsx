@@ -5,7 +5,7 @@ import { AppText } from '../../src/components/AppText';
 import { Card } from '../../src/components/Card';
 import { corners, spacing } from '../../src/theme/layout';
 import { usePalette } from '../../src/theme/usePalette';
-import type { FakeDevice } from '../createFakeDevice';
+import type { FakeDevice } from '../createFakes';
 
 export interface DeviceProps {
   device: FakeDevice;

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import type { Clock } from '../../src/services/system';
+import type { Clock } from '../../src/services/operatingSystem';
 
 export function useDeviceTime(clock: Clock): Date {
   const [time, setTime] = useState(() => clock.getCurrentTime());

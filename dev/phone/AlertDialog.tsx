@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import { AppText } from '../../src/components/AppText';
-import type { FakeDevice } from '../createFakeDevice';
+import type { FakeDevice } from '../createFakes';
 import { SystemDialog } from './SystemDialog';
 
 export function AlertDialog({ alerts }: Pick<FakeDevice, 'alerts'>) {

@@ -3,14 +3,14 @@ import { useStore } from 'zustand';
 
 import { HeroMessage } from '../../src/components/HeroMessage';
 import { usePalette } from '../../src/theme/usePalette';
-import type { FakeScreenTime } from '../../test/screenTime.fake';
 import type { SampleItem } from '../sampleItems';
+import type { SimulatedScreenTime } from '../screenTime/simulatedScreenTime';
 import { SampleItemIcon } from '../views/SampleItemIcon';
 import { ShieldPreview } from './ShieldPreview';
 
 interface SampleAppProps {
   item: SampleItem;
-  screenTime: FakeScreenTime;
+  screenTime: SimulatedScreenTime;
 }
 
 /** A made-up app, or the Shield while that app is locked. */

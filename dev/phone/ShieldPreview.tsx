@@ -8,12 +8,12 @@ import { HeroMessage } from '../../src/components/HeroMessage';
 import { fixedColors, nightPalette } from '../../src/theme/colors';
 import { corners, sizes, spacing } from '../../src/theme/layout';
 import { PaletteContext } from '../../src/theme/usePalette';
-import type { FakeScreenTime } from '../../test/screenTime.fake';
-import type { ShieldButton } from '../../test/screenTime/shield';
+import type { ShieldButton } from '../screenTime/shield';
+import type { SimulatedScreenTime } from '../screenTime/simulatedScreenTime';
 import { simulator } from '../simulator';
 
 interface ShieldPreviewProps {
-  screenTime: FakeScreenTime;
+  screenTime: SimulatedScreenTime;
 }
 
 /** The system's shield layout, filled from the snapshot that the extension receives. */

@@ -5,7 +5,7 @@ import { AppText } from '../../src/components/AppText';
 import { Icon } from '../../src/components/Icon';
 import { sizes, spacing } from '../../src/theme/layout';
 import { usePalette } from '../../src/theme/usePalette';
-import type { FakeDevice } from '../createFakeDevice';
+import type { FakeDevice } from '../createFakes';
 import { SAMPLE_ITEMS } from '../sampleItems';
 import { SampleItemIcon } from '../views/SampleItemIcon';
 import { SystemDialog } from './SystemDialog';

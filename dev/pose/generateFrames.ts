@@ -1,5 +1,5 @@
-import type { PoseFrame } from '../../src/domain/pose';
 import type { Exercise } from '../../src/domain/records';
+import type { PoseFrame } from '../../src/domain/workout/pose';
 import { projectBody, type BodyOptions } from './projectBody';
 
 /** `tiring` straightens fully in the first half of the reps and only partly in the second. */

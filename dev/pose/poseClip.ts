@@ -1,7 +1,8 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
-import { JOINT_NAMES, type PoseFrame } from '../../src/domain/pose';
-import type { Exercise } from '../../src/domain/records';
+import { EXERCISES, type Exercise } from '../../src/domain/records';
+import { countSchema } from '../../src/domain/schemaPrimitives';
+import { JOINT_NAMES, type PoseFrame } from '../../src/domain/workout/pose';
 
 /** A recording of one person's joints. The optional fields are labels, used only to evaluate. */
 export interface PoseClip {
@@ -16,33 +17,31 @@ export interface PoseClip {
 const VALUES_PER_JOINT = 3;
 
 /** `[timestampMs, x, y, confidence, ...]` in `jointNames` order, or `[timestampMs]` for no body. */
-const frameRowSchema = z.tuple([z.number()], z.number().nullable());
+const frameRowSchema = v.tupleWithRest([v.number()], v.nullable(v.number()));
+const imageLengthSchema = v.pipe(v.number(), v.gtValue(0));
 
-const clipFileSchema = z
-  .object({
-    id: z.string().optional(),
-    view: z.string().optional(),
-    expectedRepCount: z.int().nonnegative().optional(),
-    exercise: z.enum(['pushup', 'squat']),
-    imageWidth: z.number().positive(),
-    imageHeight: z.number().positive(),
-    jointNames: z.array(z.string()),
-    frames: z.array(frameRowSchema),
-  })
-  .superRefine(({ jointNames, frames }, context) => {
-    const rowLength = 1 + VALUES_PER_JOINT * jointNames.length;
-    const rowIndex = frames.findIndex((row) => row.length !== 1 && row.length !== rowLength);
-    if (rowIndex !== -1) {
-      context.addIssue({
-        code: 'custom',
-        path: ['frames', rowIndex],
-        message: `Expected 1 or ${rowLength} values, received ${frames[rowIndex]?.length}`,
-      });
-    }
-  });
+const clipFileSchema = v.object({
+  id: v.optional(v.string()),
+  view: v.optional(v.string()),
+  expectedRepCount: v.optional(countSchema),
+  exercise: v.picklist(EXERCISES),
+  imageWidth: imageLengthSchema,
+  imageHeight: imageLengthSchema,
+  jointNames: v.array(v.string()),
+  frames: v.array(frameRowSchema),
+});
 
-type ClipFile = z.infer<typeof clipFileSchema>;
-type FrameRow = z.infer<typeof frameRowSchema>;
+type ClipFile = v.InferOutput<typeof clipFileSchema>;
+type FrameRow = v.InferOutput<typeof frameRowSchema>;
+
+function assertRowLengths({ jointNames, frames }: ClipFile): void {
+  const rowLength = 1 + VALUES_PER_JOINT * jointNames.length;
+  const rowIndex = frames.findIndex((row) => row.length !== 1 && row.length !== rowLength);
+  if (rowIndex === -1) return;
+  throw new Error(
+    `Invalid pose clip: Expected 1 or ${rowLength} values, received ${frames[rowIndex]?.length} at frames.${rowIndex}`,
+  );
+}
 
 function decodeFrame([timestampMs, ...values]: FrameRow, clipFile: ClipFile): PoseFrame {
   const joints: PoseFrame['joints'] = {};
@@ -64,10 +63,10 @@ function decodeFrame([timestampMs, ...values]: FrameRow, clipFile: ClipFile): Po
 
 /** Decodes the parsed JSON of a clip file. Throws an error that names each invalid field. */
 export function parsePoseClip(json: unknown): PoseClip {
-  const { data: clipFile, error } = clipFileSchema.safeParse(json);
-  if (error) {
-    throw new Error(`Invalid pose clip:\n${z.prettifyError(error)}`, { cause: error });
-  }
+  const result = v.safeParse(clipFileSchema, json);
+  if (!result.success) throw new Error(`Invalid pose clip:\n${v.summarize(result.issues)}`);
+  const clipFile = result.output;
+  assertRowLengths(clipFile);
   const { id, view, expectedRepCount, exercise } = clipFile;
   const frames = clipFile.frames.map((row) => decodeFrame(row, clipFile));
   return { id, view, expectedRepCount, exercise, frames };

@@ -1,5 +1,5 @@
-import type { Joint, PoseFrame } from '../../src/domain/pose';
 import type { Exercise } from '../../src/domain/records';
+import type { Joint, PoseFrame } from '../../src/domain/workout/pose';
 import {
   convertToRadians,
   createPushupProfile,

@@ -1,4 +1,9 @@
-import { JOINT_NAMES, type Joint, type JointName, type PoseFrame } from '../../src/domain/pose';
+import {
+  JOINT_NAMES,
+  type Joint,
+  type JointName,
+  type PoseFrame,
+} from '../../src/domain/workout/pose';
 
 /** Replaces every visible joint with the result of `transformJoint`; undefined hides it. */
 export function mapJoints(

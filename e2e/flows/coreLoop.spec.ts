@@ -1,5 +1,5 @@
 import { generateRepFrames } from '../../dev/pose/generateFrames';
-import { JOINT_NAMES } from '../../src/domain/pose';
+import { JOINT_NAMES } from '../../src/domain/workout/pose';
 import type { AppDriver } from '../support/AppDriver';
 import { expect, test } from '../support/fixtures';
 

@@ -1,5 +1,5 @@
 import type { DeviceSetup } from '../../dev/deviceSetup';
-import { RESET_MOVES } from '../../src/domain/resetMoves';
+import { RESET_MOVES } from '../../src/domain/dailyReset/resetMoves';
 import type { AppDriver } from '../support/AppDriver';
 import { captureState } from '../support/captureState';
 import { test } from '../support/fixtures';

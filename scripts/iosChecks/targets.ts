@@ -1,4 +1,4 @@
-import { CREATURE_FORMS } from '../../src/domain/creature';
+import { CREATURE_FORMS } from '../../src/domain/records';
 import { checkEqual, checkFileExists } from './assertions';
 import { APP_TARGET_NAME, readTarget, readTargetPlist, type XcodeTarget } from './xcodeProject';
 

@@ -1,6 +1,6 @@
 import { dropFrames, mirrorFrames, scaleFrames } from '../../dev/pose/transformFrames';
-import type { PoseFrame } from '../../src/domain/pose';
 import type { RepCounts } from '../../src/domain/records';
+import type { PoseFrame } from '../../src/domain/workout/pose';
 import { calculateAccuracy, evaluateClip, type ClipResult } from './accuracy';
 import type { NamedClip } from './loadClips';
 import { printAccuracyTable } from './report';

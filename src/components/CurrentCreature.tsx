@@ -1,8 +1,8 @@
 import type { ComponentProps } from 'react';
 
-import { getFormProgress } from '../domain/creature';
+import { getFormProgress } from '../domain/creature/creature';
+import { useTranslator } from '../hooks/useTranslator';
 import { describeCreature } from '../i18n/creatureTexts';
-import { useTranslator } from '../i18n/useTranslator';
 import { useAppState } from '../store/StoreContext';
 import { Creature } from './creature/Creature';
 

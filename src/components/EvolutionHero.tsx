@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
-import { getFormProgress } from '../domain/creature';
+import { getFormProgress } from '../domain/creature/creature';
+import { useTranslator } from '../hooks/useTranslator';
 import { describeCreature, getFormName } from '../i18n/creatureTexts';
-import { useTranslator } from '../i18n/useTranslator';
 import { useServices } from '../services/ServicesContext';
 import { useActions, useAppState } from '../store/StoreContext';
 import { CreatureEvolution } from './creature/CreatureEvolution';

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { getFormProgress } from '../domain/creature';
+import { getFormProgress } from '../domain/creature/creature';
+import { useTranslator } from '../hooks/useTranslator';
 import { describeRemainingLight, getFormName } from '../i18n/creatureTexts';
-import { useTranslator } from '../i18n/useTranslator';
 import { spacing } from '../theme/layout';
 import { AppText } from './AppText';
 import { ProgressBar } from './ProgressBar';

@@ -1,4 +1,4 @@
-import { useTranslator } from '../i18n/useTranslator';
+import { useTranslator } from '../hooks/useTranslator';
 import { sizes } from '../theme/layout';
 import { FeatureList } from './FeatureList';
 import { HeroMessage } from './HeroMessage';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useTranslator } from '../i18n/useTranslator';
+import { useTranslator } from '../hooks/useTranslator';
 import { spacing } from '../theme/layout';
 import { AppText } from './AppText';
 

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { hasPendingEvolution } from '../domain/creature';
-import type { Reward } from '../domain/ledger';
-import { useTranslator } from '../i18n/useTranslator';
+import { hasPendingEvolution } from '../domain/creature/creature';
+import type { Reward } from '../domain/wallet/ledger';
+import { useTranslator } from '../hooks/useTranslator';
 import { useAppState } from '../store/StoreContext';
 import { CurrentCreature } from './CurrentCreature';
 import { EvolutionHero } from './EvolutionHero';

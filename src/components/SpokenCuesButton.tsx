@@ -1,5 +1,5 @@
 import { useAsyncHandler } from '../hooks/useAsyncHandler';
-import { useTranslator } from '../i18n/useTranslator';
+import { useTranslator } from '../hooks/useTranslator';
 import { useActions, useAppState } from '../store/StoreContext';
 import { IconButton } from './IconButton';
 

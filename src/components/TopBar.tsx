@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTranslator } from '../i18n/useTranslator';
+import { useTranslator } from '../hooks/useTranslator';
 import { sizes, spacing } from '../theme/layout';
 import { BAR_MAX_FONT_SCALE } from '../theme/typography';
 import { AppText } from './AppText';

@@ -1,9 +1,9 @@
-import { createEmptyHistory } from './archiving';
+import { FREE_ENTITLEMENT } from './billing/entitlement';
 import { getDayKey } from './calendar';
-import { FREE_ENTITLEMENT } from './entitlement';
-import { EMPTY_TOTALS } from './historyTotals';
+import { createEmptyHistory } from './history/archiving';
+import { EMPTY_TOTALS } from './history/historyTotals';
 import type { AppData } from './records';
-import { NO_UNLOCK_WINDOW } from './wallet';
+import { NO_UNLOCK_WINDOW } from './wallet/wallet';
 
 export function createInitialData(archiveId: string, now: Date): AppData {
   return {
@@ -24,7 +24,8 @@ export function createInitialData(archiveId: string, now: Date): AppData {
     entitlement: FREE_ENTITLEMENT,
     activeWorkout: null,
     importedEventIds: [],
-    archive: { id: archiveId, monthRange: null, totals: EMPTY_TOTALS, stepsCreditedUntil: null },
+    archive: { id: archiveId, months: [], totals: EMPTY_TOTALS },
+    hasRepairNotice: false,
     ...createEmptyHistory(),
   };
 }

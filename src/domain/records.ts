@@ -1,3 +1,18 @@
+// Each stored type is declared here once, as its schema. A change to a released schema needs a
+// migration in src/storage/migrations.
+import * as v from 'valibot';
+
+import { RESET_MOVES } from './dailyReset/resetMoves';
+import {
+  countSchema,
+  dayKeySchema,
+  minutesSchema,
+  monthKeySchema,
+  signedMinutesSchema,
+  singletonIdSchema,
+  timestampSchema,
+} from './schemaPrimitives';
+
 /** An instant in the format of `Date.prototype.toISOString`. */
 export type IsoTimestamp = string;
 /** A local calendar date, `YYYY-MM-DD`. */
@@ -5,165 +20,188 @@ export type DayKey = string;
 /** A UTC calendar month, `YYYY-MM`. */
 export type MonthKey = string;
 
-export type Exercise = 'pushup' | 'squat';
+export const EXERCISES = ['pushup', 'squat'] as const;
+export type Exercise = (typeof EXERCISES)[number];
 export type RepGrade = 'full' | 'partial';
-export type CreatureForm = 1 | 2 | 3 | 4 | 5 | 6 | 7;
-export type Language = 'en' | 'es';
-export type LanguageSetting = Language | 'system';
-export type LockItemKind = 'app' | 'group' | 'website';
-export type LedgerKind = 'reps' | 'steps' | 'reset' | 'spend' | 'refund';
-export type Tier = 'free' | 'pro';
-export type PlanId = 'monthly' | 'yearly' | 'lifetime';
 
-export interface Settings {
-  id: 'singleton';
-  disclaimerAcceptedAt: IsoTimestamp | null;
-  workoutDisclaimerAcceptedAt: IsoTimestamp | null;
-  reminderEnabled: boolean;
-  reminderHour: number;
-  reminderMinute: number;
-  language: LanguageSetting;
-  spokenCuesEnabled: boolean;
-}
+export const CREATURE_FORMS = [1, 2, 3, 4, 5, 6, 7] as const;
+export type CreatureForm = (typeof CREATURE_FORMS)[number];
+
+export const LANGUAGES = ['en', 'es'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+export const LOCK_ITEM_KINDS = ['app', 'group', 'website'] as const;
+export type LockItemKind = (typeof LOCK_ITEM_KINDS)[number];
+
+export const PLAN_IDS = ['monthly', 'yearly', 'lifetime'] as const;
+export type PlanId = (typeof PLAN_IDS)[number];
+
+const settingsSchema = v.object({
+  id: singletonIdSchema,
+  disclaimerAcceptedAt: v.nullable(timestampSchema),
+  workoutDisclaimerAcceptedAt: v.nullable(timestampSchema),
+  reminderEnabled: v.boolean(),
+  reminderHour: v.pipe(countSchema, v.minValue(5), v.maxValue(12)),
+  reminderMinute: v.pipe(countSchema, v.maxValue(59)),
+  language: v.picklist(['system', ...LANGUAGES]),
+  spokenCuesEnabled: v.boolean(),
+});
+export type Settings = v.InferOutput<typeof settingsSchema>;
+export type LanguageSetting = Settings['language'];
 
 /** The result of the system picker. */
-export interface PickedItems {
+const pickedItemsSchema = v.object({
   /** Base64 of the ordered system tokens. Only the native layer can decode it. */
-  opaqueTokenData: string;
+  opaqueTokenData: v.string(),
   /** The kind of each token in `opaqueTokenData`, in the order in which the items were saved. */
-  itemKinds: LockItemKind[];
-}
+  itemKinds: v.pipe(v.array(v.picklist(LOCK_ITEM_KINDS)), v.nonEmpty()),
+});
+export type PickedItems = v.InferOutput<typeof pickedItemsSchema>;
 
-export interface LockSelection extends PickedItems {
-  id: string;
-  appCount: number;
-  groupCount: number;
-  websiteCount: number;
+const lockSelectionSchema = v.object({
+  ...pickedItemsSchema.entries,
+  id: v.string(),
+  appCount: countSchema,
+  groupCount: countSchema,
+  websiteCount: countSchema,
   /** Index of the item that the user keeps locked after a lapse; null until the user chooses. */
-  keptItemIndex: number | null;
+  keptItemIndex: v.nullable(countSchema),
   /** True once Screen Time authorization was lost, which invalidates the tokens. */
-  isRevoked: boolean;
-  updatedAt: IsoTimestamp;
-}
+  isRevoked: v.boolean(),
+  updatedAt: timestampSchema,
+});
+export type LockSelection = v.InferOutput<typeof lockSelectionSchema>;
 
-export interface Wallet {
-  id: 'singleton';
-  balanceMinutes: number;
-  unlockState: 'locked' | 'unlocked';
-  unlockStartedAt: IsoTimestamp | null;
-  unlockEndsAt: IsoTimestamp | null;
+const walletSchema = v.object({
+  id: singletonIdSchema,
+  balanceMinutes: minutesSchema,
+  unlockState: v.picklist(['locked', 'unlocked']),
+  unlockStartedAt: v.nullable(timestampSchema),
+  unlockEndsAt: v.nullable(timestampSchema),
   /** Minutes paid for the current unlock window, extensions included. */
-  unlockStartedWith: number;
-}
+  unlockStartedWith: minutesSchema,
+});
+export type Wallet = v.InferOutput<typeof walletSchema>;
 
-export interface LedgerEntry {
-  id: string;
-  at: IsoTimestamp;
-  kind: LedgerKind;
+const creatureSchema = v.object({
+  id: singletonIdSchema,
+  light: countSchema,
+  form: v.picklist(CREATURE_FORMS),
+  lastEvolvedAt: v.nullable(timestampSchema),
+  /** The highest form whose evolution was shown. */
+  lastShownForm: v.picklist(CREATURE_FORMS),
+});
+export type CreatureRecord = v.InferOutput<typeof creatureSchema>;
+
+const entitlementSchema = v.object({
+  id: singletonIdSchema,
+  tier: v.picklist(['free', 'pro']),
+  source: v.nullable(v.picklist([...PLAN_IDS, 'code'])),
+  /** Null without a purchase, and for a purchase that never expires. */
+  validUntil: v.nullable(timestampSchema),
+  lastVerifiedAt: v.nullable(timestampSchema),
+  customerRef: v.nullable(v.string()),
+});
+export type Entitlement = v.InferOutput<typeof entitlementSchema>;
+export type Tier = Entitlement['tier'];
+
+const ledgerEntrySchema = v.object({
+  id: v.string(),
+  at: timestampSchema,
+  kind: v.picklist(['reps', 'steps', 'reset', 'spend', 'refund']),
   /** Negative for `spend`, positive for every other kind. */
-  minutes: number;
+  minutes: signedMinutesSchema,
   /** Id of the `WorkoutSession` or `ResetRun`; null for the other kinds. */
-  refId: string | null;
-}
+  refId: v.nullable(v.string()),
+});
+export type LedgerEntry = v.InferOutput<typeof ledgerEntrySchema>;
+export type LedgerKind = LedgerEntry['kind'];
 
-export interface RepCounts {
-  fullReps: number;
-  partialReps: number;
-}
+const workoutFields = {
+  id: v.string(),
+  exercise: v.picklist(EXERCISES),
+  startedAt: timestampSchema,
+  fullReps: countSchema,
+  partialReps: countSchema,
+};
 
 /** The workout in progress. It is stored after each rep, so a killed app loses none. */
-export interface ActiveWorkout extends RepCounts {
-  id: string;
-  exercise: Exercise;
-  startedAt: IsoTimestamp;
-  lastRepAt: IsoTimestamp;
-}
+export const activeWorkoutSchema = v.object({ ...workoutFields, lastRepAt: timestampSchema });
+export type ActiveWorkout = v.InferOutput<typeof activeWorkoutSchema>;
+export type RepCounts = Pick<ActiveWorkout, 'fullReps' | 'partialReps'>;
 
-export interface WorkoutSession extends RepCounts {
-  id: string;
-  exercise: Exercise;
-  startedAt: IsoTimestamp;
-  endedAt: IsoTimestamp;
-  minutesEarned: number;
-  lightEarned: number;
-}
+const workoutSessionSchema = v.object({
+  ...workoutFields,
+  endedAt: timestampSchema,
+  minutesEarned: minutesSchema,
+  lightEarned: countSchema,
+});
+export type WorkoutSession = v.InferOutput<typeof workoutSessionSchema>;
+
+const resetRunSchema = v.object({
+  id: v.string(),
+  startedAt: timestampSchema,
+  completedAt: v.nullable(timestampSchema),
+  stepsDone: v.pipe(countSchema, v.maxValue(RESET_MOVES.length)),
+});
+export type ResetRun = v.InferOutput<typeof resetRunSchema>;
 
 /** The steps of the interval [`startsAt`, `endsAt`). The intervals of two days never overlap. */
-export interface StepDay {
-  date: DayKey;
-  startsAt: IsoTimestamp;
-  endsAt: IsoTimestamp;
-  steps: number;
-  thousandsCredited: number;
+const stepDaySchema = v.object({
+  date: dayKeySchema,
+  startsAt: timestampSchema,
+  endsAt: timestampSchema,
+  steps: countSchema,
+  thousandsCredited: countSchema,
   /** The unclaimed thousands of archived days, which the next claim credits with this day's. */
-  thousandsCarried: number;
-}
-
-export interface CreatureRecord {
-  id: 'singleton';
-  light: number;
-  form: CreatureForm;
-  lastEvolvedAt: IsoTimestamp | null;
-  /** The highest form whose evolution was shown. */
-  lastShownForm: CreatureForm;
-}
-
-export interface ResetRun {
-  id: string;
-  startedAt: IsoTimestamp;
-  completedAt: IsoTimestamp | null;
-  stepsDone: number;
-}
-
-export interface Entitlement {
-  id: 'singleton';
-  tier: Tier;
-  source: PlanId | 'code' | null;
-  /** Null for the free tier and for a purchase that never expires. */
-  validUntil: IsoTimestamp | null;
-  lastVerifiedAt: IsoTimestamp | null;
-  customerRef: string | null;
-}
+  thousandsCarried: countSchema,
+});
+export type StepDay = v.InferOutput<typeof stepDaySchema>;
 
 /** Records that accumulate over time, each list in the order of insertion. */
-export interface History {
-  ledger: LedgerEntry[];
-  workoutSessions: WorkoutSession[];
-  resetRuns: ResetRun[];
-  stepDays: StepDay[];
-}
+export const historySchema = v.object({
+  ledger: v.array(ledgerEntrySchema),
+  workoutSessions: v.array(workoutSessionSchema),
+  resetRuns: v.array(resetRunSchema),
+  stepDays: v.array(stepDaySchema),
+});
+export type History = v.InferOutput<typeof historySchema>;
 
-export interface HistoryTotals {
-  earnedMinutes: number;
-  /** Spent minutes less refunds. */
-  spentMinutes: number;
-  pushupCount: number;
-  squatCount: number;
-  stepCount: number;
-  completedResetCount: number;
-}
+const historyTotalsSchema = v.object({
+  earnedMinutes: minutesSchema,
+  /** Spent minutes less refunds. Negative while a refund is archived and its spend is not. */
+  spentMinutes: signedMinutesSchema,
+  /** An exercise that was never done has no key. */
+  repCounts: v.record(v.picklist(EXERCISES), countSchema),
+  stepCount: countSchema,
+  completedResetCount: countSchema,
+});
+export type HistoryTotals = v.InferOutput<typeof historyTotalsSchema>;
 
 /** A summary of the archived history, which is available without reading an archive. */
-export interface ArchiveIndex {
-  /** Part of each archive's storage key, so that Start over never mixes two histories. */
-  id: string;
-  /** The first and last archived months; null while nothing is archived. */
-  monthRange: { first: MonthKey; last: MonthKey } | null;
-  totals: HistoryTotals;
-  /** End of the last archived step day with a full thousand. No new step day starts before it. */
-  stepsCreditedUntil: IsoTimestamp | null;
-}
+const archiveIndexSchema = v.object({
+  /** Part of the other storage keys, so that Start over never mixes two histories. */
+  id: v.string(),
+  /** The months that have an archive, oldest first. */
+  months: v.array(monthKeySchema),
+  totals: historyTotalsSchema,
+});
+export type ArchiveIndex = v.InferOutput<typeof archiveIndexSchema>;
 
 /** Everything that is stored in one atomic write. Its `History` lists hold the recent records. */
-export interface AppData extends History {
-  installDay: DayKey;
-  settings: Settings;
-  lockSelection: LockSelection | null;
-  wallet: Wallet;
-  creature: CreatureRecord;
-  entitlement: Entitlement;
-  activeWorkout: ActiveWorkout | null;
+export const appDataSchema = v.object({
+  installDay: dayKeySchema,
+  settings: settingsSchema,
+  lockSelection: v.nullable(lockSelectionSchema),
+  wallet: walletSchema,
+  creature: creatureSchema,
+  entitlement: entitlementSchema,
+  activeWorkout: v.nullable(activeWorkoutSchema),
   /** Ids of the native journal's events that `wallet` already includes. */
-  importedEventIds: string[];
-  archive: ArchiveIndex;
-}
+  importedEventIds: v.array(v.string()),
+  archive: archiveIndexSchema,
+  /** True from the repair of damaged data until the user dismisses the notice. */
+  hasRepairNotice: v.boolean(),
+  ...historySchema.entries,
+});
+export type AppData = v.InferOutput<typeof appDataSchema>;

@@ -1,6 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
-import { useStackNavigation } from '../navigation/routes';
 import type { AuthorizationRefusal } from '../services/screenTime';
 import { useActions } from '../store/StoreContext';
 
@@ -9,7 +9,7 @@ import { useActions } from '../store/StoreContext';
  * Only the answer to the latest request counts, and only while the screen is focused.
  */
 export function useAuthorizationRequest(onApproved: () => void) {
-  const navigation = useStackNavigation();
+  const navigation = useNavigation();
   const { requestAuthorization, reportError } = useActions();
   const [hasRequested, setHasRequested] = useState(false);
   const [refusal, setRefusal] = useState<AuthorizationRefusal | null>(null);

@@ -6,15 +6,15 @@ import { useIsScreenVisible } from './useIsScreenVisible';
 
 /** Disables Auto-Lock while `isEnabled` is true and the enclosing screen is visible. */
 export function useKeepAwake(isEnabled: boolean): void {
-  const { system } = useServices();
+  const { operatingSystem } = useServices();
   const { reportError } = useActions();
   const isVisible = useIsScreenVisible();
 
   useEffect(() => {
     if (!isEnabled || !isVisible) return;
-    system.setKeepAwake(true).catch(reportError);
+    operatingSystem.setKeepAwake(true).catch(reportError);
     return () => {
-      system.setKeepAwake(false).catch(reportError);
+      operatingSystem.setKeepAwake(false).catch(reportError);
     };
-  }, [isEnabled, isVisible, reportError, system]);
+  }, [isEnabled, isVisible, reportError, operatingSystem]);
 }

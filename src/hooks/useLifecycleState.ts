@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
+import type { LifecycleState } from '../services/operatingSystem';
 import { useServices } from '../services/ServicesContext';
-import type { LifecycleState } from '../services/system';
 
 export function useLifecycleState(): LifecycleState {
   const { lifecycle } = useServices();

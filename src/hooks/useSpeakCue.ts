@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 
-import { useTranslator } from '../i18n/useTranslator';
 import { useServices } from '../services/ServicesContext';
 import { useAppState } from '../store/StoreContext';
+import { useTranslator } from './useTranslator';
 
 /** Returns a function that speaks a text in the app's language. Muting cuts the current cue short. */
 export function useSpeakCue(): (text: string) => void {

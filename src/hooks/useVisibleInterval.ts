@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
+import type { CancelTimer } from '../services/operatingSystem';
 import { useServices } from '../services/ServicesContext';
-import type { CancelTimer } from '../services/system';
 import { useIsScreenVisible } from './useIsScreenVisible';
 
 /** Calls `callback` when the screen becomes visible, then every `intervalMs` while it stays so. */

@@ -1,4 +1,4 @@
-import type { FormProgress } from '../domain/creature';
+import type { FormProgress } from '../domain/creature/creature';
 import type { CreatureForm } from '../domain/records';
 import type { Translator } from './translator';
 

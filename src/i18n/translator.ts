@@ -1,8 +1,8 @@
 import { I18n } from 'i18n-js';
 
-import { resolveLocale, type ResolvedLocale } from '../domain/language';
 import type { LanguageSetting } from '../domain/records';
-import type { DeviceLocale } from '../services/system';
+import { resolveLocale, type ResolvedLocale } from '../domain/settings/language';
+import type { DeviceLocale } from '../services/operatingSystem';
 import en from './en.json';
 import es from './es.json';
 import { createFormatters, type Formatters } from './formatters';

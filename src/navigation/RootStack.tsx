@@ -3,7 +3,7 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 
-import { useTranslator } from '../i18n/useTranslator';
+import { useTranslator } from '../hooks/useTranslator';
 import { ActivityScreen } from '../screens/activity/ActivityScreen';
 import { FormsScreen } from '../screens/activity/FormsScreen';
 import { AppPickerScreen } from '../screens/appPicker/AppPickerScreen';

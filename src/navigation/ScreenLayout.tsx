@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 
-import { ErrorBanner } from '../components/ErrorBanner';
+import { BannerLayout } from '../components/BannerLayout';
 import { ScreenVisibilityContext } from '../hooks/useIsScreenVisible';
 import { useLifecycleState } from '../hooks/useLifecycleState';
 
@@ -20,9 +20,8 @@ export function ScreenLayout({ isSheet, hasHeader, children }: ScreenLayoutProps
   const isAppActive = useLifecycleState() === 'active';
   return (
     <ScreenVisibilityContext value={isFocused && isAppActive}>
-      {children}
+      <BannerLayout isEnabled={isFocused && !isSheet}>{children}</BannerLayout>
       {isFocused && <StatusBar style={hasHeader ? 'auto' : 'light'} />}
-      {isFocused && !isSheet && <ErrorBanner />}
     </ScreenVisibilityContext>
   );
 }

@@ -1,7 +1,7 @@
 import { StackActions, type NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { isResetLocked } from '../domain/dailyReset';
+import { isResetLocked } from '../domain/dailyReset/dailyReset';
 import { useActions, useAppState } from '../store/StoreContext';
 import type { RouteParameters } from './routes';
 

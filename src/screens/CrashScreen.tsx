@@ -1,6 +1,6 @@
 import { ErrorScreen } from '../components/ErrorScreen';
 import { PillButton } from '../components/PillButton';
-import { useTranslator } from '../i18n/useTranslator';
+import { useTranslator } from '../hooks/useTranslator';
 
 interface CrashScreenProps {
   onRetry: () => void;

@@ -1,7 +1,7 @@
 import { EvolutionHero } from '../components/EvolutionHero';
 import { NightScreen } from '../components/NightScreen';
 import { PillButton } from '../components/PillButton';
-import { useTranslator } from '../i18n/useTranslator';
+import { useTranslator } from '../hooks/useTranslator';
 import type { ScreenProps } from '../navigation/routes';
 
 const CREATURE_SIZE = 290;

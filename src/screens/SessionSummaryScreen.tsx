@@ -1,6 +1,6 @@
 import { PillButton } from '../components/PillButton';
 import { RewardScreen } from '../components/RewardScreen';
-import { useTranslator } from '../i18n/useTranslator';
+import { useTranslator } from '../hooks/useTranslator';
 import type { ScreenProps } from '../navigation/routes';
 import { useAppState } from '../store/StoreContext';
 

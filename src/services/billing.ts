@@ -1,5 +1,5 @@
 import type { Entitlement, PlanId } from '../domain/records';
-import type { Unsubscribe } from './system';
+import type { Unsubscribe } from './operatingSystem';
 
 export interface Plan {
   id: PlanId;

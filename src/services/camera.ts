@@ -1,6 +1,6 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import type { PoseFrame } from '../domain/pose';
+import type { PoseFrame } from '../domain/workout/pose';
 import type { PermissionProvider } from './permission';
 
 export type Camera = PermissionProvider;

@@ -1,5 +1,5 @@
+import type { Unsubscribe } from './operatingSystem';
 import type { PermissionProvider } from './permission';
-import type { Unsubscribe } from './system';
 
 export interface Reminder {
   /** The first delivery, in the future. The reminder repeats daily at the same local time. */

@@ -1,6 +1,6 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import type { LockJournal } from '../domain/lockJournal';
+import type { LockJournal } from '../domain/lock/lockJournal';
 import type { CreatureForm, PickedItems } from '../domain/records';
 
 export type AuthorizationStatus = 'notDetermined' | 'approved' | 'denied';
@@ -65,7 +65,7 @@ export interface ScreenTime {
   unlock(endsAt: Date, minutes: number): Promise<void>;
   /** Ends the unlock window and records a `relock` event. Does nothing without an open window. */
   relock(): Promise<void>;
-  /** Compares the stored deadline with the clock, updates the shield and returns the journal. */
+  /** Compares the stored window with both clocks, updates the shield and returns the journal. */
   reconcileLock(): Promise<LockJournal>;
   setShieldSnapshot(snapshot: ShieldSnapshot): Promise<void>;
   /** Returns and deletes the Shield's route request; null when none was made in the last 2 min. */

@@ -5,9 +5,15 @@ import type { Billing } from './billing';
 import type { Camera, PoseCameraProps } from './camera';
 import type { Alerts, Haptics, Speech } from './feedback';
 import type { Notifications } from './notifications';
+import type {
+  Clock,
+  KeyValueStorage,
+  Lifecycle,
+  Network,
+  OperatingSystem,
+} from './operatingSystem';
 import type { LockedItemLabelProps, ScreenTime } from './screenTime';
 import type { Steps } from './steps';
-import type { Clock, KeyValueStorage, Lifecycle, Network, System } from './system';
 import type { TimePickerProps } from './timePicker';
 
 /** The platform capabilities that the store uses. */
@@ -19,7 +25,7 @@ export interface StoreServices {
   screenTime: ScreenTime;
   steps: Steps;
   storage: KeyValueStorage;
-  system: System;
+  operatingSystem: OperatingSystem;
 }
 
 /** Every platform capability and native view. An entry point passes one instance to `App`. */

@@ -1,44 +1,79 @@
-import * as z from 'zod';
+import * as v from 'valibot';
 
-import type { KeyValueStorage } from '../services/system';
-import { SCHEMA_VERSION } from './schema';
+import type { KeyValueStorage } from '../services/operatingSystem';
+import { migrateDocument, SCHEMA_VERSION } from './migrations/migrateDocument';
+import type { DocumentKind } from './migrations/migration';
+import type { ParsedData } from './repair';
+
+export interface DocumentFormat<Data> {
+  kind: DocumentKind;
+  /** Validates data of the current schema version. Throws when it is invalid beyond repair. */
+  parseData(input: unknown): ParsedData<Data>;
+}
+
+export interface StoredDocument<Data> {
+  data: Data;
+  /** Increases with each write, which orders the copies. */
+  revision: number;
+}
+
+export interface ValidDocument<Data> extends StoredDocument<Data>, ParsedData<Data> {
+  status: 'valid';
+  /** True when the primary copy was not used whole, so `data` may lack something. */
+  isRecovered: boolean;
+}
 
 export type ReadResult<Data> =
-  | { status: 'valid'; data: Data }
-  | { status: 'missing' }
-  | { status: 'newerVersion' }
-  | { status: 'unreadable'; cause: unknown };
+  | ValidDocument<Data>
+  | { status: 'missing' | 'newerVersion' }
+  | { status: 'invalid'; cause: unknown }
+  /** A copy may be intact. `backup` is valid, but possibly older than the primary. */
+  | { status: 'readFailed'; cause: unknown; backup?: ValidDocument<Data> };
 
-const envelopeSchema = z.object({
-  schemaVersion: z.int().positive(),
-  data: z.unknown().optional(),
+const envelopeSchema = v.object({
+  schemaVersion: v.pipe(v.number(), v.safeInteger(), v.minValue(1)),
+  revision: v.optional(v.number(), 0),
+  data: v.optional(v.unknown()),
 });
 
 function getBackupKey(key: string): string {
   return `${key}.backup`;
 }
 
-/** Writes `data` with its schema version to `key`, then repeats the write to the backup key. */
+/** Writes the primary copy and then the backup, so the backup is never the newer of the two. */
 export async function writeDocument(
   storage: KeyValueStorage,
   key: string,
-  data: unknown,
+  { revision, data }: StoredDocument<unknown>,
 ): Promise<void> {
-  const json = JSON.stringify({ schemaVersion: SCHEMA_VERSION, data });
+  const json = JSON.stringify({ schemaVersion: SCHEMA_VERSION, revision, data });
   await storage.setItem(key, json);
   await storage.setItem(getBackupKey(key), json);
 }
 
-/** Reads `key`, or its backup when `key` is unusable. `missing` means that neither key exists. */
+/** Reads the newest valid copy of `key`. `missing` means that neither copy exists. */
 export async function readDocument<Data>(
   storage: KeyValueStorage,
   key: string,
-  schema: z.ZodType<Data>,
+  format: DocumentFormat<Data>,
 ): Promise<ReadResult<Data>> {
-  const primary = await readCopy(storage, key, schema);
-  if (primary.status === 'valid' || primary.status === 'newerVersion') return primary;
-  const backup = await readCopy(storage, getBackupKey(key), schema);
-  return backup.status === 'missing' ? primary : backup;
+  const primary = await readCopy(storage, key, format);
+  if (primary.status === 'newerVersion') return primary;
+  if (primary.status === 'valid' && primary.repairCount === 0) return primary;
+
+  const backup = await readCopy(storage, getBackupKey(key), format);
+  if (backup.status === 'newerVersion') return backup;
+  if (backup.status !== 'valid') {
+    const isPrimaryDecisive = primary.status === 'valid' || primary.status === 'readFailed';
+    return isPrimaryDecisive || backup.status === 'missing' ? primary : backup;
+  }
+
+  const recoveredBackup = { ...backup, isRecovered: true };
+  if (primary.status === 'readFailed') return { ...primary, backup: recoveredBackup };
+  if (primary.status !== 'valid') return recoveredBackup;
+  const isBackupBetter =
+    backup.revision >= primary.revision && backup.repairCount < primary.repairCount;
+  return isBackupBetter ? backup : primary;
 }
 
 /** Copies the raw values of `key` and its backup to keys that end in `suffix`. */
@@ -56,15 +91,30 @@ export async function copyRawDocument(
 async function readCopy<Data>(
   storage: KeyValueStorage,
   key: string,
-  schema: z.ZodType<Data>,
+  format: DocumentFormat<Data>,
 ): Promise<ReadResult<Data>> {
   try {
     const json = await storage.getItem(key);
     if (json === null) return { status: 'missing' };
-    const envelope = envelopeSchema.parse(JSON.parse(json));
-    if (envelope.schemaVersion > SCHEMA_VERSION) return { status: 'newerVersion' };
-    return { status: 'valid', data: schema.parse(envelope.data) };
+    return decodeCopy(json, format, await storage.getAllKeys());
   } catch (cause) {
-    return { status: 'unreadable', cause };
+    return { status: 'readFailed', cause };
+  }
+}
+
+function decodeCopy<Data>(
+  json: string,
+  format: DocumentFormat<Data>,
+  storedKeys: readonly string[],
+): ReadResult<Data> {
+  try {
+    const { schemaVersion, revision, data } = v.parse(envelopeSchema, JSON.parse(json));
+    if (schemaVersion > SCHEMA_VERSION) return { status: 'newerVersion' };
+    const parsed = format.parseData(
+      migrateDocument(format.kind, data, schemaVersion, { storedKeys }),
+    );
+    return { status: 'valid', ...parsed, revision, isRecovered: parsed.repairCount > 0 };
+  } catch (cause) {
+    return { status: 'invalid', cause };
   }
 }

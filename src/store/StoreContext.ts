@@ -1,8 +1,9 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 
+import type { AppActions } from './actions/createActions';
 import type { AppState } from './appState';
-import type { AppActions, AppStore } from './createAppStore';
+import type { AppStore } from './createAppStore';
 
 export const StoreContext = createContext<AppStore | null>(null);
 

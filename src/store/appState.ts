@@ -1,29 +1,72 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { createInitialData } from '../domain/initialData';
 import type { AppData, PickedItems } from '../domain/records';
+import type { SpendChoice } from '../domain/wallet/wallet';
+import type { DeviceLocale } from '../services/operatingSystem';
 import type { PermissionStatus } from '../services/permission';
 import type { ShieldRoute } from '../services/screenTime';
-import type { DeviceLocale } from '../services/system';
+import type { StoreServices } from '../services/services';
 
-type LoadStatus = 'loading' | 'ready' | 'unreadable' | 'newerVersion';
+/** `unreadable` data is invalid or gone. After `readFailed`, it may be intact. */
+export type LoadFailure = 'unreadable' | 'readFailed' | 'newerVersion';
 
 /** A request from outside the app, which the navigator has not handled yet. */
 type RouteRequest = ShieldRoute | 'reminder';
 
-export interface AppState {
-  loadStatus: LoadStatus;
-  /** The stored records. Until `loadStatus` is `ready` these are defaults, which are never written. */
+/** The state that only the database changes. */
+interface DatabaseState {
+  loadStatus: 'loading' | 'ready' | LoadFailure;
+  /** The records. Until `loadStatus` is `ready` these are defaults, which are never written. */
   data: AppData;
+  /** What a new process would load; null until the first write of new data. */
+  savedData: AppData | null;
   /** True from a failed write until a retry succeeds. */
-  hasUnsavedChanges: boolean;
+  hasSaveError: boolean;
+  /** True when `loadStatus` is `readFailed` and the backup copy can be loaded instead. */
+  hasReadableBackup: boolean;
+}
+
+/** The state that is not stored. */
+export interface SessionState {
   /** True when the native journal could not be read, so the wallet may be stale. */
   hasJournalError: boolean;
   /** True when the lock could not be sent to the native layer, so it may not be applied. */
   hasLockError: boolean;
+  hasReminderError: boolean;
+  hasStepReadError: boolean;
   hasUnexpectedError: boolean;
   /** A choice above the free limit. It is applied when the user gets Pro. */
   pendingItems: PickedItems | null;
+  /** A confirmed spend that Screen Time has not answered yet. */
+  pendingSpend: SpendChoice | null;
   routeRequest: RouteRequest | null;
   /** Null until the first check has finished. */
   stepsPermission: PermissionStatus | null;
   notificationPermission: PermissionStatus;
   deviceLocale: DeviceLocale;
+}
+
+export type AppState = DatabaseState & SessionState;
+export type StateStore = StoreApi<AppState>;
+
+export function createStateStore({ clock, operatingSystem }: StoreServices): StateStore {
+  return createStore<AppState>(() => ({
+    loadStatus: 'loading',
+    data: createInitialData(operatingSystem.createId(), clock.getCurrentTime()),
+    savedData: null,
+    hasSaveError: false,
+    hasReadableBackup: false,
+    hasJournalError: false,
+    hasLockError: false,
+    hasReminderError: false,
+    hasStepReadError: false,
+    hasUnexpectedError: false,
+    pendingItems: null,
+    pendingSpend: null,
+    routeRequest: null,
+    stepsPermission: null,
+    notificationPermission: 'notDetermined',
+    deviceLocale: operatingSystem.getLocale(),
+  }));
 }

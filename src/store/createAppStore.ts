@@ -1,30 +1,37 @@
-import type { StoreApi } from 'zustand/vanilla';
-
+import { addCallTimeouts } from '../services/callTimeouts';
+import type { Unsubscribe } from '../services/operatingSystem';
 import type { StoreServices } from '../services/services';
-import type { Unsubscribe } from '../services/system';
-import { createFeatureActions, type FeatureActions } from './actions/featureActions';
-import { createLaunchActions } from './actions/launchActions';
-import type { AppState } from './appState';
-import { createRuntime } from './runtime';
+import { createActions, type AppActions } from './actions/createActions';
+import { createStateStore, type StateStore } from './appState';
+import { createDatabase } from './database/createDatabase';
+import { createLockSync } from './sync/lockSync';
+import { createReminderSync } from './sync/reminderSync';
 import { connectSystemEvents } from './systemEvents';
 
-export type AppActions = FeatureActions & ReturnType<typeof createLaunchActions>;
-
-export interface AppStore extends Omit<StoreApi<AppState>, 'setState'> {
+export interface AppStore extends Omit<StateStore, 'setState'> {
   actions: AppActions;
   /** Loads the data and follows the system's events until the returned function is called. */
   connectSystemEvents(): Unsubscribe;
 }
 
-export function createAppStore(services: StoreServices): AppStore {
-  const runtime = createRuntime(services);
-  const featureActions = createFeatureActions(runtime);
-  const actions = { ...featureActions, ...createLaunchActions(runtime, featureActions) };
+export function createAppStore(givenServices: StoreServices): AppStore {
+  const services = addCallTimeouts(givenServices);
+  const stateStore = createStateStore(services);
+  const database = createDatabase(stateStore, services);
+  const actions = createActions({
+    services,
+    getState: stateStore.getState,
+    setSessionState: (changes) => stateStore.setState(changes),
+    runTransaction: database.runTransaction,
+    database,
+    lock: createLockSync(stateStore, services, database),
+    reminder: createReminderSync(stateStore, services),
+  });
   return {
-    getState: runtime.getState,
-    getInitialState: runtime.getInitialState,
-    subscribe: runtime.subscribe,
+    getState: stateStore.getState,
+    getInitialState: stateStore.getInitialState,
+    subscribe: stateStore.subscribe,
     actions,
-    connectSystemEvents: () => connectSystemEvents(runtime, actions),
+    connectSystemEvents: () => connectSystemEvents(stateStore, services, actions),
   };
 }

@@ -1,48 +1,64 @@
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 
-import type { CancelTimer, Unsubscribe } from '../services/system';
-import type { AppState } from './appState';
-import type { AppActions } from './createAppStore';
-import type { Runtime } from './runtime';
+import type { CancelTimer, Unsubscribe } from '../services/operatingSystem';
+import type { StoreServices } from '../services/services';
+import type { AppActions } from './actions/createActions';
+import type { AppState, StateStore } from './appState';
+import { subscribeToInputs } from './sync/subscribeToInputs';
 
 const RETRY_DELAY_MS = 5_000;
 /** Keeps a deadline that has just passed from causing a busy loop. */
 const MIN_RECONCILE_DELAY_MS = 250;
 
+function selectNeedsRetry(state: AppState): boolean {
+  return state.hasSaveError || state.hasJournalError || state.hasLockError;
+}
+
 function getReconcileDelayMs(state: AppState, now: Date): number | null {
   const { unlockEndsAt } = state.data.wallet;
-  if (state.hasUnsavedChanges || state.hasJournalError || state.hasLockError) return RETRY_DELAY_MS;
+  if (selectNeedsRetry(state)) return RETRY_DELAY_MS;
   if (unlockEndsAt === null) return null;
   return Math.max(MIN_RECONCILE_DELAY_MS, Date.parse(unlockEndsAt) - now.getTime());
 }
 
 /** Reconciles at the end of the unlock window, and repeatedly after a failed write or native call. */
-export function startReconcileTimer(runtime: Runtime, actions: AppActions): Unsubscribe {
-  const { clock } = runtime.services;
+export function startReconcileTimer(
+  stateStore: StateStore,
+  { clock }: StoreServices,
+  actions: AppActions,
+): Unsubscribe {
   let cancelTimer: CancelTimer | undefined;
+  let isRunning = true;
 
   function restartTimer(): void {
     cancelTimer?.();
-    const delayMs = getReconcileDelayMs(runtime.getState(), clock.getCurrentTime());
-    if (delayMs === null) return;
-    cancelTimer = clock.startTimer(
-      () => actions.reconcileLock().catch(actions.reportError),
-      delayMs,
-    );
+    const delayMs = getReconcileDelayMs(stateStore.getState(), clock.getCurrentTime());
+    if (!isRunning || delayMs === null) return;
+    cancelTimer = clock.startTimer(() => {
+      void actions.reconcileLock().catch(actions.reportError).finally(restartTimer);
+    }, delayMs);
   }
 
   restartTimer();
-  const unsubscribe = runtime.subscribe(restartTimer);
+  // A running timer is monotonic. Other changes leave it alone, so a wrong date cannot lengthen it.
+  const unsubscribe = subscribeToInputs(
+    stateStore,
+    (state) => [state.data.wallet.unlockEndsAt, selectNeedsRetry(state)],
+    restartTimer,
+  );
   return () => {
+    isRunning = false;
     unsubscribe();
     cancelTimer?.();
   };
 }
 
 /** Refreshes the app at each local midnight, when the step day changes. */
-export function startMidnightTimer(runtime: Runtime, actions: AppActions): Unsubscribe {
-  const { clock, lifecycle } = runtime.services;
+export function startMidnightTimer(
+  { clock, lifecycle }: StoreServices,
+  actions: AppActions,
+): Unsubscribe {
   let cancelTimer: CancelTimer | undefined;
 
   function restartTimer(): void {

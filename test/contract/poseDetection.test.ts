@@ -1,5 +1,5 @@
 import moduleConfig from '../../modules/pose-detection/expo-module.config.json';
-import { JOINT_NAMES } from '../../src/domain/pose';
+import { JOINT_NAMES } from '../../src/domain/workout/pose';
 import poseFrame from '../fixtures/poseFrame.json';
 import { findAll, getPropertyNames, readSource } from './sourceFiles';
 

@@ -1,3 +1,4 @@
+import clock from '../fixtures/screen-time/clock.json';
 import endingNotice from '../fixtures/screen-time/ending-notice.json';
 import handOff from '../fixtures/screen-time/hand-off.json';
 import selection from '../fixtures/screen-time/selection.json';
@@ -5,7 +6,7 @@ import shield from '../fixtures/screen-time/shield.json';
 import spending from '../fixtures/screen-time/spending.json';
 import { runScenario, type Scenario } from '../screenTime/scenario';
 
-const FIXTURES = { spending, endingNotice, selection, shield, handOff };
+const FIXTURES = { spending, clock, endingNotice, selection, shield, handOff };
 
 describe.each(Object.entries(FIXTURES))('scenarios shared with Swift: %s', (_name, scenarios) => {
   it.each(scenarios as Scenario[])('$title', async (scenario) => {

@@ -1,5 +1,7 @@
 import * as fc from 'fast-check';
 
+import { CALL_TIMEOUT_MS } from '../../src/services/callTimeouts';
+import { APP_DATA_KEY } from '../../src/storage/appDataStorage';
 import { launchStoreOnDevice } from '../launchStore';
 
 const MINUTE_MS = 60_000;
@@ -11,11 +13,17 @@ const durationMs = fc.oneof(
   { weight: 1, arbitrary: fc.integer({ min: 1, max: 40 * DAY_MS }) },
 );
 
+async function restartApp(model) {
+  model.app.killApp();
+  model.app.device.lifecycle.setState('active');
+  model.app = await launchStoreOnDevice(model.app.device);
+}
+
 /**
  * Each command has an argument generator and an effect on the model, which holds the running `app`
  * and an independent record of what the user did.
  */
-const COMMANDS = {
+const USER_COMMANDS = {
   earnReps: [
     fc.integer({ min: 1, max: 12 }),
     async (model, repCount) => {
@@ -86,21 +94,63 @@ const COMMANDS = {
     fc.constantFrom('background', 'active'),
     ({ app }, state) => app.device.lifecycle.setState(state),
   ],
-  restartApp: [
+  restartApp: [fc.constant(null), restartApp],
+  rebootPhone: [
     fc.constant(null),
-    async (model) => {
-      model.app.killApp();
-      model.app.device.lifecycle.setState('active');
-      model.app = await launchStoreOnDevice(model.app.device);
+    (model) => {
+      model.app.device.clock.reboot();
+      return restartApp(model);
     },
   ],
 };
 
-export const commandArbitrary = fc.oneof(
-  ...Object.entries(COMMANDS).map(([name, [argument]]) =>
-    fc.record({ name: fc.constant(name), argument }),
-  ),
-);
+const FAULT_COMMANDS = {
+  /** One of the calls that the app has made hangs during a command, and then answers again. */
+  hangCall: [
+    fc.tuple(fc.nat(), createCommandArbitrary(USER_COMMANDS)),
+    async (model, [callIndex, command]) => {
+      const { nativeCalls } = model.app.device;
+      const callNames = [...new Set(nativeCalls.history)].sort();
+      const callName = callNames[callIndex % callNames.length];
+      nativeCalls.setFault(callName, 'hang');
+      let isSettled = false;
+      const run = runCommand(model, command)
+        .catch(rethrowUnlessTimeout)
+        .finally(() => (isSettled = true));
+      while (!isSettled) await jest.advanceTimersByTimeAsync(CALL_TIMEOUT_MS);
+      await run;
+      nativeCalls.setFault(callName, undefined);
+      await jest.advanceTimersByTimeAsync(2 * CALL_TIMEOUT_MS);
+      await model.app.actions.refreshApp();
+    },
+  ],
+  /** The user taps Retry after the read error. */
+  failReadAtLaunch: [
+    fc.subarray([`${APP_DATA_KEY}.backup`]),
+    async (model, backupKeys) => {
+      model.app.device.storage.failNextRead(APP_DATA_KEY, ...backupKeys);
+      await restartApp(model);
+      await model.app.actions.refreshApp();
+    },
+  ],
+};
+
+function rethrowUnlessTimeout(error) {
+  if (error.name !== 'CallTimeoutError') throw error;
+}
+
+function createCommandArbitrary(commands) {
+  return fc.oneof(
+    ...Object.entries(commands).map(([name, [argument]]) =>
+      fc.record({ name: fc.constant(name), argument }),
+    ),
+  );
+}
+
+const COMMANDS = { ...USER_COMMANDS, ...FAULT_COMMANDS };
+
+export const userCommandArbitrary = createCommandArbitrary(USER_COMMANDS);
+export const commandArbitrary = createCommandArbitrary(COMMANDS);
 
 export async function runCommand(model, { name, argument }) {
   const [, applyEffect] = COMMANDS[name];

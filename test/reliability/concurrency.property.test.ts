@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
 import { createFakeDevice } from '../../dev/createFakeDevice';
-import { calculateClaimableReward } from '../../src/domain/stepCredits';
+import { calculateClaimableReward } from '../../src/domain/steps/stepCredits';
+import { interceptCalls } from '../../src/services/interceptCalls';
 import { createAppStore } from '../../src/store/createAppStore';
 import { launchStoreOnDevice } from '../launchStore';
-import { interceptNativeCalls } from './interceptNativeCalls';
 import { PROPERTY_PARAMETERS } from './propertyParameters';
 
 const INITIAL_BALANCE_MINUTES = 15;
@@ -36,7 +36,10 @@ async function runConcurrently(scheduler, operationNames) {
   });
   device.clock.setTime(new Date('2027-03-01T10:00:00Z'));
   const { actions } = createAppStore(
-    interceptNativeCalls(device, (runCall, callName) => scheduler.schedule(runCall(), callName)),
+    interceptCalls(device, (runCall, _, methodName) => {
+      const result = runCall();
+      return result instanceof Promise ? scheduler.schedule(result, methodName) : result;
+    }),
   );
   await scheduler.waitFor(actions.refreshSteps());
 
@@ -44,6 +47,7 @@ async function runConcurrently(scheduler, operationNames) {
     scheduler.schedule(Promise.resolve(), name).then(() => OPERATIONS[name]({ actions, device })),
   );
   await scheduler.waitFor(Promise.all(operations));
+  await scheduler.waitIdle();
   device.billing.store.setState({ outcome: 'offline' });
   return launchStoreOnDevice(device);
 }
@@ -78,6 +82,6 @@ it('logs no error other than a rejected unlock', () =>
   checkInvariant(({ device }) => {
     // The native layer rejects a deadline that a simultaneous Shield spend has already set.
     expect(
-      device.system.loggedErrors.filter(({ operationName }) => operationName !== 'unlock'),
+      device.operatingSystem.loggedErrors.filter(({ operationName }) => operationName !== 'unlock'),
     ).toEqual([]);
   }));

@@ -195,11 +195,15 @@ export const FAULT_CASES = [
   },
   {
     name: 'archiving',
-    prepareState: ({ actions, device }) => {
+    async prepareState({ actions, device }) {
+      for (let index = 0; index < 110; index++) {
+        await actions.recordRep('pushup', 'partial');
+        await actions.finishWorkout();
+      }
       device.clock.setTime(new Date('2027-03-01T10:00:00Z'));
-      return actions.refreshSteps();
     },
     runAction: ({ actions }) => actions.archiveHistory(),
-    after: {},
+    before: { balance: 70, entryCount: 111 },
+    after: { balance: 70, entryCount: 111 },
   },
 ];

@@ -1,9 +1,10 @@
 import { createFakeDevice } from '../../dev/createFakeDevice';
-import { calculateClaimableReward } from '../../src/domain/stepCredits';
+import { calculateClaimableReward } from '../../src/domain/steps/stepCredits';
+import { CALL_TIMEOUT_MS } from '../../src/services/callTimeouts';
 import { APP_DATA_KEY } from '../../src/storage/appDataStorage';
 import { launchStoreOnDevice } from '../launchStore';
 import { FAULT_CASES, INITIAL_STATE } from './faultCases';
-import { createFaultInjector } from './injectFault';
+import { createFaultInjector } from './faultInjector';
 import { readFullLedger } from './readFullLedger';
 
 async function observeState(app) {
@@ -27,37 +28,45 @@ async function observeState(app) {
   };
 }
 
-async function runWithFault(
-  { setup, prepareState, runAction, waitMinutes = 0 },
-  faultKind,
-  callIndex,
-) {
+/** Without `fault`, the run only records the action's native calls. */
+async function runWithFault({ setup, prepareState, runAction, waitMinutes = 0 }, fault?) {
+  jest.clearAllTimers();
   const device = await createFakeDevice({ balanceMinutes: 15, todayStepCount: 2_400, ...setup });
-  const { faultyDevice, armFault, wasFaultReached } = createFaultInjector(device);
+  const { faultyDevice, startRecording, callNames } = createFaultInjector(device);
   const app = await launchStoreOnDevice(faultyDevice);
   await prepareState?.(app);
-
-  armFault(faultKind, callIndex);
-  runAction(app).catch(app.actions.reportError);
   await jest.advanceTimersByTimeAsync(0);
+
+  startRecording(fault);
+  runAction(app).catch(app.actions.reportError);
+  await jest.advanceTimersByTimeAsync(fault?.kind === 'hang' ? CALL_TIMEOUT_MS : 0);
   app.killApp();
   device.clock.advanceTime(waitMinutes * 60_000);
 
-  return { restartedApp: await launchStoreOnDevice(device), hasFaulted: wasFaultReached() };
+  return { restartedApp: await launchStoreOnDevice(device), callNames };
 }
 
-/** Returns the restarted app after a fault at each call. The last one ran without a fault. */
-async function runWithEachFault(testCase, faultKind) {
-  const results = [];
-  do {
-    results.push(await runWithFault(testCase, faultKind, results.length));
-  } while (results.at(-1).hasFaulted);
+/** Observes the restarted app after a fault at each call. The last one ran without a fault. */
+async function runWithEachFault(testCase, kind, observeApp) {
+  const { restartedApp, callNames } = await runWithFault(testCase);
+  expect(callNames.length).toBeGreaterThan(1);
 
-  expect(results.length).toBeGreaterThan(2);
-  return results.map((result) => result.restartedApp);
+  const faultlessObservation = await observeApp(restartedApp);
+
+  const observations = [];
+  for (const [callIndex, callName] of callNames.entries()) {
+    const run = await runWithFault(testCase, {
+      kind,
+      callIndex,
+      callName,
+      asyncCallNames: callNames,
+    });
+    observations.push(await observeApp(run.restartedApp));
+  }
+  return [...observations, faultlessObservation];
 }
 
-describe.each(['stop', 'failure'])(
+describe.each(['stop', 'failure', 'hang'])(
   'with a %s at each storage write and native call',
   (faultKind) => {
     it.each(FAULT_CASES)('$name leaves a committed state', async (testCase) => {
@@ -67,9 +76,8 @@ describe.each(['stop', 'failure'])(
         ...changes,
       }));
 
-      const apps = await runWithEachFault(testCase, faultKind);
+      const states = await runWithEachFault(testCase, faultKind, observeState);
 
-      const states = await Promise.all(apps.map(observeState));
       for (const state of states) expect(allowedStates).toContainEqual(state);
       expect(states.at(-1)).toEqual(allowedStates.at(-1));
     });
@@ -82,8 +90,9 @@ describe.each(['stop', 'failure'])(
         runAction: ({ actions }) => actions.replaceUnreadableData(),
       };
 
-      for (const { device } of await runWithEachFault(testCase, faultKind)) {
-        expect([...device.storage.items.values()]).toContain(invalidJson);
+      const readValues = ({ device }) => [...device.storage.items.values()];
+      for (const values of await runWithEachFault(testCase, faultKind, readValues)) {
+        expect(values).toContain(invalidJson);
       }
     });
   },

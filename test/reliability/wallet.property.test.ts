@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
-import { sumMinutes } from '../../src/domain/minutes';
-import { calculateClaimableReward } from '../../src/domain/stepCredits';
+import { calculateClaimableReward } from '../../src/domain/steps/stepCredits';
+import { sumMinutes } from '../../src/domain/wallet/minutes';
 import { readAppData } from '../../src/storage/appDataStorage';
 import { launchStore } from '../launchStore';
-import { commandArbitrary, runCommand } from './commands';
+import { commandArbitrary, runCommand, userCommandArbitrary } from './commands';
 import { PROPERTY_PARAMETERS } from './propertyParameters';
 import { readFullLedger } from './readFullLedger';
 
@@ -12,8 +12,8 @@ import { readFullLedger } from './readFullLedger';
 const START_TIMES = ['2027-01-09T10:00:00Z', '2027-11-07T05:50:00Z'];
 
 /** Runs random command sequences and calls `assertInvariant` after each batch of 1 to 4 commands. */
-function checkInvariant(assertInvariant) {
-  const batch = fc.array(commandArbitrary, { minLength: 1, maxLength: 4 });
+function checkInvariant(assertInvariant, command = commandArbitrary) {
+  const batch = fc.array(command, { minLength: 1, maxLength: 4 });
   const batches = fc.array(batch, { maxLength: 30, size: 'max' });
 
   const property = fc.asyncProperty(
@@ -30,7 +30,7 @@ function checkInvariant(assertInvariant) {
       const model = { app, repMinutes: 0, stepCount: 0, resetCount: 0 };
       for (const commands of commandBatches) {
         const previousData = model.app.getData();
-        for (const command of commands) await runCommand(model, command);
+        for (const nextCommand of commands) await runCommand(model, nextCommand);
         await assertInvariant({ ...model, previousData });
       }
     },
@@ -82,20 +82,28 @@ it('never loses a recorded thousand steps', () =>
 
 it('stores only data that loads unchanged', () =>
   checkInvariant(async ({ app }) => {
-    expect(await readAppData(app.device.storage)).toEqual({ status: 'valid', data: app.getData() });
+    expect(await readAppData(app.device.storage, new Date())).toMatchObject({
+      repairCount: 0,
+      status: 'valid',
+      data: app.getData(),
+    });
   }));
 
 it('never overlaps two step days', () =>
   checkInvariant(({ app }) => {
-    const boundaries = app.getData().stepDays.flatMap((day) => [day.startsAt, day.endsAt]);
+    const boundaries = app
+      .getData()
+      .stepDays.toSorted((first, second) => first.date.localeCompare(second.date))
+      .flatMap((day) => [day.startsAt, day.endsAt]);
     expect(boundaries).toEqual([...boundaries].sort());
   }));
 
 it('never refunds more than was spent since the previous refund', () =>
   checkInvariant(async ({ app }) => {
-    // Event ids are sequential, which timestamps are not after a clock change.
-    const ledger = (await readFullLedger(app)).toSorted((first, second) =>
-      first.id.localeCompare(second.id, 'en', { numeric: true }),
+    // Event ids end in a sequence number. Timestamps are out of order after a clock change.
+    const getSequence = (entry) => Number(entry.id.split('-').at(-1));
+    const ledger = (await readFullLedger(app)).toSorted(
+      (first, second) => getSequence(first) - getSequence(second),
     );
     let refundableMinutes = 0;
     for (const { kind, minutes } of ledger) {
@@ -118,7 +126,7 @@ it('leaves apps open after a reconcile only during a paid window', () =>
     expect(elapsedMs).toBeLessThan(unlockStartedWith * 60_000);
   }));
 
-it('logs no error', () =>
+it('logs no error without a fault', () =>
   checkInvariant(({ app }) => {
-    expect(app.device.system.loggedErrors).toEqual([]);
-  }));
+    expect(app.device.operatingSystem.loggedErrors).toEqual([]);
+  }, userCommandArbitrary));

@@ -1,9 +1,12 @@
 import { fromUnixTime } from 'date-fns';
 
-import { SNAPSHOT } from './messages';
 import { createFakeClock, type FakeClock } from '../../dev/clock.fake';
 import { createPickedItems } from '../../dev/sampleItems';
-import { createFakeScreenTime, type FakeScreenTime } from '../screenTime.fake';
+import {
+  createSimulatedScreenTime,
+  type SimulatedScreenTime,
+} from '../../dev/screenTime/simulatedScreenTime';
+import { SNAPSHOT } from './messages';
 
 type Action =
   | { action: 'applyLock'; itemCount: number; itemIndexes?: number[] }
@@ -17,7 +20,7 @@ type Action =
   | { action: 'waitUntil' | 'setClock'; seconds: number }
   | { action: 'clearLock' | 'relock' | 'reconcileLock' | 'consumeRouteRequest' }
   | { action: 'getShieldContent' | 'pressPrimaryButton' | 'pressSecondaryButton' }
-  | { action: 'stopMonitor' | 'breakScheduling' | 'disableHandOff' };
+  | { action: 'stopMonitor' | 'breakScheduling' | 'disableHandOff' | 'postHandOffs' | 'reboot' };
 
 /**
  * A sequence of steps that ScenarioTests.swift also runs. `seconds` is an epoch time, and
@@ -34,7 +37,7 @@ export interface Scenario {
  */
 export async function runScenario({ steps }: Scenario): Promise<object[]> {
   const clock = createFakeClock(fromUnixTime(1000));
-  const screenTime = createFakeScreenTime(clock);
+  const screenTime = createSimulatedScreenTime(clock);
   await screenTime.requestAuthorization();
   await performAction(screenTime, clock, { action: 'applyLock', itemCount: 1 });
   await screenTime.setShieldSnapshot(SNAPSHOT);
@@ -47,18 +50,21 @@ export async function runScenario({ steps }: Scenario): Promise<object[]> {
   return observations;
 }
 
-function observeState(screenTime: FakeScreenTime) {
-  const { shieldedItemIds, events, endingNoticeAtSeconds } = screenTime.store.getState();
+function observeState(screenTime: SimulatedScreenTime) {
+  const { shieldedItemIds, events, endingNoticeAtSeconds, unlockWindow } =
+    screenTime.store.getState();
   return {
     shieldedItemCount: shieldedItemIds.length,
     eventKinds: events.map((event) => event.kind),
+    remainingSeconds: events.at(-1)?.remainingSeconds ?? null,
+    windowEndSeconds: unlockWindow?.endsAtSeconds ?? null,
     endingNoticeAtSeconds,
     title: screenTime.getShieldContent().title,
   };
 }
 
 async function performAction(
-  screenTime: FakeScreenTime,
+  screenTime: SimulatedScreenTime,
   clock: FakeClock,
   step: Action,
 ): Promise<unknown> {
@@ -97,6 +103,10 @@ async function performAction(
     case 'breakScheduling':
       return screenTime.store.setState({ isSchedulingBroken: true });
     case 'disableHandOff':
-      return screenTime.store.setState({ canHandOff: false });
+      return screenTime.store.setState({ handOff: 'manual' });
+    case 'postHandOffs':
+      return screenTime.store.setState({ handOff: 'notification' });
+    case 'reboot':
+      return clock.reboot();
   }
 }

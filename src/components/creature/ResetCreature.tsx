@@ -1,8 +1,8 @@
 import { memo, useState } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
 
+import type { ResetMove } from '../../domain/dailyReset/resetMoves';
 import type { CreatureForm } from '../../domain/records';
-import type { ResetMove } from '../../domain/resetMoves';
 import { CreatureFrame, type CreatureImageProps } from './CreatureFrame';
 import {
   APPEARANCES,

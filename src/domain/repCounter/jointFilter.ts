@@ -1,4 +1,4 @@
-import { JOINT_NAMES, type Joint, type JointName, type PoseFrame } from '../pose';
+import { JOINT_NAMES, type Joint, type JointName, type PoseFrame } from '../workout/pose';
 import type { Point } from './geometry';
 
 /** The visible joints of one person, in pixels, so that angles are not distorted. */

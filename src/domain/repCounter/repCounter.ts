@@ -1,5 +1,5 @@
-import type { PoseFrame } from '../pose';
 import type { Exercise, RepGrade } from '../records';
+import type { PoseFrame } from '../workout/pose';
 import { createJointFilter } from './jointFilter';
 import { measureLimbs } from './limbSample';
 import { getTrackingStatus, type TrackingStatus } from './posture';

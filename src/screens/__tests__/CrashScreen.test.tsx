@@ -4,14 +4,13 @@ import { pressButton, renderApp } from '../../../test/renderApp';
 
 it('returns to Home with the balance after a rendering error', async () => {
   const { device } = await renderApp({ balanceMinutes: 15 });
-  Object.defineProperty(device.system, 'appVersion', {
-    get() {
-      throw new Error('Simulated rendering error');
-    },
-  });
-  // React reports the caught error on the console.
   const consoleError = jest.mocked(console.error).mockImplementation(() => {});
+  const getCurrentTime = jest.spyOn(device.clock, 'getCurrentTime').mockImplementation(() => {
+    throw new Error('Simulated rendering error');
+  });
   await pressButton('Settings');
+  getCurrentTime.mockRestore();
+  // React reports the caught error on the console.
   consoleError.mockClear();
 
   await pressButton('Try again');

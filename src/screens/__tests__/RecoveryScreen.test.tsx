@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, renderApp, simulateEvent } from '../../../test/renderApp';
+import { createFakeDevice } from '../../../dev/createFakeDevice';
+import { pressButton, renderApp, renderAppOnDevice, simulateEvent } from '../../../test/renderApp';
+import { APP_DATA_KEY } from '../../storage/appDataStorage';
 
 it('hides the splash screen when the data is unreadable', async () => {
   const { device } = await renderApp({ storedData: 'invalid' });
 
-  expect(device.system.store.getState().isSplashVisible).toBe(false);
+  expect(device.operatingSystem.store.getState().isSplashVisible).toBe(false);
 });
 
 it('begins onboarding after a confirmed Start over', async () => {
@@ -31,4 +33,33 @@ it('offers no Start over for data of a newer version', async () => {
 
   expect(screen.getByText('Update Lumova')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Start over' })).toBeNull();
+});
+
+it('says that a Retry did not work', async () => {
+  await renderApp({ storedData: 'invalid' });
+
+  await pressButton('Retry');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Last tried at 10:00.AM/);
+});
+
+it('names storage when Start over fails on a full disk', async () => {
+  const { device } = await renderApp({ storedData: 'invalid' });
+  device.storage.store.setState({ isFull: true });
+
+  await pressButton('Start over');
+  await simulateEvent(() => device.alerts.answerConfirmation(true));
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/did not start over. Free up some storage/);
+});
+
+it('opens Home from the spare copy after a read error', async () => {
+  const device = await createFakeDevice({ balanceMinutes: 15 });
+  device.storage.failNextRead(APP_DATA_KEY);
+  await renderAppOnDevice(device);
+
+  await pressButton('Use the spare copy');
+  await simulateEvent(() => device.alerts.answerConfirmation(true));
+
+  expect(screen.getByLabelText('Your minutes: 15 min')).toBeOnTheScreen();
 });

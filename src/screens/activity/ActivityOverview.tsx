@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { calculateLifetimeTotals } from '../../domain/historyTotals';
-import { summarizeWeek } from '../../domain/weekSummary';
+import { calculateLifetimeTotals } from '../../domain/history/historyTotals';
+import { summarizeWeek } from '../../domain/history/weekSummary';
 import { useAppState } from '../../store/StoreContext';
 import { spacing } from '../../theme/layout';
 import { EmptyActivityCard } from './EmptyActivityCard';

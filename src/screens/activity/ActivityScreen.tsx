@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { SectionList, StyleSheet, type SectionListRenderItemInfo } from 'react-native';
 
-import { groupLedgerByDay, type LedgerItem } from '../../domain/ledgerDays';
+import { groupLedgerByDay, type LedgerItem } from '../../domain/history/ledgerDays';
 import { spacing } from '../../theme/layout';
 import { ActivityOverview } from './ActivityOverview';
 import { LedgerDayHeader } from './LedgerDayHeader';
@@ -15,7 +15,7 @@ const LOAD_THRESHOLD = 1;
 
 export function ActivityScreen() {
   const today = useToday();
-  const { history, isLoading, hasReadError, loadOlderEntries, retryRead } = usePagedHistory();
+  const { history, isLoading, failedMonths, loadOlderEntries, retryRead } = usePagedHistory();
   const sections = useMemo(
     () =>
       groupLedgerByDay(history, today).map((day) => ({ key: day.startsAt, data: day.items, day })),
@@ -34,7 +34,7 @@ export function ActivityScreen() {
       stickySectionHeadersEnabled={false}
       ListHeaderComponent={<ActivityOverview today={today} />}
       ListFooterComponent={
-        <LedgerFooter isLoading={isLoading} hasReadError={hasReadError} onRetry={retryRead} />
+        <LedgerFooter isLoading={isLoading} failedMonths={failedMonths} onRetry={retryRead} />
       }
       onEndReached={loadOlderEntries}
       onEndReachedThreshold={LOAD_THRESHOLD}

@@ -1,8 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { EARNING_KINDS, type DayEarnings, type EarningKind } from '../../domain/weekSummary';
-import { useTranslator } from '../../i18n/useTranslator';
+import {
+  EARNING_KINDS,
+  type DayEarnings,
+  type EarningKind,
+} from '../../domain/history/weekSummary';
+import { useTranslator } from '../../hooks/useTranslator';
 import type { Palette } from '../../theme/colors';
 import { corners, spacing } from '../../theme/layout';
 import { BAR_MAX_FONT_SCALE } from '../../theme/typography';

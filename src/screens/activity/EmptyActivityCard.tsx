@@ -4,7 +4,7 @@ import { CurrentCreature } from '../../components/CurrentCreature';
 import { HeroMessage } from '../../components/HeroMessage';
 import { NightCard } from '../../components/NightCard';
 import { PillButton } from '../../components/PillButton';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { useStackNavigation } from '../../navigation/routes';
 import { spacing } from '../../theme/layout';
 

@@ -2,11 +2,11 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { FORM_THRESHOLDS } from '../../domain/creature';
+import { FORM_THRESHOLDS } from '../../domain/creature/creature';
 import type { CreatureForm } from '../../domain/records';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useTranslator } from '../../hooks/useTranslator';
 import { getFormName } from '../../i18n/creatureTexts';
-import { useTranslator } from '../../i18n/useTranslator';
 import { nightPalette } from '../../theme/colors';
 import { corners, spacing } from '../../theme/layout';
 import { FormImage } from './FormImage';

@@ -3,8 +3,8 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ListHeader } from '../../components/ListSection';
-import type { LedgerDay } from '../../domain/ledgerDays';
-import { useTranslator } from '../../i18n/useTranslator';
+import type { LedgerDay } from '../../domain/history/ledgerDays';
+import { useTranslator } from '../../hooks/useTranslator';
 import { spacing } from '../../theme/layout';
 
 interface LedgerDayHeaderProps {

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import type { IconTileProps } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
-import { countCreditedSteps, type LedgerItem } from '../../domain/ledgerDays';
+import { countCreditedSteps, type LedgerItem } from '../../domain/history/ledgerDays';
 import type { LedgerKind } from '../../domain/records';
-import { countReps } from '../../domain/workout';
+import { countReps } from '../../domain/workout/workout';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useTranslator } from '../../hooks/useTranslator';
 import type { Translator } from '../../i18n/translator';
-import { useTranslator } from '../../i18n/useTranslator';
 import { corners } from '../../theme/layout';
 import { usePalette } from '../../theme/usePalette';
 

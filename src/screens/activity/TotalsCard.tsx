@@ -4,14 +4,14 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import type { HistoryTotals } from '../../domain/records';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { spacing } from '../../theme/layout';
 
-const COLUMNS: (keyof HistoryTotals)[][] = [
+const COLUMNS = [
   ['earnedMinutes', 'spentMinutes'],
   ['pushupCount', 'squatCount'],
   ['stepCount', 'completedResetCount'],
-];
+] as const;
 
 interface TotalsCardProps {
   totals: HistoryTotals;
@@ -20,6 +20,8 @@ interface TotalsCardProps {
 export function TotalsCard({ totals }: TotalsCardProps) {
   const { getText, formatNumber } = useTranslator();
   const isLargeText = useIsLargeText();
+  const { pushup: pushupCount = 0, squat: squatCount = 0 } = totals.repCounts;
+  const figures = { ...totals, pushupCount, squatCount };
   return (
     <Card style={styles.card}>
       <AppText role="heading" variant="headline">
@@ -30,7 +32,7 @@ export function TotalsCard({ totals }: TotalsCardProps) {
           <View key={totalKeys[0]} style={styles.column}>
             {totalKeys.map((totalKey) => {
               const label = getText(`activity.totals.${totalKey}`);
-              const value = formatNumber(totals[totalKey]);
+              const value = formatNumber(figures[totalKey]);
               return (
                 <View key={totalKey} accessible aria-label={`${label}: ${value}`}>
                   <AppText variant="smallTitle">{value}</AppText>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { GroupedScreen } from '../../components/GroupedScreen';
-import { exceedsTierLimit, isKeptItemChoicePending } from '../../domain/selection';
+import { exceedsTierLimit, isKeptItemChoicePending } from '../../domain/lock/selection';
 import { useAppState } from '../../store/StoreContext';
 import { ClearSelectionRow } from './ClearSelectionRow';
 import { ItemKindGuide } from './ItemKindGuide';

@@ -1,7 +1,7 @@
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { useServices } from '../../services/ServicesContext';
 import { useActions } from '../../store/StoreContext';
 

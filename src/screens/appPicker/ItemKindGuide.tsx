@@ -1,7 +1,7 @@
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
 import type { Tier } from '../../domain/records';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 
 interface ItemKindGuideProps {
   tier: Tier;

@@ -6,7 +6,7 @@ import { ListSection } from '../../components/ListSection';
 import { PillButton } from '../../components/PillButton';
 import type { LockSelection } from '../../domain/records';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { useStackNavigation } from '../../navigation/routes';
 import { useActions } from '../../store/StoreContext';
 import { spacing } from '../../theme/layout';

@@ -2,10 +2,10 @@ import { useState } from 'react';
 
 import { InlineNotice } from '../../components/InlineNotice';
 import { PillButton } from '../../components/PillButton';
-import { MAX_ITEMS_PER_KIND, type SelectionValidity } from '../../domain/selection';
+import { MAX_ITEMS_PER_KIND, type SelectionValidity } from '../../domain/lock/selection';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useAuthorizationRequest } from '../../hooks/useAuthorizationRequest';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { useStackNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
 import { selectLockStatus } from '../../store/selectors';
@@ -26,7 +26,8 @@ export function PickerCard() {
   const [openPicker] = useAsyncHandler(async () => {
     setRejection(null);
     const result = await pickItems();
-    if (result === 'cancelled') return;
+    // The user can leave the screen while the lock is being applied.
+    if (result === 'cancelled' || !navigation.isFocused()) return;
     if (result === 'valid') {
       haptics.playHaptic('success');
       navigation.popTo('Home');

@@ -1,8 +1,8 @@
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
+import { getLockedItemIndexes } from '../../domain/lock/selection';
 import type { LockSelection, Tier } from '../../domain/records';
-import { getLockedItemIndexes } from '../../domain/selection';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { ItemRow } from './ItemRow';
 
 interface SelectionListProps {

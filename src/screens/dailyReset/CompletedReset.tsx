@@ -2,11 +2,11 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { PillButton } from '../../components/PillButton';
 import { RewardScreen } from '../../components/RewardScreen';
-import { RESET_REWARD } from '../../domain/dailyReset';
-import { RESET_MOVES } from '../../domain/resetMoves';
+import { RESET_REWARD } from '../../domain/dailyReset/dailyReset';
+import { RESET_MOVES } from '../../domain/dailyReset/resetMoves';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useSpeakCue } from '../../hooks/useSpeakCue';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { useServices } from '../../services/ServicesContext';
 import { useAppState } from '../../store/StoreContext';
 

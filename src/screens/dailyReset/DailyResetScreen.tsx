@@ -1,9 +1,10 @@
 import { useState } from 'react';
 
-import { isResetLocked } from '../../domain/dailyReset';
+import { isResetLocked } from '../../domain/dailyReset/dailyReset';
+import type { Stance } from '../../domain/dailyReset/resetMoves';
 import type { ResetRun } from '../../domain/records';
-import type { Stance } from '../../domain/resetMoves';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
+import { useStorageCheck } from '../../hooks/useStorageCheck';
 import type { ScreenProps } from '../../navigation/routes';
 import { useActions, useAppState } from '../../store/StoreContext';
 import { CompletedReset } from './CompletedReset';
@@ -18,6 +19,7 @@ export function DailyResetScreen({ navigation }: ScreenProps<'DailyReset'>) {
   const [run, setRun] = useState<ResetRun | null>(null);
   const [isCredited, setIsCredited] = useState(false);
   const [beginRun] = useAsyncHandler(async () => setRun(await startReset()));
+  useStorageCheck();
 
   if (isCredited) return <CompletedReset onClose={navigation.goBack} />;
   if (run) {

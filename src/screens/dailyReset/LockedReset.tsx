@@ -5,7 +5,7 @@ import { HeroMessage } from '../../components/HeroMessage';
 import { NightScreen } from '../../components/NightScreen';
 import { PillButton } from '../../components/PillButton';
 import { TopBar } from '../../components/TopBar';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { gradients } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import { MoveRing } from './MoveRing';

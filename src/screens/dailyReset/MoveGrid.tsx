@@ -5,9 +5,9 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ResetCreature } from '../../components/creature/ResetCreature';
-import { RESET_MOVES } from '../../domain/resetMoves';
+import { RESET_MOVES } from '../../domain/dailyReset/resetMoves';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { useAppState } from '../../store/StoreContext';
 import { corners, spacing } from '../../theme/layout';
 

@@ -1,9 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
-import { RESET_MOVES } from '../../domain/resetMoves';
-import type { ResetProgress } from '../../domain/resetTimeline';
-import { useTranslator } from '../../i18n/useTranslator';
+import { RESET_MOVES } from '../../domain/dailyReset/resetMoves';
+import type { ResetProgress } from '../../domain/dailyReset/resetTimeline';
+import { useTranslator } from '../../hooks/useTranslator';
 import { gradients, nightPalette } from '../../theme/colors';
 import { sizes, spacing } from '../../theme/layout';
 

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { PressableScale } from '../../components/PressableScale';
-import type { ResetMove } from '../../domain/resetMoves';
-import { useTranslator } from '../../i18n/useTranslator';
+import type { ResetMove } from '../../domain/dailyReset/resetMoves';
+import { useTranslator } from '../../hooks/useTranslator';
 import { fixedColors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { RESET_REWARD } from '../../domain/dailyReset';
-import { useTranslator } from '../../i18n/useTranslator';
+import { RESET_REWARD } from '../../domain/dailyReset/dailyReset';
+import { useTranslator } from '../../hooks/useTranslator';
 import { nightPalette } from '../../theme/colors';
 import { corners, spacing } from '../../theme/layout';
 

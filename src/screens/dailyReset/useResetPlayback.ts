@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { getResetProgress, RESET_DURATION_MS } from '../../domain/dailyReset/resetTimeline';
 import type { ResetRun } from '../../domain/records';
-import { getResetProgress, RESET_DURATION_MS } from '../../domain/resetTimeline';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { useServices } from '../../services/ServicesContext';
 import { useActions } from '../../store/StoreContext';
 import { useActiveDuration } from './useActiveDuration';

@@ -6,7 +6,7 @@ import { InlineNotice } from '../../components/InlineNotice';
 import { MinutesFigure } from '../../components/MinutesFigure';
 import { PillButton } from '../../components/PillButton';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { useStackNavigation } from '../../navigation/routes';
 import type { LockStatus } from '../../store/selectors';
 import { useActions, useAppState } from '../../store/StoreContext';

@@ -1,9 +1,9 @@
 import { PillButton } from '../../components/PillButton';
-import { getOpenWindow } from '../../domain/wallet';
+import { getOpenWindow } from '../../domain/wallet/wallet';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useTranslator } from '../../hooks/useTranslator';
 import { formatCountdown } from '../../i18n/formatters';
-import { useTranslator } from '../../i18n/useTranslator';
 import { useStackNavigation } from '../../navigation/routes';
 import { useActions, useAppState } from '../../store/StoreContext';
 import { usePalette } from '../../theme/usePalette';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { useStackNavigation } from '../../navigation/routes';
 import { useAppState } from '../../store/StoreContext';
 import { fixedColors, nightPalette } from '../../theme/colors';

@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { hasPendingEvolution } from '../../domain/creature';
-import { isKeptItemChoicePending } from '../../domain/selection';
+import { hasPendingEvolution } from '../../domain/creature/creature';
+import { isKeptItemChoicePending } from '../../domain/lock/selection';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectLockStatus } from '../../store/selectors';

@@ -1,5 +1,5 @@
 import { PillButton } from '../../components/PillButton';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { useStackNavigation } from '../../navigation/routes';
 import { usePalette } from '../../theme/usePalette';
 import { StatusCard } from './StatusCard';

@@ -1,7 +1,7 @@
 import { PillButton } from '../../components/PillButton';
-import { STEP_CREDIT_REWARD, STEPS_PER_CREDIT } from '../../domain/stepCredits';
+import { STEP_CREDIT_REWARD, STEPS_PER_CREDIT } from '../../domain/steps/stepCredits';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import type { PermissionStatus } from '../../services/permission';
 import { useServices } from '../../services/ServicesContext';
 import { useActions } from '../../store/StoreContext';
@@ -15,11 +15,11 @@ interface StepPermissionCardProps {
 export function StepPermissionCard({ permission }: StepPermissionCardProps) {
   const { getText } = useTranslator();
   const palette = usePalette();
-  const { system } = useServices();
+  const { operatingSystem } = useServices();
   const { requestStepsPermission } = useActions();
   const canPrompt = permission === 'notDetermined';
   const [enableSteps] = useAsyncHandler(() =>
-    canPrompt ? requestStepsPermission() : system.openSettings(),
+    canPrompt ? requestStepsPermission() : operatingSystem.openSettings(),
   );
 
   const rate = { steps: STEPS_PER_CREDIT, minutes: STEP_CREDIT_REWARD.minutes };

@@ -6,11 +6,11 @@ import {
   calculateClaimableReward,
   STEP_CREDIT_REWARD,
   STEPS_PER_CREDIT,
-} from '../../domain/stepCredits';
-import { isCurrentStepDay } from '../../domain/stepDays';
+} from '../../domain/steps/stepCredits';
+import { isCurrentStepDay } from '../../domain/steps/stepDays';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
+import { useTranslator } from '../../hooks/useTranslator';
 import { useVisibleInterval } from '../../hooks/useVisibleInterval';
-import { useTranslator } from '../../i18n/useTranslator';
 import { useServices } from '../../services/ServicesContext';
 import { useActions, useAppState } from '../../store/StoreContext';
 import { usePalette } from '../../theme/usePalette';
@@ -33,13 +33,15 @@ function StepCountCard() {
   const { getText } = useTranslator();
   const palette = usePalette();
   const { clock, haptics } = useServices();
-  const { refreshSteps, claimSteps, reportError } = useActions();
+  const { refreshTodaySteps, claimSteps, reportError } = useActions();
   const stepDays = useAppState((state) => state.data.stepDays);
+  const hasReadError = useAppState((state) => state.hasStepReadError);
+  const [retryRead, isRetrying] = useAsyncHandler(refreshTodaySteps);
   const [refreshTime, setRefreshTime] = useState(() => clock.getCurrentTime());
 
   useVisibleInterval(() => {
     setRefreshTime(clock.getCurrentTime());
-    refreshSteps().catch(reportError);
+    refreshTodaySteps().catch(reportError);
   }, REFRESH_INTERVAL_MS);
 
   const stepCount = stepDays.find((day) => isCurrentStepDay(day, refreshTime))?.steps ?? 0;
@@ -52,26 +54,41 @@ function StepCountCard() {
     AccessibilityInfo.announceForAccessibility(getText('common.addedMinutes', { minutes }));
   });
 
-  const nextCredit = { steps: STEPS_PER_CREDIT - remainder, minutes: STEP_CREDIT_REWARD.minutes };
+  function getDetail(): string {
+    if (hasReadError) return getText('home.steps.readFailed');
+    if (minutes > 0) return getText('home.steps.claimable', { minutes });
+    const nextCredit = { steps: STEPS_PER_CREDIT - remainder, minutes: STEP_CREDIT_REWARD.minutes };
+    return getText('home.steps.remaining', nextCredit);
+  }
+
+  const claimButton = (
+    <PillButton
+      title={getText('home.steps.claim')}
+      variant="steps"
+      isCompact
+      onPress={handleClaim}
+    />
+  );
+  const retryButton = (
+    <PillButton
+      title={getText('common.retry')}
+      variant="secondary"
+      isCompact
+      isLoading={isRetrying}
+      onPress={retryRead}
+    />
+  );
+
   return (
     <StatusCard
       ring={{ icon: 'footsteps', color: palette.steps, fraction: remainder / STEPS_PER_CREDIT }}
-      title={getText('home.steps.count', { count: stepCount })}
-      detail={
-        minutes > 0
-          ? getText('home.steps.claimable', { minutes })
-          : getText('home.steps.remaining', nextCredit)
+      title={
+        hasReadError && stepCount === 0
+          ? getText('home.steps.readFailedTitle')
+          : getText('home.steps.count', { count: stepCount })
       }
-      button={
-        minutes > 0 && (
-          <PillButton
-            title={getText('home.steps.claim')}
-            variant="steps"
-            isCompact
-            onPress={handleClaim}
-          />
-        )
-      }
+      detail={getDetail()}
+      button={minutes > 0 ? claimButton : hasReadError && retryButton}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { HealthNotice } from '../../components/HealthNotice';
 import { PillButton } from '../../components/PillButton';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { useActions } from '../../store/StoreContext';
 import { OnboardingPage } from './OnboardingPage';
 

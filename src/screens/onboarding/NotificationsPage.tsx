@@ -2,7 +2,7 @@ import { HeroMessage } from '../../components/HeroMessage';
 import { IconTile } from '../../components/IconTile';
 import { PillButton } from '../../components/PillButton';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { useActions } from '../../store/StoreContext';
 import { sizes } from '../../theme/layout';
 import { OnboardingFeatures } from './OnboardingFeatures';

@@ -1,5 +1,5 @@
 import { FeatureList } from '../../components/FeatureList';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 
 const FEATURE_ICONS = {
   lock: { name: 'lock-closed', color: 'violet' },

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { fixedColors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 

@@ -4,7 +4,7 @@ import { IconTile } from '../../components/IconTile';
 import { InlineNotice } from '../../components/InlineNotice';
 import { PillButton } from '../../components/PillButton';
 import { useAuthorizationRequest } from '../../hooks/useAuthorizationRequest';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { sizes } from '../../theme/layout';
 import { OnboardingFeatures } from './OnboardingFeatures';
 import { OnboardingPage } from './OnboardingPage';

@@ -4,8 +4,8 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Creature } from '../../components/creature/Creature';
 import { HeroMessage } from '../../components/HeroMessage';
 import { PillButton } from '../../components/PillButton';
+import { useTranslator } from '../../hooks/useTranslator';
 import { describeCreature } from '../../i18n/creatureTexts';
-import { useTranslator } from '../../i18n/useTranslator';
 import { OnboardingFeatures } from './OnboardingFeatures';
 import { OnboardingPage } from './OnboardingPage';
 

@@ -1,5 +1,5 @@
 import { InlineNotice } from '../../components/InlineNotice';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import type { BillingOutcome } from '../../store/actions/billingActions';
 
 interface BillingNoticeProps {

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { PillButton } from '../../components/PillButton';
-import { normalizeOfferCode } from '../../domain/entitlement';
-import { useTranslator } from '../../i18n/useTranslator';
+import { normalizeOfferCode } from '../../domain/billing/entitlement';
+import { useTranslator } from '../../hooks/useTranslator';
 import type { BillingOutcome } from '../../store/actions/billingActions';
 import { useActions } from '../../store/StoreContext';
 import { spacing } from '../../theme/layout';

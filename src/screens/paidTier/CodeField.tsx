@@ -1,7 +1,7 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { corners, spacing } from '../../theme/layout';
 import { getMaxFontScale, textStyles } from '../../theme/typography';
 import { usePalette } from '../../theme/usePalette';

@@ -1,6 +1,6 @@
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { useServices } from '../../services/ServicesContext';
 import { useAppState } from '../../store/StoreContext';
 

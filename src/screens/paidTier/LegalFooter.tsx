@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { PressableScale } from '../../components/PressableScale';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { useStackNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
 import { sizes, spacing } from '../../theme/layout';
@@ -16,9 +16,9 @@ interface LegalFooterProps {
 
 export function LegalFooter({ renewalTerms }: LegalFooterProps) {
   const { getText } = useTranslator();
-  const { system } = useServices();
+  const { operatingSystem } = useServices();
   const navigation = useStackNavigation();
-  const [openTerms] = useAsyncHandler(() => system.openUrl(STANDARD_EULA_URL));
+  const [openTerms] = useAsyncHandler(() => operatingSystem.openUrl(STANDARD_EULA_URL));
   return (
     <View style={styles.footer}>
       {renewalTerms && (

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { calculateSavingPercent } from '../../domain/pricing';
+import { calculateSavingPercent } from '../../domain/billing/pricing';
 import type { PlanId } from '../../domain/records';
 import type { Plan } from '../../services/billing';
 import { spacing } from '../../theme/layout';

@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { spacing } from '../../theme/layout';
 import { usePalette } from '../../theme/usePalette';
 

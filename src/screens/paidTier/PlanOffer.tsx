@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { PlanId } from '../../domain/records';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { BenefitList } from './BenefitList';
 import { LegalFooter } from './LegalFooter';
 import { PaidTierLayout } from './PaidTierLayout';

@@ -9,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { nightPalette } from '../../theme/colors';
 import { corners, spacing } from '../../theme/layout';
 import { PlanCard } from './PlanCard';

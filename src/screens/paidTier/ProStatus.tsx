@@ -1,7 +1,7 @@
 import { InlineNotice } from '../../components/InlineNotice';
 import { PillButton } from '../../components/PillButton';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { useStackNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
 import type { BillingOutcome } from '../../store/actions/billingActions';

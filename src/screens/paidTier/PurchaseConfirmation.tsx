@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { PillButton } from '../../components/PillButton';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { useStackNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
 import { EntitlementDetails } from './EntitlementDetails';

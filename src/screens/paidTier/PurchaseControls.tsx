@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { PillButton } from '../../components/PillButton';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import type { Plan } from '../../services/billing';
 import { spacing } from '../../theme/layout';
 import { BillingNotice } from './BillingNotice';

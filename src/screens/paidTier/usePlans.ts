@@ -16,7 +16,7 @@ interface PlansState {
 
 /** Loads the App Store's plans, and retries when the device comes back online without them. */
 export function usePlans(isOnline: boolean): PlansState {
-  const { billing, system } = useServices();
+  const { billing, operatingSystem } = useServices();
   const { startRequest, result } = useAppStoreRequest<Plan[]>();
   const plans = Array.isArray(result) ? result : [];
 
@@ -25,7 +25,7 @@ export function usePlans(isOnline: boolean): PlansState {
       const availablePlans = await billing.getPlans();
       return PLAN_ORDER.flatMap((planId) => availablePlans.filter(({ id }) => id === planId));
     } catch (error) {
-      system.logError('getPlans', error);
+      operatingSystem.logError('getPlans', error);
       return [];
     }
   }

@@ -4,10 +4,11 @@ import { CurrentCreature } from '../../components/CurrentCreature';
 import { FeatureList } from '../../components/FeatureList';
 import { GroupedScreen } from '../../components/GroupedScreen';
 import { ListHeader } from '../../components/ListSection';
-import { CREATURE_FORMS, FORM_THRESHOLDS } from '../../domain/creature';
-import { MAX_ITEMS_PER_KIND } from '../../domain/selection';
-import { calculateWorkoutReward } from '../../domain/workout';
-import { useTranslator } from '../../i18n/useTranslator';
+import { FORM_THRESHOLDS } from '../../domain/creature/creature';
+import { MAX_ITEMS_PER_KIND } from '../../domain/lock/selection';
+import { CREATURE_FORMS } from '../../domain/records';
+import { calculateWorkoutReward } from '../../domain/workout/workout';
+import { useTranslator } from '../../hooks/useTranslator';
 import { EarningRates } from './EarningRates';
 import { PageHeader } from './PageHeader';
 

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconTile, type IconTileProps } from '../../components/IconTile';
-import { RESET_REWARD } from '../../domain/dailyReset';
-import type { Reward } from '../../domain/ledger';
-import { STEP_CREDIT_REWARD, STEPS_PER_CREDIT } from '../../domain/stepCredits';
-import { calculateWorkoutReward } from '../../domain/workout';
+import { RESET_REWARD } from '../../domain/dailyReset/dailyReset';
+import { STEP_CREDIT_REWARD, STEPS_PER_CREDIT } from '../../domain/steps/stepCredits';
+import type { Reward } from '../../domain/wallet/ledger';
+import { calculateWorkoutReward } from '../../domain/workout/workout';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { spacing } from '../../theme/layout';
 
 const ONE_FULL_REP = { fullReps: 1, partialReps: 0 };

@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { GroupedScreen } from '../../components/GroupedScreen';
 import { HealthNotice } from '../../components/HealthNotice';
 import { NightCard } from '../../components/NightCard';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { useAppState } from '../../store/StoreContext';
 import { spacing } from '../../theme/layout';
 

@@ -2,13 +2,13 @@ import { startOfSecond } from 'date-fns/startOfSecond';
 
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
+import { getLockedItemIndexes } from '../../domain/lock/selection';
 import type { AppData } from '../../domain/records';
-import { getLockedItemIndexes } from '../../domain/selection';
-import { calculateRefundMinutes } from '../../domain/wallet';
+import { calculateRefundMinutes } from '../../domain/wallet/wallet';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useTranslator } from '../../hooks/useTranslator';
 import type { Translator } from '../../i18n/translator';
-import { useTranslator } from '../../i18n/useTranslator';
 import { useStackNavigation } from '../../navigation/routes';
 import { selectLockStatus } from '../../store/selectors';
 import { useActions, useAppState } from '../../store/StoreContext';

@@ -1,7 +1,7 @@
 import { FeatureList } from '../../components/FeatureList';
 import { GroupedScreen } from '../../components/GroupedScreen';
 import { IconTile } from '../../components/IconTile';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { sizes } from '../../theme/layout';
 import { PageHeader } from './PageHeader';
 

@@ -6,7 +6,7 @@ import { Icon } from '../../components/Icon';
 import { NightCard } from '../../components/NightCard';
 import { PressableScale } from '../../components/PressableScale';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { useStackNavigation } from '../../navigation/routes';
 import { useAppState } from '../../store/StoreContext';
 import { nightPalette } from '../../theme/colors';

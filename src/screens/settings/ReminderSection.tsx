@@ -1,9 +1,13 @@
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
-import { EARLIEST_REMINDER_TIME, LATEST_REMINDER_TIME, setTimeOfDay } from '../../domain/reminder';
+import {
+  EARLIEST_REMINDER_TIME,
+  LATEST_REMINDER_TIME,
+  setTimeOfDay,
+} from '../../domain/settings/reminder';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { useServices } from '../../services/ServicesContext';
 import { useActions, useAppState } from '../../store/StoreContext';
 import { usePalette } from '../../theme/usePalette';
@@ -15,6 +19,7 @@ export function ReminderSection() {
   const { setReminderEnabled, setReminderTime, reportError } = useActions();
   const settings = useAppState((state) => state.data.settings);
   const isPermissionDenied = useAppState((state) => state.notificationPermission === 'denied');
+  const hasReminderError = useAppState((state) => state.hasReminderError);
 
   const today = clock.getCurrentTime();
   const minimumTime = setTimeOfDay(today, EARLIEST_REMINDER_TIME);
@@ -52,6 +57,7 @@ export function ReminderSection() {
         onChange={setReminderEnabled}
       />
       {isPermissionDenied && <SystemSettingsRow />}
+      {hasReminderError && <ReminderFailureRow />}
       <ListRow
         icon={{ name: 'time', color: 'blue' }}
         title={getText('settings.reminder.time')}
@@ -61,11 +67,25 @@ export function ReminderSection() {
   );
 }
 
+function ReminderFailureRow() {
+  const { getText } = useTranslator();
+  const [retryReminder] = useAsyncHandler(useActions().retryReminder);
+  return (
+    <ListRow
+      icon={{ name: 'alert-circle', color: 'gray' }}
+      title={getText('common.tryAgain')}
+      titleColor="tint"
+      subtitle={getText('settings.reminder.failed')}
+      onPress={retryReminder}
+    />
+  );
+}
+
 function SystemSettingsRow() {
   const { getText } = useTranslator();
-  const { system } = useServices();
+  const { operatingSystem } = useServices();
   const palette = usePalette();
-  const [openSystemSettings] = useAsyncHandler(() => system.openSettings());
+  const [openSystemSettings] = useAsyncHandler(() => operatingSystem.openSettings());
   return (
     <ListRow
       role="link"

@@ -2,7 +2,7 @@ import { AppText } from '../../components/AppText';
 import { GroupedScreen } from '../../components/GroupedScreen';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
 import { useActions, useAppState } from '../../store/StoreContext';
@@ -13,7 +13,7 @@ import { SwitchRow } from './SwitchRow';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { getText } = useTranslator();
-  const { system } = useServices();
+  const { operatingSystem } = useServices();
   const { setSpokenCuesEnabled } = useActions();
   const { language, spokenCuesEnabled } = useAppState((state) => state.data.settings);
 
@@ -58,7 +58,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         />
       </ListSection>
       <AppText variant="footnote" color="secondaryText" isCentered>
-        {getText('settings.version', { version: system.appVersion })}
+        {getText('settings.version', { version: operatingSystem.appVersion })}
       </AppText>
     </GroupedScreen>
   );

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, useColorScheme, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { elevatedPalette, lightPalette } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import { PaletteContext } from '../../theme/usePalette';

@@ -7,7 +7,7 @@ import { NightCard } from '../../components/NightCard';
 import { PillButton } from '../../components/PillButton';
 import { StarField } from '../../components/StarField';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { useStackNavigation } from '../../navigation/routes';
 import { useAppState } from '../../store/StoreContext';
 import { spacing } from '../../theme/layout';

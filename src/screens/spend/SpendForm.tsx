@@ -7,12 +7,13 @@ import { PillButton } from '../../components/PillButton';
 import type { Wallet } from '../../domain/records';
 import {
   getOpenWindow,
+  MAX_WINDOW_HOURS,
   quoteSpend,
   SPEND_CHOICES,
   type SpendChoice,
   type SpendQuote,
-} from '../../domain/wallet';
-import { useTranslator } from '../../i18n/useTranslator';
+} from '../../domain/wallet/wallet';
+import { useTranslator } from '../../hooks/useTranslator';
 import { formatEndTime } from './formatEndTime';
 import { SheetTitle } from './SheetTitle';
 import { SpendOptions } from './SpendOptions';
@@ -21,7 +22,8 @@ interface SpendFormProps {
   wallet: Wallet;
   now: Date;
   failure: 'saveFailed' | 'unlockFailed' | null;
-  isSpending: boolean;
+  /** A confirmed choice that is still in progress, also from a sheet that was closed since. */
+  pendingChoice: SpendChoice | null;
   onConfirm: (choice: SpendChoice) => void;
 }
 
@@ -34,12 +36,13 @@ function getNoteName(choice: SpendChoice, { minutes, remainingBalance }: SpendQu
   return remainingBalance > 0 ? 'windowLimit' : 'balanceLimit';
 }
 
-export function SpendForm({ wallet, now, failure, isSpending, onConfirm }: SpendFormProps) {
+export function SpendForm({ wallet, now, failure, pendingChoice, onConfirm }: SpendFormProps) {
   const translator = useTranslator();
   const { getText } = translator;
-  const [choice, setChoice] = useState<SpendChoice>(
+  const [selectedChoice, setChoice] = useState<SpendChoice>(
     wallet.balanceMinutes < SHORTEST_CHOICE ? 'all' : SHORTEST_CHOICE,
   );
+  const choice = pendingChoice ?? selectedChoice;
   const quote = quoteSpend(wallet, choice, now);
   const mode = getOpenWindow(wallet, now) ? 'extend' : 'open';
 
@@ -54,7 +57,9 @@ export function SpendForm({ wallet, now, failure, isSpending, onConfirm }: Spend
         balanceMinutes={wallet.balanceMinutes}
         onSelect={setChoice}
       />
-      <ListSection footer={getText(`spend.notes.${getNoteName(choice, quote)}`)}>
+      <ListSection
+        footer={getText(`spend.notes.${getNoteName(choice, quote)}`, { hours: MAX_WINDOW_HOURS })}
+      >
         <ListRow
           title={getText('spend.endTime')}
           value={formatEndTime(translator, quote.endsAt, now)}
@@ -68,7 +73,7 @@ export function SpendForm({ wallet, now, failure, isSpending, onConfirm }: Spend
       <PillButton
         title={getText(`spend.${mode}.confirm`, { count: quote.minutes })}
         icon={mode === 'extend' ? 'add' : 'lock-open'}
-        isLoading={isSpending}
+        isLoading={pendingChoice !== null}
         onPress={() => onConfirm(choice)}
       />
     </>

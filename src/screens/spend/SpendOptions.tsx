@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { PressableScale } from '../../components/PressableScale';
-import { SPEND_CHOICES, type SpendChoice } from '../../domain/wallet';
+import { SPEND_CHOICES, type SpendChoice } from '../../domain/wallet/wallet';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { corners, spacing } from '../../theme/layout';
 import { usePalette } from '../../theme/usePalette';
 

@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
 
-import { quoteSpend, type SpendChoice } from '../../domain/wallet';
+import { quoteSpend, type SpendChoice } from '../../domain/wallet/wallet';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
-import type { SpendResult } from '../../store/actions/walletActions';
 import { selectLockStatus } from '../../store/selectors';
 import { useActions, useAppState } from '../../store/StoreContext';
+import type { SpendResult } from '../../store/sync/lockSync';
 import { SheetBody } from './SheetBody';
 import { SpendConfirmation } from './SpendConfirmation';
 import { SpendForm } from './SpendForm';
@@ -18,14 +18,15 @@ export function SpendScreen({ navigation }: ScreenProps<'Spend'>) {
   const { spendMinutes } = useActions();
   const wallet = useAppState((state) => state.data.wallet);
   const lockStatus = useAppState(selectLockStatus);
+  const pendingSpend = useAppState((state) => state.pendingSpend);
   const now = useCurrentTime();
   const [initialEndsAt] = useState(wallet.unlockEndsAt);
   const [spendStatus, setSpendStatus] = useState<SpendResult['status'] | null>(null);
 
-  const [confirmSpend, isSpending] = useAsyncHandler(async (choice: SpendChoice) => {
+  const [confirmSpend] = useAsyncHandler(async (choice: SpendChoice) => {
     setSpendStatus(null);
     const { status } = await spendMinutes(choice);
-    setSpendStatus(status);
+    if (status !== 'busy') setSpendStatus(status);
     if (status === 'unlocked') haptics.playHaptic('success');
   });
 
@@ -53,7 +54,7 @@ export function SpendScreen({ navigation }: ScreenProps<'Spend'>) {
         wallet={wallet}
         now={now}
         failure={hasFailed ? spendStatus : null}
-        isSpending={isSpending}
+        pendingChoice={pendingSpend}
         onConfirm={confirmSpend}
       />
     );

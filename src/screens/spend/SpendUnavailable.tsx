@@ -3,9 +3,10 @@ import { StyleSheet } from 'react-native';
 import { HeroMessage } from '../../components/HeroMessage';
 import { IconTile } from '../../components/IconTile';
 import { PillButton } from '../../components/PillButton';
+import { MAX_WINDOW_HOURS } from '../../domain/wallet/wallet';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { useStackNavigation } from '../../navigation/routes';
 import { useActions } from '../../store/StoreContext';
 import { sizes, spacing } from '../../theme/layout';
@@ -46,7 +47,7 @@ export function SpendUnavailable({ reason }: SpendUnavailableProps) {
       <HeroMessage
         illustration={<IconTile {...REASON_ICONS[reason]} size={sizes.heroIconTile} />}
         title={title}
-        message={getText(`spend.${reason}.message`)}
+        message={getText(`spend.${reason}.message`, { hours: MAX_WINDOW_HOURS })}
       />
       <PillButton {...buttons[reason]} style={styles.button} />
     </>

@@ -7,7 +7,7 @@ import { NightScreen } from '../../components/NightScreen';
 import { PillButton } from '../../components/PillButton';
 import { TopBar } from '../../components/TopBar';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { useServices } from '../../services/ServicesContext';
 import { spacing } from '../../theme/layout';
 
@@ -21,8 +21,8 @@ const BADGE_SIZE = 56;
 
 export function CameraNotice({ status, onClose }: CameraNoticeProps) {
   const { getText } = useTranslator();
-  const { system } = useServices();
-  const [openSettings] = useAsyncHandler(() => system.openSettings());
+  const { operatingSystem } = useServices();
+  const [openSettings] = useAsyncHandler(() => operatingSystem.openSettings());
   const buttons = {
     denied: { title: getText('common.openSystemSettings'), onPress: openSettings },
     unavailable: { title: getText('workout.camera.leave'), onPress: onClose },

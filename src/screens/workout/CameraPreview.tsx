@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import type { PoseFrame } from '../../domain/pose';
-import { createPoseProjector, EMPTY_POSE } from '../../domain/previewGeometry';
 import type { Exercise } from '../../domain/records';
+import type { PoseFrame } from '../../domain/workout/pose';
+import { createPoseProjector, EMPTY_POSE } from '../../domain/workout/previewGeometry';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useServices } from '../../services/ServicesContext';
 import { gradients, nightPalette } from '../../theme/colors';
@@ -23,7 +23,7 @@ const RESTART_DELAY_MS = 2_000;
 
 /** The full-screen preview with the pose overlay. A camera that fails is restarted until it works. */
 export function CameraPreview({ exercise, onFrame, onInterrupt }: CameraPreviewProps) {
-  const { PoseCamera, clock, system } = useServices();
+  const { PoseCamera, clock, operatingSystem } = useServices();
   const previewSize = useSafeAreaFrame();
   const [projectPose] = useState(createPoseProjector);
   const pose = useSharedValue(EMPTY_POSE);
@@ -49,7 +49,7 @@ export function CameraPreview({ exercise, onFrame, onInterrupt }: CameraPreviewP
   }
 
   function handleError(error: Error): void {
-    system.logError('captureFrames', error);
+    operatingSystem.logError('captureFrames', error);
     setHasFailed(true);
   }
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
 import type { Exercise } from '../../domain/records';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { fixedColors, iconTileColors, lightPalette } from '../../theme/colors';
 import { corners, spacing } from '../../theme/layout';
 import { BAR_MAX_FONT_SCALE } from '../../theme/typography';

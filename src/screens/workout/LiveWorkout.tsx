@@ -6,10 +6,10 @@ import { PillButton } from '../../components/PillButton';
 import { SpokenCuesButton } from '../../components/SpokenCuesButton';
 import { TopBar } from '../../components/TopBar';
 import type { Exercise, WorkoutSession } from '../../domain/records';
-import { calculateWorkoutReward, countReps } from '../../domain/workout';
+import { calculateWorkoutReward, countReps } from '../../domain/workout/workout';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { useActions } from '../../store/StoreContext';
 import { nightPalette } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
@@ -32,8 +32,11 @@ export function LiveWorkout({ exercise, onFinish, onClose }: LiveWorkoutProps) {
   const { getText } = useTranslator();
   const insets = useSafeAreaInsets();
   const { finishWorkout, reportError } = useActions();
-  const { counts, cue, handleFrame, handleInterruption } = useRepTracking(exercise);
-  const [handleFinish, isFinishing] = useAsyncHandler(() => finishWorkout().then(onFinish));
+  const { counts, cue, handleFrame, handleInterruption, stopCounting } = useRepTracking(exercise);
+  const [handleFinish, isFinishing] = useAsyncHandler(async () => {
+    stopCounting();
+    onFinish(await finishWorkout());
+  });
   const reward = calculateWorkoutReward(exercise, counts);
   const repCount = countReps(counts);
   useKeepAwake(true);

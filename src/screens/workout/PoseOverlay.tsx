@@ -2,9 +2,9 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
-import { JOINT_NAMES, type JointName } from '../../domain/pose';
-import type { PreviewPose } from '../../domain/previewGeometry';
 import type { Exercise } from '../../domain/records';
+import { JOINT_NAMES, type JointName } from '../../domain/workout/pose';
+import type { PreviewPose } from '../../domain/workout/previewGeometry';
 import { fixedColors } from '../../theme/colors';
 import { BoneLine, HeadRing, JointDot } from './overlayShapes';
 

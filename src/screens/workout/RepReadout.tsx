@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { fixedColors } from '../../theme/colors';
 import { corners, spacing } from '../../theme/layout';
 import { BAR_MAX_FONT_SCALE } from '../../theme/typography';

@@ -3,7 +3,7 @@ import { NightScreen } from '../../components/NightScreen';
 import { PillButton } from '../../components/PillButton';
 import { TopBar } from '../../components/TopBar';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { useActions } from '../../store/StoreContext';
 
 interface WorkoutDisclaimerProps {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import type { Exercise, WorkoutSession } from '../../domain/records';
+import { useStorageCheck } from '../../hooks/useStorageCheck';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppState } from '../../store/StoreContext';
 import { CameraNotice } from './CameraNotice';
@@ -16,6 +17,7 @@ export function WorkoutScreen({ navigation, route }: ScreenProps<'Workout'>) {
   const lastExercise = useAppState(({ data }) => data.workoutSessions.at(-1)?.exercise);
   const [exercise, setExercise] = useState<Exercise>(lastExercise ?? 'pushup');
   const [cameraStatus, requestCamera] = useCameraAccess();
+  useStorageCheck();
 
   function handleFinish(session: WorkoutSession | null): void {
     // The user can close the screen while the session is being saved.

@@ -1,5 +1,5 @@
 import type { Exercise } from '../../domain/records';
-import type { WorkoutCue } from '../../domain/workoutCues';
+import type { WorkoutCue } from '../../domain/workout/workoutCues';
 import type { Translator } from '../../i18n/translator';
 
 /** `interrupted` lasts from the moment that the camera stops until its next frame. */

@@ -1,8 +1,8 @@
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import type { JointName } from '../../domain/pose';
-import type { PreviewPose } from '../../domain/previewGeometry';
+import type { JointName } from '../../domain/workout/pose';
+import type { PreviewPose } from '../../domain/workout/previewGeometry';
 import { fixedColors } from '../../theme/colors';
 
 /** Sizes in points before the transform scales a shape. */

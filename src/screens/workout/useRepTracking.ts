@@ -1,10 +1,10 @@
 import { useRef, useState } from 'react';
 
-import type { PoseFrame } from '../../domain/pose';
 import type { Exercise, RepCounts, RepGrade } from '../../domain/records';
 import { createRepCounter } from '../../domain/repCounter/repCounter';
-import { countReps } from '../../domain/workout';
-import { advanceCueState, createCueState, type CueState } from '../../domain/workoutCues';
+import type { PoseFrame } from '../../domain/workout/pose';
+import { countReps } from '../../domain/workout/workout';
+import { advanceCueState, createCueState, type CueState } from '../../domain/workout/workoutCues';
 import { useActions } from '../../store/StoreContext';
 import type { DisplayedCue } from './cueTexts';
 import { useWorkoutFeedback } from './useWorkoutFeedback';
@@ -27,6 +27,7 @@ export function useRepTracking(exercise: Exercise) {
   // The next frame can arrive before the state above has rendered.
   const snapshotRef = useRef(INITIAL_SNAPSHOT);
   const cueStateRef = useRef<CueState | null>(null);
+  const isStoppedRef = useRef(false);
 
   function updateSnapshot(changes: Partial<TrackingSnapshot>): void {
     snapshotRef.current = { ...snapshotRef.current, ...changes };
@@ -47,6 +48,7 @@ export function useRepTracking(exercise: Exercise) {
   }
 
   function handleFrame(frame: PoseFrame): void {
+    if (isStoppedRef.current) return;
     const result = repCounter.processFrame(frame);
     const previousState = cueStateRef.current ?? createCueState(frame.timestampMs);
     cueStateRef.current = advanceCueState(previousState, result, frame.timestampMs);
@@ -59,5 +61,9 @@ export function useRepTracking(exercise: Exercise) {
     showCue('interrupted');
   }
 
-  return { counts, cue, handleFrame, handleInterruption };
+  function stopCounting(): void {
+    isStoppedRef.current = true;
+  }
+
+  return { counts, cue, handleFrame, handleInterruption, stopCounting };
 }

@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import type { Exercise, RepGrade } from '../../domain/records';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useSpeakCue } from '../../hooks/useSpeakCue';
-import { useTranslator } from '../../i18n/useTranslator';
+import { useTranslator } from '../../hooks/useTranslator';
 import { useServices } from '../../services/ServicesContext';
 import { getCueText, type DisplayedCue } from './cueTexts';
 

@@ -25,7 +25,7 @@ function createEntitlement(purchase: ActivePurchase | null, now: Date): Entitlem
 
 export function createDeviceBilling(
   appStore: AppStoreBillingModule,
-  services: Pick<Services, 'clock' | 'lifecycle' | 'network' | 'system'>,
+  services: Pick<Services, 'clock' | 'lifecycle' | 'network' | 'operatingSystem'>,
 ): Billing {
   const { clock, network } = services;
 

@@ -1,4 +1,4 @@
-import type { Clock } from '../system';
+import type { Clock } from '../operatingSystem';
 
 export const deviceClock: Clock = {
   getCurrentTime: () => new Date(),

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { appStoreBilling } from '../../../modules/app-store-billing/src';
@@ -12,13 +11,14 @@ import { deviceLifecycle } from './lifecycle';
 import { LockedItemLabel } from './LockedItemLabel';
 import { deviceNetwork } from './network';
 import { createDeviceNotifications } from './notifications';
+import { deviceOperatingSystem } from './operatingSystem';
 import { PoseCamera } from './PoseCamera';
 import { reloadOnTimeZoneChange } from './reloadOnTimeZoneChange';
 import { deviceScreenTime } from './screenTime';
 import { deviceSheetOptions } from './sheetOptions';
 import { deviceSpeech } from './speech';
 import { deviceSteps } from './steps';
-import { deviceSystem } from './system';
+import { deviceStorage } from './storage';
 import { TimePicker } from './TimePicker';
 
 /** Creates the iPhone's services. Call it once, while the entry point loads. */
@@ -29,7 +29,7 @@ export function createDeviceServices(): Services {
     clock: deviceClock,
     lifecycle: deviceLifecycle,
     network: deviceNetwork,
-    system: deviceSystem,
+    operatingSystem: deviceOperatingSystem,
   };
   return {
     ...baseServices,
@@ -42,7 +42,7 @@ export function createDeviceServices(): Services {
     sheetOptions: deviceSheetOptions,
     speech: deviceSpeech,
     steps: deviceSteps,
-    storage: AsyncStorage,
+    storage: deviceStorage,
     LockedItemLabel,
     PoseCamera,
     SafeAreaProvider,

@@ -1,6 +1,6 @@
 import { AppState, type AppStateStatus } from 'react-native';
 
-import type { Lifecycle, LifecycleState } from '../system';
+import type { Lifecycle, LifecycleState } from '../operatingSystem';
 
 function convertState(status: AppStateStatus): LifecycleState {
   return status === 'active' || status === 'background' ? status : 'inactive';

@@ -1,6 +1,6 @@
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 
-import type { Network } from '../system';
+import type { Network } from '../operatingSystem';
 
 export const deviceNetwork: Network = {
   isOnline: async () => (await getNetworkStateAsync()).isConnected === true,

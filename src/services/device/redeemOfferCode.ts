@@ -1,6 +1,6 @@
 import type { AppStoreBillingModule } from '../../../modules/app-store-billing/src';
+import type { Lifecycle } from '../operatingSystem';
 import type { Services } from '../services';
-import type { Lifecycle } from '../system';
 
 const REDEMPTION_URL = 'https://apps.apple.com/redeem?ctx=offercodes';
 /** How long StoreKit may take to deliver the transaction after the user returns to the app. */
@@ -24,7 +24,7 @@ function waitForNextActivation(lifecycle: Lifecycle): Promise<void> {
 export async function redeemOfferCode(
   code: string,
   appStore: AppStoreBillingModule,
-  { clock, lifecycle, system }: Pick<Services, 'clock' | 'lifecycle' | 'system'>,
+  { clock, lifecycle, operatingSystem }: Pick<Services, 'clock' | 'lifecycle' | 'operatingSystem'>,
 ): Promise<boolean> {
   const appStoreId = await appStore.getAppStoreId();
 
@@ -38,7 +38,7 @@ export async function redeemOfferCode(
       if (lifecycle.getState() !== 'active') await waitForNextActivation(lifecycle);
     } else {
       const url = `${REDEMPTION_URL}&id=${appStoreId}&code=${encodeURIComponent(code)}`;
-      await Promise.all([waitForNextActivation(lifecycle), system.openUrl(url)]);
+      await Promise.all([waitForNextActivation(lifecycle), operatingSystem.openUrl(url)]);
     }
     const cancelTimeout = clock.startTimer(() => resolveOutcome(false), TRANSACTION_TIMEOUT_MS);
     return await outcome.finally(cancelTimeout);

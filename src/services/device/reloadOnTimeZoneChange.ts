@@ -1,7 +1,7 @@
 import { reloadAppAsync } from 'expo';
 import { getCalendars } from 'expo-localization';
 
-import type { Lifecycle } from '../system';
+import type { Lifecycle } from '../operatingSystem';
 import { logError } from './logError';
 
 /**

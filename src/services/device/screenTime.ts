@@ -1,4 +1,4 @@
-import { getUnixTime } from 'date-fns';
+import { getUnixTime } from 'date-fns/getUnixTime';
 
 import { screenTimeModule } from '../../../modules/screen-time/src';
 import type { ScreenTime } from '../screenTime';

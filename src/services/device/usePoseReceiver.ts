@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
 
-import type { PoseFrame } from '../../domain/pose';
+import type { PoseFrame } from '../../domain/workout/pose';
 import type { PoseCameraProps } from '../camera';
 
 const FRAME_TIMEOUT_MS = 5000;

@@ -1,6 +1,6 @@
 import { createFakeDevice } from '../../../dev/createFakeDevice';
 import { launchStore, launchStoreOnDevice } from '../../../test/launchStore';
-import { FREE_ENTITLEMENT } from '../../domain/entitlement';
+import { FREE_ENTITLEMENT } from '../../domain/billing/entitlement';
 
 describe('buying', () => {
   it.each([
@@ -155,7 +155,9 @@ describe('the entitlement check', () => {
     it('is logged', async () => {
       const { device } = await launchWithFailingCheck();
 
-      expect(device.system.loggedErrors).toMatchObject([{ operationName: 'currentEntitlement' }]);
+      expect(device.operatingSystem.loggedErrors).toMatchObject([
+        { operationName: 'currentEntitlement' },
+      ]);
     });
   });
 

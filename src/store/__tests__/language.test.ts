@@ -19,7 +19,7 @@ describe('the system setting', () => {
 
   it("follows a change of the phone's language", async () => {
     const { actions, device, store } = await launchStore();
-    device.system.store.setState({ languageTags: ['es-ES'] });
+    device.operatingSystem.store.setState({ languageTags: ['es-ES'] });
 
     await actions.refreshApp();
 

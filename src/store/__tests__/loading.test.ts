@@ -52,7 +52,7 @@ it.each(CORRUPTIONS)('writes nothing when both copies are %s', async (_, corrupt
 
 it('opens the data on a retry after a read error', async () => {
   const { store, actions, device, getData } = await launchWithReadError({ balanceMinutes: 15 });
-  expect(store.getState().loadStatus).toBe('unreadable');
+  expect(store.getState().loadStatus).toBe('readFailed');
 
   device.storage.store.setState({ isUnreadable: false });
   await actions.refreshApp();
@@ -60,9 +60,81 @@ it('opens the data on a retry after a read error', async () => {
   expect(getData().wallet.balanceMinutes).toBe(15);
 });
 
+describe('after both copies fail to read once', () => {
+  async function launchWithFailedReads() {
+    const device = await createFakeDevice({ balanceMinutes: 15, light: 60 });
+    device.storage.failNextRead(PRIMARY_KEY, BACKUP_KEY);
+    return launchStoreOnDevice(device);
+  }
+
+  it('loads the data on Retry', async () => {
+    const { actions, getData } = await launchWithFailedReads();
+
+    await actions.refreshApp();
+
+    expect(getData().creature.light).toBe(60);
+  });
+
+  it('keeps the lock', async () => {
+    const { actions, device } = await launchWithFailedReads();
+
+    await actions.refreshApp();
+
+    expect(device.screenTime.isShielded('glimpse')).toBe(true);
+  });
+});
+
+describe('with a stale backup and a primary that fails to read once', () => {
+  async function launchWithStaleBackup() {
+    const { actions, device, killApp } = await launchStore();
+    const staleJson = device.storage.items.get(BACKUP_KEY);
+    for (let index = 0; index < 60; index++) await actions.recordRep('pushup', 'full');
+    await actions.finishWorkout();
+    killApp();
+    device.storage.items.set(BACKUP_KEY, staleJson);
+    device.storage.failNextRead(PRIMARY_KEY);
+    return launchStoreOnDevice(device);
+  }
+
+  it('loads the primary on Retry', async () => {
+    const { actions, getData } = await launchWithStaleBackup();
+
+    await actions.refreshApp();
+
+    expect(getData().creature.light).toBe(60);
+  });
+
+  it('loads the backup only when the user chooses it', async () => {
+    const { actions, store } = await launchWithStaleBackup();
+    expect(store.getState().loadStatus).toBe('readFailed');
+
+    await actions.loadBackup();
+
+    expect(store.getState().loadStatus).toBe('ready');
+  });
+});
+
+describe('missing data', () => {
+  it('is not a first launch beside an archive', async () => {
+    const device = await createFakeDevice({ historyDayCount: 60 });
+    device.storage.items.delete(PRIMARY_KEY);
+    device.storage.items.delete(BACKUP_KEY);
+    device.screenTime.loseState();
+
+    expect((await launchStoreOnDevice(device)).store.getState().loadStatus).toBe('unreadable');
+  });
+
+  it('is not a first launch beside a Shield snapshot', async () => {
+    const device = await createFakeDevice();
+    device.storage.items.clear();
+
+    expect((await launchStoreOnDevice(device)).store.getState().loadStatus).toBe('unreadable');
+  });
+});
+
 it('never overwrites a newer schema version, even with a valid backup', async () => {
   const device = await createCorruptDevice([PRIMARY_KEY], (json) =>
-    json.replace('"schemaVersion":1', '"schemaVersion":2'),
+    json.replace(/"schemaVersion":\d+/, '"schemaVersion":99'),
   );
   const previousItems = new Map(device.storage.items);
 
@@ -96,6 +168,16 @@ describe('Start over', () => {
     expect(device.screenTime.isShielded('glimpse')).toBe(false);
   });
 
+  it('keeps the lock when the disk is full', async () => {
+    const device = await createCorruptDevice([PRIMARY_KEY, BACKUP_KEY]);
+    const { actions } = await launchStoreOnDevice(device);
+    device.storage.store.setState({ isFull: true });
+
+    await expect(actions.replaceUnreadableData()).rejects.toThrow('full disk');
+
+    expect(device.screenTime.isShielded('glimpse')).toBe(true);
+  });
+
   it('ends a window that the replaced data paid for', async () => {
     const device = await createCorruptDevice([PRIMARY_KEY, BACKUP_KEY]);
     device.screenTime.pressShieldButton('secondary');
@@ -111,7 +193,7 @@ describe('Start over', () => {
     const { actions, device } = await launchWithReadError({ balanceMinutes: 15 });
     const previousItems = new Map(device.storage.items);
 
-    await expect(actions.replaceUnreadableData()).rejects.toThrow('Simulated read error');
+    await actions.replaceUnreadableData();
 
     expect(device.storage.items).toEqual(previousItems);
   });
@@ -133,43 +215,5 @@ describe('Start over', () => {
     await actions.replaceUnreadableData();
 
     expect(device.storage.items).toEqual(previousItems);
-  });
-});
-
-describe('archives', () => {
-  it('reads no archive at launch with five years of history', async () => {
-    const { actions, device, killApp } = await launchStore();
-    killApp();
-    for (let monthIndex = 0; monthIndex < 60; monthIndex++) {
-      await actions.recordRep('pushup', 'full');
-      await actions.finishWorkout();
-      device.clock.advanceTime(31 * 86_400_000);
-      await actions.archiveHistory();
-    }
-    const getItem = jest.spyOn(device.storage, 'getItem');
-
-    const { getData } = await launchStoreOnDevice(device);
-
-    expect(getData()).toMatchObject({ wallet: { balanceMinutes: 60 }, ledger: [] });
-    expect(getItem.mock.calls).toEqual([[PRIMARY_KEY]]);
-  });
-
-  it('keeps Daily Reset locked once the free run is archived', async () => {
-    const { actions, device } = await launchStore({ hasCompletedReset: true });
-    device.clock.setTime(new Date('2027-03-01T10:00:00Z'));
-
-    await actions.archiveHistory();
-
-    expect(await actions.startReset()).toBeNull();
-  });
-
-  it('keeps records recent when their archive is unreadable', async () => {
-    const { actions, device, getData } = await launchStore({ balanceMinutes: 15 });
-    device.storage.items.set('lumova.archive.sample.2027-01', '{');
-    device.clock.setTime(new Date('2027-03-01T10:00:00Z'));
-
-    await actions.archiveHistory();
-
-    expect(getData().ledger).toHaveLength(1);
   });
 });

@@ -1,7 +1,5 @@
 import type { AuthorizationResult } from '../../services/screenTime';
-import { commitUpdate } from '../persistence';
-import type { Runtime } from '../runtime';
-import { runTransaction } from '../transaction';
+import type { ActionContext } from '../actionContext';
 
 /** A prompt or a refusal implies that the earlier grant was revoked. A failed request does not. */
 function indicatesRevocation(result: AuthorizationResult): boolean {
@@ -9,24 +7,22 @@ function indicatesRevocation(result: AuthorizationResult): boolean {
   return result.reason !== 'offline' && result.reason !== 'unavailable';
 }
 
-export function createAuthorizationActions(runtime: Runtime) {
-  const { screenTime } = runtime.services;
+export function createAuthorizationActions(context: ActionContext) {
+  const { getState, setSessionState, runTransaction } = context;
+  const { screenTime } = context.services;
   let isRequestInProgress = false;
 
   function getSelectionId(): string | undefined {
-    return runtime.getState().data.lockSelection?.id;
+    return getState().data.lockSelection?.id;
   }
 
   /** Does nothing once `selectionId` was replaced, because a newer selection has a newer grant. */
   function markSelectionRevoked(selectionId: string | undefined): Promise<void> {
-    return runTransaction(runtime, async () => {
-      if (getSelectionId() !== selectionId) return;
-      runtime.setState({ pendingItems: null });
-      await commitUpdate(runtime, (data) =>
-        data.lockSelection
-          ? { ...data, lockSelection: { ...data.lockSelection, isRevoked: true } }
-          : data,
-      );
+    return runTransaction(({ data, commit }) => {
+      const { lockSelection } = data;
+      if (lockSelection?.id !== selectionId) return;
+      setSessionState({ pendingItems: null });
+      if (lockSelection) commit({ ...data, lockSelection: { ...lockSelection, isRevoked: true } });
     });
   }
 
@@ -44,7 +40,7 @@ export function createAuthorizationActions(runtime: Runtime) {
 
   /** Detects a lost authorization. `notDetermined` is the status of every new process, not a loss. */
   async function verifyAuthorization(): Promise<void> {
-    const { lockSelection } = runtime.getState().data;
+    const { lockSelection } = getState().data;
     if (!lockSelection || lockSelection.isRevoked) return;
     const status = await screenTime.getAuthorizationStatus();
     if (status === 'denied') await markSelectionRevoked(lockSelection.id);

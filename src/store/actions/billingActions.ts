@@ -1,27 +1,29 @@
-import { applyEntitlement, normalizeOfferCode } from '../../domain/entitlement';
+import {
+  applyEntitlement,
+  applyOfflineGrace,
+  normalizeOfferCode,
+} from '../../domain/billing/entitlement';
 import type { Entitlement, PlanId } from '../../domain/records';
 import type { BillingResult, PurchaseFailure } from '../../services/billing';
-import { commitUpdate } from '../persistence';
-import { tryOperation, type Runtime } from '../runtime';
-import { runTransaction } from '../transaction';
+import type { ActionContext } from '../actionContext';
+import { tryOperation } from '../tryOperation';
 import { savePickedItems } from './selectionActions';
 
 export type BillingOutcome = 'pro' | 'noPurchase' | PurchaseFailure;
 
-export function createBillingActions(runtime: Runtime) {
-  const { billing } = runtime.services;
+export function createBillingActions(context: ActionContext) {
+  const { services, getState, runTransaction } = context;
+  const { billing } = services;
   /** Increases with each check and each stored entitlement, to detect an outdated response. */
   let entitlementRevision = 0;
   let proGrantCount = 0;
 
-  function saveEntitlement(entitlement: Entitlement): Promise<void> {
+  async function saveEntitlement(entitlement: Entitlement): Promise<void> {
     entitlementRevision += 1;
     if (entitlement.tier === 'pro') proGrantCount += 1;
-    return runTransaction(runtime, async () => {
-      await commitUpdate(runtime, (data) => applyEntitlement(data, entitlement));
-      const { pendingItems } = runtime.getState();
-      if (pendingItems) await savePickedItems(runtime, pendingItems);
-    });
+    await runTransaction(({ data, commit }) => commit(applyEntitlement(data, entitlement)));
+    const { pendingItems } = getState();
+    if (pendingItems) await savePickedItems(context, pendingItems);
   }
 
   async function applyBillingResult(result: BillingResult): Promise<BillingOutcome> {
@@ -30,14 +32,16 @@ export function createBillingActions(runtime: Runtime) {
     return result.entitlement.tier === 'pro' ? 'pro' : 'noPurchase';
   }
 
-  /** Applies what the App Store confirms. Without a response, the stored entitlement is kept. */
+  /** Applies what the App Store confirms. Without a response, the offline grace period applies. */
   async function refreshEntitlement(): Promise<void> {
     entitlementRevision += 1;
     const requestRevision = entitlementRevision;
-    await tryOperation(runtime, 'currentEntitlement', async () => {
+    await tryOperation(services, 'currentEntitlement', async () => {
       const result = await billing.currentEntitlement();
       if (requestRevision === entitlementRevision) await applyBillingResult(result);
     });
+    if (requestRevision !== entitlementRevision) return;
+    await runTransaction(({ data, now, commit }) => commit(applyOfflineGrace(data, now)));
   }
 
   async function restorePurchases(): Promise<BillingOutcome> {

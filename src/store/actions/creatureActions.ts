@@ -1,16 +1,12 @@
-import { hasPendingEvolution } from '../../domain/creature';
-import { commitUpdate } from '../persistence';
-import type { Runtime } from '../runtime';
+import { hasPendingEvolution } from '../../domain/creature/creature';
+import type { ActionContext } from '../actionContext';
 
-export function createCreatureActions(runtime: Runtime) {
+export function createCreatureActions({ runTransaction }: ActionContext) {
   function markEvolutionShown(): Promise<void> {
-    return runtime.enqueueTask(() =>
-      commitUpdate(runtime, (data) =>
-        hasPendingEvolution(data.creature)
-          ? { ...data, creature: { ...data.creature, lastShownForm: data.creature.form } }
-          : data,
-      ),
-    );
+    return runTransaction(({ data, commit }) => {
+      if (!hasPendingEvolution(data.creature)) return;
+      commit({ ...data, creature: { ...data.creature, lastShownForm: data.creature.form } });
+    });
   }
 
   return { markEvolutionShown };

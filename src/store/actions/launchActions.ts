@@ -1,53 +1,45 @@
-import { preserveInvalidAppData, writeAppData } from '../../storage/appDataStorage';
-import { loadData } from '../loading';
-import { reportUnexpectedError, type Runtime } from '../runtime';
-import type { FeatureActions } from './featureActions';
+import type { ActionContext } from '../actionContext';
 
-export function createLaunchActions(runtime: Runtime, actions: FeatureActions) {
-  const { screenTime, storage, system } = runtime.services;
+/** `foregroundChecks` run in parallel at each launch and each return to the app. */
+export function createLaunchActions(
+  { services, setSessionState, database, lock }: ActionContext,
+  foregroundChecks: (() => Promise<void>)[],
+) {
+  const { screenTime, operatingSystem } = services;
 
+  /** Logs `error` and shows the user a message. */
   function reportError(error: unknown): void {
-    reportUnexpectedError(runtime, error);
+    operatingSystem.logError('unexpectedError', error);
+    setSessionState({ hasUnexpectedError: true });
   }
 
-  async function consumeShieldRequest(): Promise<void> {
+  async function checkShield(): Promise<void> {
+    await lock.synchronize();
     const routeRequest = await screenTime.consumeRouteRequest();
-    if (routeRequest) runtime.setState({ routeRequest });
+    if (routeRequest) setSessionState({ routeRequest });
   }
 
   /** Loads the data if necessary and checks everything that can change while the app is closed. */
   async function refreshApp(): Promise<void> {
-    runtime.setState({ deviceLocale: system.getLocale() });
-    if (!(await loadData(runtime))) return;
-    const checks = [
-      actions.reconcileLock().then(consumeShieldRequest),
-      actions.verifyAuthorization(),
-      actions.refreshEntitlement(),
-      actions.refreshSteps(),
-      actions.refreshNotificationPermission(),
-    ];
-    await Promise.all(checks.map((check) => check.catch(reportError)));
+    setSessionState({ deviceLocale: operatingSystem.getLocale() });
+    if (!(await database.loadData())) return;
+    const checks = [database.saveChanges, checkShield, ...foregroundChecks];
+    await Promise.all(checks.map((runCheck) => runCheck().catch(reportError)));
   }
 
-  /** Start over: lifts the lock, keeps a copy of the unreadable data and begins with new data. */
-  async function replaceUnreadableData(): Promise<void> {
-    // After a temporary read error, the data may be valid or of a newer version.
-    await loadData(runtime);
-    await runtime.enqueueTask(async () => {
-      const { loadStatus, data: initialData } = runtime.getState();
-      if (loadStatus !== 'unreadable') return;
-      await screenTime.applyLock(null, []);
-      await preserveInvalidAppData(storage, system.createId());
-      await writeAppData(storage, initialData);
-    });
-    await refreshApp();
+  /** Retries a failed write, since iOS may now end the process. Archiving here delays no tap. */
+  async function prepareForSuspension(): Promise<void> {
+    await database.saveChanges();
+    await database.archiveHistory();
   }
 
   return {
     refreshApp,
-    replaceUnreadableData,
+    prepareForSuspension,
+    loadBackup: () => database.loadBackup().then(refreshApp),
+    replaceUnreadableData: () => database.replaceUnreadableData().then(refreshApp),
     reportError,
-    dismissError: () => runtime.setState({ hasUnexpectedError: false }),
-    clearRouteRequest: () => runtime.setState({ routeRequest: null }),
+    dismissError: () => setSessionState({ hasUnexpectedError: false }),
+    clearRouteRequest: () => setSessionState({ routeRequest: null }),
   };
 }

@@ -1,41 +1,38 @@
-import type { PickedItems } from '../../domain/records';
 import {
   createLockSelection,
   setKeptItem,
   validatePickedItems,
   type SelectionValidity,
-} from '../../domain/selection';
-import { pullLockState } from '../lockSync';
-import { commitUpdate } from '../persistence';
-import type { Runtime } from '../runtime';
+} from '../../domain/lock/selection';
+import type { PickedItems } from '../../domain/records';
+import type { ActionContext } from '../actionContext';
 import { selectTranslator } from '../selectors';
-import { runTransaction, updateData } from '../transaction';
 
 /** Every result other than `valid` leaves the saved selection unchanged. */
 export type PickResult = SelectionValidity | 'cancelled';
 
-/** Saves `items` when the tier allows them. Call it inside a transaction. */
-export async function savePickedItems(
-  runtime: Runtime,
+/** Saves `items` when the tier allows them. */
+export function savePickedItems(
+  { runTransaction, setSessionState }: ActionContext,
   items: PickedItems,
 ): Promise<SelectionValidity> {
-  const validity = validatePickedItems(items, runtime.getState().data.entitlement.tier);
-  runtime.setState({ pendingItems: validity === 'requiresPro' ? items : null });
-  if (validity === 'valid') {
-    await commitUpdate(runtime, (data, now) => ({
-      ...data,
-      lockSelection: createLockSelection(items, runtime.services.system.createId(), now),
-    }));
-  }
-  return validity;
+  return runTransaction(({ data, now, createId, commit }) => {
+    const validity = validatePickedItems(items, data.entitlement.tier);
+    setSessionState({ pendingItems: validity === 'requiresPro' ? items : null });
+    if (validity === 'valid') {
+      commit({ ...data, lockSelection: createLockSelection(items, createId(), now) });
+    }
+    return validity;
+  });
 }
 
-export function createSelectionActions(runtime: Runtime) {
-  const { screenTime } = runtime.services;
+export function createSelectionActions(context: ActionContext) {
+  const { services, getState, setSessionState, runTransaction, lock } = context;
+  const { screenTime } = services;
 
   /** Opens the system picker. `requestAuthorization` must have been approved first. */
   async function pickItems(): Promise<PickResult> {
-    const state = runtime.getState();
+    const state = getState();
     const { getText } = selectTranslator(state);
     const { lockSelection } = state.data;
     const token = lockSelection && !lockSelection.isRevoked ? lockSelection.opaqueTokenData : null;
@@ -47,25 +44,28 @@ export function createSelectionActions(runtime: Runtime) {
       cancelButton: getText('common.cancel'),
       doneButton: getText('common.done'),
     });
-    return items ? runTransaction(runtime, () => savePickedItems(runtime, items)) : 'cancelled';
+    if (!items) return 'cancelled';
+    const validity = await savePickedItems(context, items);
+    // The caller shows the lock's status next, so it waits until that is known.
+    await lock.synchronize();
+    return validity;
   }
 
   /** Removes every lock. An open window ends first, with its refund. */
-  function clearSelection(): Promise<void> {
-    return runTransaction(runtime, async () => {
-      await screenTime.relock();
-      await pullLockState(runtime);
-      runtime.setState({ pendingItems: null });
-      await commitUpdate(runtime, (data) => ({ ...data, lockSelection: null }));
-    });
+  async function clearSelection(): Promise<void> {
+    await lock.relockApps();
+    setSessionState({ pendingItems: null });
+    await runTransaction(({ data, commit }) => commit({ ...data, lockSelection: null }));
+    await lock.synchronize();
   }
 
   /** Chooses the one item that stays locked after Pro has lapsed. */
-  function keepItem(itemIndex: number): Promise<void> {
-    return updateData(runtime, (data) => ({
-      ...data,
-      lockSelection: data.lockSelection && setKeptItem(data.lockSelection, itemIndex),
-    }));
+  async function keepItem(itemIndex: number): Promise<void> {
+    await runTransaction(({ data, commit }) => {
+      if (!data.lockSelection) return;
+      commit({ ...data, lockSelection: setKeptItem(data.lockSelection, itemIndex) });
+    });
+    await lock.synchronize();
   }
 
   return { pickItems, clearSelection, keepItem };

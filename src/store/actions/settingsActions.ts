@@ -1,21 +1,24 @@
 import type { LanguageSetting, Settings } from '../../domain/records';
-import { clampReminderTime, type TimeOfDay } from '../../domain/reminder';
-import type { Runtime } from '../runtime';
-import { updateData } from '../transaction';
+import { clampReminderTime, type TimeOfDay } from '../../domain/settings/reminder';
+import type { ActionContext } from '../actionContext';
 
-export function createSettingsActions(runtime: Runtime) {
-  const { notifications, clock } = runtime.services;
+export function createSettingsActions(context: ActionContext) {
+  const { setSessionState, runTransaction, reminder } = context;
+  const { notifications, clock } = context.services;
 
   function updateSettings(changes: Partial<Settings>): Promise<void> {
-    return updateData(runtime, (data) => ({ ...data, settings: { ...data.settings, ...changes } }));
+    return runTransaction(({ data, commit }) =>
+      commit({ ...data, settings: { ...data.settings, ...changes } }),
+    );
   }
 
   async function refreshNotificationPermission(): Promise<void> {
-    runtime.setState({ notificationPermission: await notifications.getPermission() });
+    setSessionState({ notificationPermission: await notifications.getPermission() });
+    await reminder.synchronize();
   }
 
   async function requestNotificationPermission(): Promise<void> {
-    runtime.setState({ notificationPermission: await notifications.requestPermission() });
+    setSessionState({ notificationPermission: await notifications.requestPermission() });
   }
 
   /** After a refusal the setting stays on, so the reminder starts once notifications are allowed. */
@@ -40,5 +43,6 @@ export function createSettingsActions(runtime: Runtime) {
     requestNotificationPermission,
     setReminderEnabled,
     setReminderTime,
+    retryReminder: reminder.synchronize,
   };
 }

@@ -2,20 +2,19 @@ import { min } from 'date-fns/min';
 import { startOfDay } from 'date-fns/startOfDay';
 
 import type { StepDay } from '../../domain/records';
-import { creditSteps } from '../../domain/stepCredits';
+import { creditSteps } from '../../domain/steps/stepCredits';
 import {
   isCurrentStepDay,
   listReadableStepDays,
   recordStepReadings,
   type StepReading,
-} from '../../domain/stepDays';
-import { loadData } from '../loading';
-import { commitUpdate } from '../persistence';
-import { tryOperation, type Runtime } from '../runtime';
-import { updateData } from '../transaction';
+} from '../../domain/steps/stepDays';
+import type { ActionContext } from '../actionContext';
+import { tryOperation } from '../tryOperation';
 
-export function createStepActions(runtime: Runtime) {
-  const { steps, system, clock } = runtime.services;
+export function createStepActions(context: ActionContext) {
+  const { services, getState, setSessionState, runTransaction, database } = context;
+  const { steps, clock } = services;
 
   function readStepCount(day: StepDay, now: Date): Promise<number> {
     const isSinceMidnight =
@@ -25,25 +24,48 @@ export function createStepActions(runtime: Runtime) {
       : steps.getStepCount(new Date(day.startsAt), min([day.endsAt, now]));
   }
 
-  /** Records the pedometer's counts and credits nothing. The background task calls it too. */
-  async function refreshSteps(): Promise<void> {
-    if (!(await loadData(runtime))) return;
-    const stepsPermission = await steps.getPermission();
-    runtime.setState({ stepsPermission });
-    if (stepsPermission !== 'granted') return;
-
-    const now = clock.getCurrentTime();
+  /** Records the counts that can be read. Resolves to whether all of them could. */
+  async function recordStepDays(days: StepDay[], readTime: Date): Promise<boolean> {
     const readings: StepReading[] = [];
     await Promise.all(
-      listReadableStepDays(runtime.getState().data, now).map((day) =>
-        tryOperation(runtime, 'readStepCount', async () => {
-          readings.push({ startsAt: day.startsAt, steps: await readStepCount(day, now) });
+      days.map((day) =>
+        tryOperation(services, 'readStepCount', async () => {
+          readings.push({ startsAt: day.startsAt, steps: await readStepCount(day, readTime) });
         }),
       ),
     );
-    await runtime.enqueueTask(() =>
-      commitUpdate(runtime, (data) => recordStepReadings(data, readings, now)),
+    await runTransaction(({ data, commit }) =>
+      commit(recordStepReadings(data, readings, readTime)),
     );
+    return readings.length === days.length;
+  }
+
+  async function readPedometer(includesEarlierDays: boolean): Promise<boolean> {
+    const hasPermissionStatus = await tryOperation(services, 'getStepsPermission', async () =>
+      setSessionState({ stepsPermission: await steps.getPermission() }),
+    );
+    if (!hasPermissionStatus || getState().stepsPermission !== 'granted') {
+      return hasPermissionStatus;
+    }
+
+    const now = clock.getCurrentTime();
+    const days = listReadableStepDays(getState().data, now);
+    // Today is recorded by itself, so that a slow query for an earlier day does not delay it.
+    const dayGroups = [days.filter((day) => isCurrentStepDay(day, now))];
+    if (includesEarlierDays) dayGroups.push(days.filter((day) => !isCurrentStepDay(day, now)));
+    const results = await Promise.all(dayGroups.map((group) => recordStepDays(group, now)));
+    return results.every(Boolean);
+  }
+
+  /** Records the pedometer's counts and credits nothing. The background task calls it too. */
+  async function refreshSteps(): Promise<void> {
+    if (!(await database.loadData())) return;
+    setSessionState({ hasStepReadError: !(await readPedometer(true)) });
+  }
+
+  /** Earlier days cannot change, so they are read again only after a failed read. */
+  async function refreshTodaySteps(): Promise<void> {
+    setSessionState({ hasStepReadError: !(await readPedometer(getState().hasStepReadError)) });
   }
 
   async function requestStepsPermission(): Promise<void> {
@@ -53,8 +75,10 @@ export function createStepActions(runtime: Runtime) {
 
   /** Credits the recorded counts, which are the ones that Home shows. */
   function claimSteps(): Promise<void> {
-    return updateData(runtime, (data, now) => creditSteps(data, system.createId(), now));
+    return runTransaction(({ data, now, createId, commit }) =>
+      commit(creditSteps(data, createId(), now)),
+    );
   }
 
-  return { refreshSteps, requestStepsPermission, claimSteps };
+  return { refreshSteps, refreshTodaySteps, requestStepsPermission, claimSteps };
 }

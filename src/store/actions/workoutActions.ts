@@ -4,30 +4,23 @@ import {
   createWorkout,
   createWorkoutSession,
   creditActiveWorkout,
-} from '../../domain/workout';
-import { commitUpdate } from '../persistence';
-import type { Runtime } from '../runtime';
-import { runTransaction } from '../transaction';
+} from '../../domain/workout/workout';
+import type { ActionContext } from '../actionContext';
 
-export function createWorkoutActions(runtime: Runtime) {
-  const { system } = runtime.services;
-
+export function createWorkoutActions({ runTransaction }: ActionContext) {
   /** Adds a rep to `activeWorkout`, which the first rep creates. */
   function recordRep(exercise: Exercise, grade: RepGrade): Promise<void> {
-    return runtime.enqueueTask(() =>
-      commitUpdate(runtime, (data, now) => {
-        const workout = data.activeWorkout ?? createWorkout(system.createId(), exercise, now);
-        return { ...data, activeWorkout: addRep(workout, grade, now) };
-      }),
-    );
+    return runTransaction(({ data, now, createId, commit }) => {
+      const workout = data.activeWorkout ?? createWorkout(createId(), exercise, now);
+      commit({ ...data, activeWorkout: addRep(workout, grade, now) });
+    });
   }
 
   /** Credits the workout in progress. Resolves to null, and stores nothing, when it has no rep. */
   function finishWorkout(): Promise<WorkoutSession | null> {
-    return runTransaction(runtime, async () => {
-      const { activeWorkout } = runtime.getState().data;
-      await commitUpdate(runtime, (data) => creditActiveWorkout(data, system.createId()));
-      return activeWorkout && createWorkoutSession(activeWorkout);
+    return runTransaction(({ data, createId, commit }) => {
+      commit(creditActiveWorkout(data, createId()));
+      return data.activeWorkout && createWorkoutSession(data.activeWorkout);
     });
   }
 

@@ -2,8 +2,8 @@ import { render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { ClipPath, LinearGradient, RadialGradient } from 'react-native-svg';
 
+import { CREATURE_FORMS } from '../../../domain/records';
 import { Creature } from '../Creature';
-import { CREATURE_FORMS } from '../../../domain/creature';
 import { advanceTime, countSvgViews, getJointStyle, withVisibility } from './animationHelpers';
 
 function getFigureTranslateY() {

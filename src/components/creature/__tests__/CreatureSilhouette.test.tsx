@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 
+import { CREATURE_FORMS } from '../../../domain/records';
 import { CreatureSilhouette } from '../CreatureSilhouette';
-import { CREATURE_FORMS } from '../../../domain/creature';
 
 it.each(CREATURE_FORMS)('exposes form %i as an image named by label', (form) => {
   render(<CreatureSilhouette form={form} size={44} color="white" label="Not reached yet" />);

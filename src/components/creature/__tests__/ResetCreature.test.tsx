@@ -1,8 +1,8 @@
 import { render, screen } from '@testing-library/react-native';
 
-import { RESET_MOVES } from '../../../domain/resetMoves';
+import { RESET_MOVES } from '../../../domain/dailyReset/resetMoves';
+import { CREATURE_FORMS } from '../../../domain/records';
 import { ResetCreature } from '../ResetCreature';
-import { CREATURE_FORMS } from '../../../domain/creature';
 import { advanceTime, countSvgViews, getJointStyle, withVisibility } from './animationHelpers';
 
 function createNeckTilts({ isPlaying = true, isVisible = true } = {}) {

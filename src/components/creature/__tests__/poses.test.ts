@@ -1,4 +1,4 @@
-import { RESET_MOVES } from '../../../domain/resetMoves';
+import { RESET_MOVES } from '../../../domain/dailyReset/resetMoves';
 import { APPEARANCES, getLightSurfaceY } from '../drawing/appearance';
 import { getCreaturePose } from '../motion/creaturePose';
 import type { FigurePose } from '../rendering/figurePose';

@@ -3,9 +3,9 @@ import { Path } from 'react-native-svg';
 import { useRenderer } from '../rendering/RendererContext';
 import type { PartProps } from './appearance';
 import { GradientFill } from './GradientFill';
-import { Stroke } from './Stroke';
 import { OUTLINES } from './outlines';
 import { createSkinPaint, createWingPaint } from './paints';
+import { Stroke } from './Stroke';
 import { SymmetricPair } from './SymmetricPair';
 
 /** The left wings, by the number of pairs. */

@@ -4,8 +4,8 @@ import {
   mirrorFrames,
   scaleFrames,
 } from '../../../../dev/pose/transformFrames';
+import { EXERCISES } from '../../records';
 import { classifyRep } from '../repCounter';
-import { EXERCISES } from '../../workout';
 import {
   addJitter,
   concatenateFrames,

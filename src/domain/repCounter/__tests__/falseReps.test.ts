@@ -1,6 +1,6 @@
 import { mapJoints } from '../../../../dev/pose/transformFrames';
-import type { JointName, PoseFrame } from '../../pose';
-import { EXERCISES } from '../../workout';
+import { EXERCISES } from '../../records';
+import type { JointName, PoseFrame } from '../../workout/pose';
 import {
   addJitter,
   concatenateFrames,

@@ -4,8 +4,8 @@ import {
   type RepFrameOptions,
 } from '../../../../dev/pose/generateFrames';
 import { createSeededRandom, mapJoints } from '../../../../dev/pose/transformFrames';
-import type { PoseFrame } from '../../pose';
 import type { Exercise, RepGrade } from '../../records';
+import type { PoseFrame } from '../../workout/pose';
 import { createRepCounter } from '../repCounter';
 
 export const THREE_FULL_REPS: RepGrade[] = ['full', 'full', 'full'];

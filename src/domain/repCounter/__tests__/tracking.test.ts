@@ -12,9 +12,9 @@ import {
 
 import { generateTopFrame } from '../../../../dev/pose/generateFrames';
 import { mapJoints } from '../../../../dev/pose/transformFrames';
-import { JOINT_NAMES } from '../../pose';
+import { EXERCISES } from '../../records';
+import { JOINT_NAMES } from '../../workout/pose';
 import { createRepCounter } from '../repCounter';
-import { EXERCISES } from '../../workout';
 import {
   concatenateFrames,
   generateNoBody,

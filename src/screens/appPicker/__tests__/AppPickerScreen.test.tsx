@@ -34,7 +34,8 @@ describe('picking', () => {
   });
 
   it('opens one picker on a double tap', async () => {
-    const device = await openAppPicker({ lockedItemIds: [] });
+    const { screenTimeCalls } = await renderApp({ lockedItemIds: [] });
+    await pressButton('Choose apps');
     const button = screen.getByRole('button', { name: 'Choose apps' });
 
     await simulateEvent(() => {
@@ -42,7 +43,7 @@ describe('picking', () => {
       fireEvent.press(button);
     });
 
-    expect(device.screenTime.calls.filter(({ name }) => name === 'presentPicker')).toHaveLength(1);
+    expect(screenTimeCalls.filter(({ name }) => name === 'presentPicker')).toHaveLength(1);
   });
 
   it('keeps the old lock without a message when the picker is cancelled', async () => {

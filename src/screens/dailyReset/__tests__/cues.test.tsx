@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import type { FakeDevice } from '../../../../dev/createFakeDevice';
+import type { FakeDevice } from '../../../../dev/createFakes';
 import { pressButton, pressControl, renderApp, skipTime } from '../../../../test/renderApp';
 import { renderRunningReset } from './renderRunningReset';
 

@@ -140,11 +140,11 @@ describe('pausing', () => {
 
   it('keeps the screen awake only while the time runs', async () => {
     const { device } = await renderRunningReset();
-    expect(device.system.store.getState().isKeptAwake).toBe(true);
+    expect(device.operatingSystem.store.getState().isKeptAwake).toBe(true);
 
     await pressButton('Pause');
 
-    expect(device.system.store.getState().isKeptAwake).toBe(false);
+    expect(device.operatingSystem.store.getState().isKeptAwake).toBe(false);
   });
 });
 
@@ -198,7 +198,7 @@ describe('exit', () => {
   it('lets the screen sleep again', async () => {
     const { device } = await exitAt(5_000);
 
-    expect(device.system.store.getState().isKeptAwake).toBe(false);
+    expect(device.operatingSystem.store.getState().isKeptAwake).toBe(false);
   });
 });
 

@@ -75,7 +75,8 @@ it('warns when the lock cannot be applied', async () => {
   const { device } = await renderApp();
 
   await runInBackground(device, () => {
-    jest.spyOn(device.screenTime, 'applyLock').mockRejectedValue(new Error('Simulated failure'));
+    device.screenTime.store.setState({ hasLockedItems: false });
+    device.nativeCalls.setFault('screenTime.applyLock', 'failure');
   });
 
   expect(screen.getByRole('alert', { name: /may not be locked/ })).toBeOnTheScreen();
@@ -87,7 +88,7 @@ it('shows a message while an earning is unsaved', async () => {
 
   await pressButton('Claim steps');
 
-  expect(screen.getByRole('alert', { name: /cannot save right now/ })).toBeOnTheScreen();
+  expect(screen.getByRole('alert', { name: /cannot save/ })).toBeOnTheScreen();
 });
 
 describe('steps', () => {

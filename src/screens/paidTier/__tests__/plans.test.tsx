@@ -50,7 +50,7 @@ it("links to Apple's standard EULA", async () => {
 
   await pressControl('link', 'Terms');
 
-  expect(device.system.store.getState().openedUrls).toEqual([
+  expect(device.operatingSystem.store.getState().openedUrls).toEqual([
     'https://www.apple.com/legal/internet-services/itunes/dev/stdeula/',
   ]);
 });

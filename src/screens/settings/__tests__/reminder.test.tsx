@@ -36,7 +36,7 @@ describe('without the permission', () => {
 
     await pressControl('link', 'Open system settings');
 
-    expect(device.system.store.getState().openedUrls).toEqual(['app-settings:']);
+    expect(device.operatingSystem.store.getState().openedUrls).toEqual(['app-settings:']);
   });
 
   it('removes the note once notifications are allowed', async () => {

@@ -14,7 +14,7 @@ const SPEND_TITLE = 'How long?';
 /** Presses "Open with my minutes" with Lumova closed, where the Shield has no way to open it. */
 async function requestSpendWithoutNotifications() {
   const device = await createFakeDevice({ balanceMinutes: 15, notificationPermission: 'denied' });
-  device.screenTime.store.setState({ canHandOff: false });
+  device.screenTime.store.setState({ handOff: 'manual' });
   device.screenTime.pressShieldButton('primary');
   return device;
 }
@@ -70,7 +70,7 @@ it('offers a new choice when the sheet of an ended window was left open', async 
   await pressButton('Open for 5 minutes');
 
   await runInBackground(device, () => {
-    device.clock.setTime(new Date('2027-01-09T10:06:00Z'));
+    device.clock.advanceTime(6 * 60_000);
     device.screenTime.pressShieldButton('primary');
   });
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import type { FakeDevice } from '../../../../dev/createFakeDevice';
+import type { FakeDevice } from '../../../../dev/createFakes';
 import { generateTopFrame } from '../../../../dev/pose/generateFrames';
 import { pressButton, renderApp, runTimers } from '../../../../test/renderApp';
 import { performPushups, startWorkout } from '../../../../test/workoutSteps';

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import type { FakeDevice } from '../../../../dev/createFakeDevice';
+import type { FakeDevice } from '../../../../dev/createFakes';
 import { launchStoreOnDevice } from '../../../../test/launchStore';
 import { pressButton, runInBackground, runTimers, simulateEvent } from '../../../../test/renderApp';
 import { performPushups, startWorkout } from '../../../../test/workoutSteps';
@@ -56,7 +56,7 @@ describe('an interruption', () => {
     await runTimers(2_000);
     await runTimers(2_000);
 
-    expect(device.system.loggedErrors).toHaveLength(3);
+    expect(device.operatingSystem.loggedErrors).toHaveLength(3);
     expect(device.speech.store.getState().utterances).toMatchObject([{ text: 'Camera paused' }]);
   });
 });
@@ -120,8 +120,8 @@ describe('leaving', () => {
 
 it('keeps the screen awake until the workout ends', async () => {
   const { device } = await startWorkout();
-  expect(device.system.store.getState().isKeptAwake).toBe(true);
+  expect(device.operatingSystem.store.getState().isKeptAwake).toBe(true);
 
   await pressButton('Close');
-  expect(device.system.store.getState().isKeptAwake).toBe(false);
+  expect(device.operatingSystem.store.getState().isKeptAwake).toBe(false);
 });

@@ -9,7 +9,7 @@ import { PHONE_MODELS } from '../../../../dev/phone/phoneModels';
 import { generateTopFrame } from '../../../../dev/pose/generateFrames';
 import { pressButton, runTimers, simulateEvent } from '../../../../test/renderApp';
 import { performPushups, startWorkout } from '../../../../test/workoutSteps';
-import { createPoseProjector } from '../../../domain/previewGeometry';
+import { createPoseProjector } from '../../../domain/workout/previewGeometry';
 import { createAppStore } from '../../../store/createAppStore';
 
 const TOP_FRAME = generateTopFrame('pushup', 0);

@@ -81,7 +81,7 @@ describe('camera access', () => {
 
     await pressButton('Open Settings');
 
-    expect(device.system.store.getState().openedUrls).toEqual(['app-settings:']);
+    expect(device.operatingSystem.store.getState().openedUrls).toEqual(['app-settings:']);
   });
 
   it('starts the camera when the user returns with access granted', async () => {

@@ -5,7 +5,7 @@ import { GradientFill } from '../../../components/creature/drawing/GradientFill'
 import type { Paint } from '../../../components/creature/drawing/paints';
 import { StarField } from '../../../components/StarField';
 import type { Exercise } from '../../../domain/records';
-import { useTranslator } from '../../../i18n/useTranslator';
+import { useTranslator } from '../../../hooks/useTranslator';
 import { fixedColors } from '../../../theme/colors';
 import { spacing } from '../../../theme/layout';
 import { placementColors } from '../../../theme/placementColors';

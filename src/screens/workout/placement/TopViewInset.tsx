@@ -1,7 +1,7 @@
 import { Circle, G, Path, Rect, Text } from 'react-native-svg';
 
 import type { Exercise } from '../../../domain/records';
-import { useTranslator } from '../../../i18n/useTranslator';
+import { useTranslator } from '../../../hooks/useTranslator';
 import { fixedColors, nightPalette } from '../../../theme/colors';
 import { placementColors } from '../../../theme/placementColors';
 import { fontNames } from '../../../theme/typography';

@@ -1,8 +1,11 @@
 import { EventEmitter } from 'node:events';
 
-import { createFakeLifecycle, createFakeSystem } from '../../../../dev/system.fake';
+import {
+  createFakeLifecycle,
+  createFakeOperatingSystem,
+} from '../../../../dev/operatingSystem.fake';
 import fixture from '../../../../test/fixtures/appStoreBilling.json';
-import type { LifecycleState } from '../../system';
+import type { LifecycleState } from '../../operatingSystem';
 import { createDeviceBilling } from '../billing';
 import { deviceClock } from '../clock';
 
@@ -36,7 +39,7 @@ function createTestBilling({ isOnline = true } = {}) {
     clock: deviceClock,
     lifecycle,
     network: { isOnline: async () => isOnline, addOnlineListener: jest.fn() },
-    system: { ...createFakeSystem(['en-US']), openUrl },
+    operatingSystem: { ...createFakeOperatingSystem(['en-US']), openUrl },
   });
 
   /** Returns a mock that receives the result of `redeem`. */

@@ -1,7 +1,7 @@
 import { reloadAppAsync } from 'expo';
 import { getCalendars } from 'expo-localization';
 
-import { createFakeLifecycle } from '../../../../dev/system.fake';
+import { createFakeLifecycle } from '../../../../dev/operatingSystem.fake';
 import { reloadOnTimeZoneChange } from '../reloadOnTimeZoneChange';
 
 jest.mock('expo', () => ({ reloadAppAsync: jest.fn(async () => {}) }));

@@ -1,4 +1,4 @@
-import type { ResetMove } from '../../../../domain/resetMoves';
+import type { ResetMove } from '../../../../domain/dailyReset/resetMoves';
 import type { MoveAnimation } from '../moveAnimation';
 import { armCircles } from './armCircles';
 import { deepBreaths } from './deepBreaths';

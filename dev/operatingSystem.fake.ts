@@ -1,0 +1,59 @@
+import { createStore } from 'zustand/vanilla';
+
+import { version } from '../package.json';
+import type { LifecycleState } from '../src/services/operatingSystem';
+
+export function createFakeLifecycle() {
+  const store = createStore<LifecycleState>(() => 'active');
+  return {
+    getState: store.getState,
+    setState: (state: LifecycleState) => store.setState(state),
+    addStateListener: (listener: (state: LifecycleState) => void) => store.subscribe(listener),
+  };
+}
+
+interface FakeOperatingSystemState {
+  languageTags: string[];
+  isKeptAwake: boolean;
+  isSplashVisible: boolean;
+  /** System settings appear as `app-settings:`. */
+  openedUrls: string[];
+}
+
+export function createFakeOperatingSystem(languageTags: string[]) {
+  const store = createStore<FakeOperatingSystemState>(() => ({
+    languageTags,
+    isKeptAwake: false,
+    isSplashVisible: true,
+    openedUrls: [],
+  }));
+  const loggedErrors: { operationName: string; error: unknown }[] = [];
+  let idCount = 0;
+
+  async function openUrl(url: string): Promise<void> {
+    store.setState(({ openedUrls }) => ({ openedUrls: [...openedUrls, url] }));
+  }
+
+  return {
+    store,
+    loggedErrors,
+    appVersion: version,
+    createId: () => formatSequentialId('0', ++idCount),
+    getLocale() {
+      const currentTags = store.getState().languageTags;
+      return { languageTags: currentTags, uses24HourClock: currentTags[0] !== 'en-US' };
+    },
+    openUrl,
+    openSettings: () => openUrl('app-settings:'),
+    hideSplashScreen: () => store.setState({ isSplashVisible: false }),
+    setKeepAwake: async (isKeptAwake: boolean) => store.setState({ isKeptAwake }),
+    logError(operationName: string, error: unknown) {
+      loggedErrors.push({ operationName, error });
+    },
+  };
+}
+
+/** Returns an id with the length of a UUID. `prefix` separates the sequences. */
+export function formatSequentialId(prefix: string, index: number): string {
+  return `${prefix.padStart(8, '0')}-0000-4000-8000-${String(index).padStart(12, '0')}`;
+}

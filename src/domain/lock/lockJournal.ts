@@ -1,0 +1,97 @@
+import { fromUnixTime } from 'date-fns/fromUnixTime';
+
+import type { AppData, LedgerEntry } from '../records';
+import { appendLedgerEntry } from '../wallet/ledger';
+import { addUnlockWindow, calculateRefundMinutes, NO_UNLOCK_WINDOW } from '../wallet/wallet';
+
+/**
+ * A change to the unlock window. The native layer stores the event and the window in one atomic
+ * write, for spends in the app and on the Shield alike. Times are whole epoch seconds.
+ */
+export type LockEvent =
+  | { kind: 'spend'; id: string; atSeconds: number; minutes: number; endsAtSeconds: number }
+  /**
+   * Every end of a window, whatever its cause. `remainingSeconds` is the paid time that was really
+   * left; an event that storage version 1 recorded does not have it.
+   */
+  | { kind: 'relock'; id: string; atSeconds: number; remainingSeconds?: number };
+
+export interface LockJournal {
+  /** The open unlock window. Its times move with the device's clock when that is set back. */
+  window?: { startsAtSeconds: number; endsAtSeconds: number };
+  /** The events that the app has not acknowledged, oldest first. */
+  events: LockEvent[];
+  /** False until the app has sent a snapshot, and again when the App Group has lost it. */
+  hasSnapshot: boolean;
+  /** False until the app has sent the locked items, and again when the App Group has lost them. */
+  hasLockedItems: boolean;
+}
+
+type EntryIdentity = Pick<LedgerEntry, 'id' | 'at'>;
+
+/** Applies each event of `journal` once, by id. Returns `data` itself when nothing changes. */
+export function importLockJournal(
+  data: AppData,
+  journal: LockJournal,
+  entryId: string,
+  now: Date,
+): AppData {
+  const importedData = importEvents(data, journal.events);
+  const { wallet } = importedData;
+  if (wallet.unlockState === 'locked') return importedData;
+
+  if (!journal.window) {
+    // A window that ended without an event was lost together with the App Group's state.
+    const refund = { id: entryId, at: now.toISOString() };
+    return closeUnlockWindow(importedData, calculateRefundMinutes(wallet, now), refund);
+  }
+
+  const unlockStartedAt = fromUnixTime(journal.window.startsAtSeconds).toISOString();
+  const unlockEndsAt = fromUnixTime(journal.window.endsAtSeconds).toISOString();
+  if (unlockEndsAt === wallet.unlockEndsAt) return importedData;
+  return { ...importedData, wallet: { ...wallet, unlockStartedAt, unlockEndsAt } };
+}
+
+function importEvents(data: AppData, events: LockEvent[]): AppData {
+  const newEvents = events.filter((event) => !data.importedEventIds.includes(event.id));
+  if (newEvents.length === 0) return data;
+  // An acknowledged event never returns to the journal, so only the current ids are kept.
+  return {
+    ...newEvents.reduce(applyEvent, data),
+    importedEventIds: events.map((event) => event.id),
+  };
+}
+
+function applyEvent(data: AppData, event: LockEvent): AppData {
+  const eventTime = fromUnixTime(event.atSeconds);
+  const identity = { id: event.id, at: eventTime.toISOString() };
+
+  if (event.kind === 'relock') {
+    const unusedMinutes =
+      event.remainingSeconds === undefined
+        ? calculateRefundMinutes(data.wallet, eventTime)
+        : event.remainingSeconds / 60;
+    return closeUnlockWindow(data, unusedMinutes, identity);
+  }
+
+  // A spend can exceed the balance only when the app's data was replaced after the spend.
+  const paidMinutes = Math.min(event.minutes, data.wallet.balanceMinutes);
+  if (paidMinutes === 0) return data;
+  const wallet = addUnlockWindow(data.wallet, {
+    startsAt: eventTime,
+    endsAt: fromUnixTime(event.endsAtSeconds),
+    paidMinutes,
+  });
+  return appendLedgerEntry(
+    { ...data, wallet },
+    { ...identity, kind: 'spend', minutes: -paidMinutes, refId: null },
+  );
+}
+
+/** Refunds the whole minutes of `unusedMinutes`, and never more than the window cost. */
+function closeUnlockWindow(data: AppData, unusedMinutes: number, refund: EntryIdentity): AppData {
+  const minutes = Math.floor(Math.min(unusedMinutes, data.wallet.unlockStartedWith));
+  const lockedData = { ...data, wallet: { ...data.wallet, ...NO_UNLOCK_WINDOW } };
+  if (minutes === 0) return lockedData;
+  return appendLedgerEntry(lockedData, { ...refund, kind: 'refund', minutes, refId: null });
+}

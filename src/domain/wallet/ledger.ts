@@ -1,0 +1,30 @@
+import { addLight } from '../creature/creature';
+import type { AppData, LedgerEntry } from '../records';
+import { sumMinutes } from './minutes';
+
+export interface Reward {
+  minutes: number;
+  light: number;
+}
+
+/** The only function that changes the balance, so the ledger always sums to it. */
+export function appendLedgerEntry(data: AppData, entry: LedgerEntry): AppData {
+  const balanceMinutes = sumMinutes([data.wallet.balanceMinutes, entry.minutes]);
+  if (balanceMinutes < 0) {
+    throw new RangeError(
+      `entry.minutes ${entry.minutes} overdraws balanceMinutes ${data.wallet.balanceMinutes}`,
+    );
+  }
+  return { ...data, wallet: { ...data.wallet, balanceMinutes }, ledger: [...data.ledger, entry] };
+}
+
+export function creditReward(
+  data: AppData,
+  reward: Reward,
+  entry: Omit<LedgerEntry, 'minutes'>,
+): AppData {
+  return {
+    ...appendLedgerEntry(data, { ...entry, minutes: reward.minutes }),
+    creature: addLight(data.creature, reward.light, entry.at),
+  };
+}

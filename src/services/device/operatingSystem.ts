@@ -1,0 +1,25 @@
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import * as Linking from 'expo-linking';
+import { getCalendars, getLocales } from 'expo-localization';
+import * as SplashScreen from 'expo-splash-screen';
+
+import type { OperatingSystem } from '../operatingSystem';
+import { logError } from './logError';
+
+export const deviceOperatingSystem: OperatingSystem = {
+  appVersion: Constants.expoConfig?.version ?? '',
+  createId: randomUUID,
+  getLocale: () => ({
+    languageTags: getLocales().map((locale) => locale.languageTag),
+    uses24HourClock: getCalendars()[0].uses24hourClock === true,
+  }),
+  openSettings: Linking.openSettings,
+  async openUrl(url) {
+    await Linking.openURL(url);
+  },
+  hideSplashScreen: SplashScreen.hide,
+  setKeepAwake: (isEnabled) => (isEnabled ? activateKeepAwakeAsync() : deactivateKeepAwake()),
+  logError,
+};

@@ -1,0 +1,12 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { reloadAppAsync } from 'expo';
+
+import type { KeyValueStorage } from '../operatingSystem';
+
+export const deviceStorage: KeyValueStorage = {
+  getItem: (key) => AsyncStorage.getItem(key),
+  setItem: (key, value) => AsyncStorage.setItem(key, value),
+  getAllKeys: () => AsyncStorage.getAllKeys(),
+  // AsyncStorage reads its index from disk once per module instance, and a reload creates a new one.
+  reopen: () => reloadAppAsync('The stored data could not be read'),
+};

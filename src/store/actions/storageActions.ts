@@ -1,0 +1,11 @@
+import type { ActionContext } from '../actionContext';
+
+export function createStorageActions({ database, runTransaction }: ActionContext) {
+  return {
+    archiveHistory: database.archiveHistory,
+    readArchivedMonth: database.readArchivedMonth,
+    verifyStorage: database.verifyStorage,
+    dismissRepairNotice: () =>
+      runTransaction(({ data, commit }) => commit({ ...data, hasRepairNotice: false })),
+  };
+}

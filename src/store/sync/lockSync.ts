@@ -1,0 +1,122 @@
+import { importLockJournal } from '../../domain/lock/lockJournal';
+import { getLockedItemIndexes } from '../../domain/lock/selection';
+import type { AppData } from '../../domain/records';
+import { quoteSpend, type SpendChoice } from '../../domain/wallet/wallet';
+import type { StoreServices } from '../../services/services';
+import type { StateStore } from '../appState';
+import type { Database } from '../database/createDatabase';
+import { selectLockStatus, selectTranslator } from '../selectors';
+import { coalesceTask, createTaskQueue } from '../taskQueue';
+import { tryOperation } from '../tryOperation';
+import { createChangeSender } from './changeSender';
+import { createShieldSnapshot } from './shieldSnapshot';
+import { subscribeToInputs } from './subscribeToInputs';
+
+export type SpendResult =
+  | { status: 'unlocked'; minutes: number; endsAt: Date }
+  | { status: 'nothingToSpend' | 'saveFailed' | 'unlockFailed' };
+
+export type LockSync = ReturnType<typeof createLockSync>;
+
+function describeLock({ lockSelection, entitlement }: AppData) {
+  return {
+    // Picking the same items again after a revocation must apply them again.
+    selectionId: lockSelection?.id,
+    token: lockSelection?.opaqueTokenData ?? null,
+    itemIndexes: lockSelection ? getLockedItemIndexes(lockSelection, entitlement.tier) : [],
+  };
+}
+
+/**
+ * The only writer of the native lock. Its operations run one at a time, in a queue that no
+ * transaction waits for, and it sends each relevant change of the state by itself.
+ *
+ * The native layer commits each spend and relock together with its window, and the wallet imports
+ * the event afterwards. A process killed at any step leaves either the minutes or the window.
+ */
+export function createLockSync(
+  stateStore: StateStore,
+  services: StoreServices,
+  database: Database,
+) {
+  const { screenTime, clock } = services;
+  const { getState, setState } = stateStore;
+  const enqueueOperation = createTaskQueue();
+  const lockSender = createChangeSender(({ token, itemIndexes }: ReturnType<typeof describeLock>) =>
+    screenTime.applyLock(token, itemIndexes),
+  );
+  const snapshotSender = createChangeSender(screenTime.setShieldSnapshot);
+
+  async function importJournal(): Promise<void> {
+    const isImported = await tryOperation(services, 'reconcileLock', async () => {
+      const journal = await screenTime.reconcileLock();
+      if (!journal.hasLockedItems) lockSender.invalidate();
+      if (!journal.hasSnapshot) snapshotSender.invalidate();
+      await database.runTransaction(({ data, now, createId, commit }) =>
+        commit(importLockJournal(data, journal, createId(), now)),
+      );
+      const isWindowUnpaid = journal.window && getState().data.wallet.unlockState === 'locked';
+      if (isWindowUnpaid) await screenTime.relock();
+    });
+    setState({ hasJournalError: !isImported });
+  }
+
+  async function sendChanges(): Promise<void> {
+    const isSent = await tryOperation(services, 'applyLock', async () => {
+      await lockSender.sendIfChanged(describeLock(getState().data));
+      // The snapshot deletes the imported events, which a restart needs until they are saved.
+      const { savedData } = getState();
+      if (!savedData) return;
+      await snapshotSender.sendIfChanged(
+        createShieldSnapshot(savedData, selectTranslator(getState())),
+      );
+    });
+    setState({ hasLockError: !isSent });
+  }
+
+  async function synchronize(): Promise<void> {
+    await importJournal();
+    await sendChanges();
+  }
+
+  async function spendMinutes(choice: SpendChoice): Promise<SpendResult> {
+    await synchronize();
+    const lockStatus = selectLockStatus(getState());
+    if (lockStatus !== 'locked' && lockStatus !== 'unlocked') return { status: 'unlockFailed' };
+    if (!(await database.verifyStorage())) return { status: 'saveFailed' };
+
+    const { wallet } = getState().data;
+    const { minutes, endsAt } = quoteSpend(wallet, choice, clock.getCurrentTime());
+    if (minutes === 0) return { status: 'nothingToSpend' };
+
+    const isUnlocked = await tryOperation(services, 'unlock', () =>
+      screenTime.unlock(endsAt, minutes),
+    );
+    await synchronize();
+    return isUnlocked ? { status: 'unlocked', minutes, endsAt } : { status: 'unlockFailed' };
+  }
+
+  async function relockApps(): Promise<void> {
+    await screenTime.relock().finally(synchronize);
+  }
+
+  subscribeToInputs(
+    stateStore,
+    ({ data, savedData, deviceLocale }) => [
+      data.lockSelection,
+      data.entitlement.tier,
+      data.settings.language,
+      savedData,
+      deviceLocale,
+    ],
+    coalesceTask(enqueueOperation, sendChanges),
+  );
+
+  return {
+    /** Imports the journal and sends what the native layer lacks. A failure sets an error flag. */
+    synchronize: coalesceTask(enqueueOperation, synchronize),
+    spendMinutes: (choice: SpendChoice) => enqueueOperation(() => spendMinutes(choice)),
+    /** Ends the unlock window and refunds its unused whole minutes. */
+    relockApps: () => enqueueOperation(relockApps),
+  };
+}
