@@ -1,8 +1,8 @@
 import { useEffect, useMemo } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
-import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import { CrashScreen } from './src/screens/CrashScreen';
 import { RecoveryScreen } from './src/screens/RecoveryScreen';
@@ -35,7 +35,7 @@ export function App({ services: givenServices, store }: AppProps) {
         <GestureHandlerRootView>
           <SafeAreaProvider>
             <ErrorBoundary
-              Fallback={CrashScreen}
+              FallbackComponent={CrashScreen}
               onError={(error) => operatingSystem.logError('render', error)}
             >
               {loadStatus === 'ready' && <AppNavigator />}

@@ -78,6 +78,8 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
+      // TypeScript checks this, and the rule parses every imported library.
+      'import/namespace': 'off',
       'import/order': [
         'error',
         {

@@ -36,7 +36,7 @@ test('workout-disk-full', async ({ app }) => {
   await app.pressPanelButton('Faults', 'Disk full');
   await app.pressLocalizedButton('titles.workout');
   await captureState(app, 'workout-setup-disk-full', 'errors.unsaved');
-  await app.pressLocalizedButton('workout.setup.start');
+  await app.pressLocalizedButton('workout.start');
   await captureState(app, 'workout-disk-full', 'workout.finish');
 });
 

@@ -1,5 +1,4 @@
 import { captureScreenshot } from '../support/captureScreenshot';
-import { captureState } from '../support/captureState';
 import { test } from '../support/fixtures';
 
 const SETUPS = {

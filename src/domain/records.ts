@@ -158,12 +158,17 @@ const stepDaySchema = v.object({
 });
 export type StepDay = v.InferOutput<typeof stepDaySchema>;
 
+/** One "Keep my minutes" in the app, or one "Not now" on the Shield. */
+const keepEventSchema = v.object({ id: v.string(), at: timestampSchema });
+export type KeepEvent = v.InferOutput<typeof keepEventSchema>;
+
 /** Records that accumulate over time, each list in the order of insertion. */
 export const historySchema = v.object({
   ledger: v.array(ledgerEntrySchema),
   workoutSessions: v.array(workoutSessionSchema),
   resetRuns: v.array(resetRunSchema),
   stepDays: v.array(stepDaySchema),
+  keepEvents: v.array(keepEventSchema),
 });
 export type History = v.InferOutput<typeof historySchema>;
 

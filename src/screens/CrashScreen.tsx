@@ -1,20 +1,20 @@
+import type { FallbackProps } from 'react-error-boundary';
+
 import { ErrorScreen } from '../components/ErrorScreen';
 import { PillButton } from '../components/PillButton';
 import { useTranslator } from '../hooks/useTranslator';
 
-interface CrashScreenProps {
-  onRetry: () => void;
-}
-
 /** Shown in place of the app after a rendering error. */
-export function CrashScreen({ onRetry }: CrashScreenProps) {
+export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
   const { getText } = useTranslator();
   return (
     <ErrorScreen
       icon="construct"
       title={getText('errors.crash.title')}
       message={getText('errors.crash.message')}
-      actions={<PillButton title={getText('common.tryAgain')} onPress={onRetry} />}
+      actions={
+        <PillButton title={getText('common.tryAgain')} onPress={() => resetErrorBoundary()} />
+      }
     />
   );
 }

@@ -41,7 +41,7 @@ describe('the frame that PoseFrameTests.swift reads', () => {
     ['PoseFrame', poseFrame],
     ['Joint', poseFrame.joints.nose],
   ])('has the properties of %s', (interfaceName, value) => {
-    const types = readSource('src/domain/pose.ts');
+    const types = readSource('src/domain/workout/pose.ts');
 
     expect(Object.keys(value)).toEqual(getPropertyNames(types, interfaceName));
   });

@@ -15,13 +15,14 @@ const RECENT_RECORD_COUNTS: Record<keyof History, number> = {
   workoutSessions: 50,
   resetRuns: 10,
   stepDays: 32,
+  keepEvents: 30,
 };
 
 /** Records within this distance of the current time also stay recent: they cover today's rules. */
 const RECENT_DURATION_MS = 30 * millisecondsInHour;
 
 export function createEmptyHistory(): History {
-  return { ledger: [], workoutSessions: [], resetRuns: [], stepDays: [] };
+  return { ledger: [], workoutSessions: [], resetRuns: [], stepDays: [], keepEvents: [] };
 }
 
 /** Groups the records that are no longer recent by month. */
@@ -46,6 +47,7 @@ export function groupArchivableRecords(data: History, now: Date): Map<MonthKey, 
     findGroup(run.completedAt ?? run.startedAt)?.resetRuns.push(run);
   }
   for (const day of older.stepDays) findGroup(day.endsAt)?.stepDays.push(day);
+  for (const event of older.keepEvents) findGroup(event.at)?.keepEvents.push(event);
   return groups;
 }
 
@@ -76,6 +78,7 @@ export function mergeHistories(older: History, newer: History): History {
     workoutSessions: mergeRecords(older.workoutSessions, newer.workoutSessions, 'id'),
     resetRuns: mergeRecords(older.resetRuns, newer.resetRuns, 'id'),
     stepDays: mergeRecords(older.stepDays, newer.stepDays, 'startsAt'),
+    keepEvents: mergeRecords(older.keepEvents, newer.keepEvents, 'id'),
   };
 }
 
@@ -90,6 +93,7 @@ function filterHistory(
     workoutSessions: history.workoutSessions.filter(createFilter('workoutSessions')),
     resetRuns: history.resetRuns.filter(createFilter('resetRuns')),
     stepDays: history.stepDays.filter(createFilter('stepDays')),
+    keepEvents: history.keepEvents.filter(createFilter('keepEvents')),
   };
 }
 

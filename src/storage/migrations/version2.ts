@@ -40,7 +40,12 @@ function migrateAppData(input: unknown, { storedKeys }: MigrationContext) {
     ...data,
     archive: migrateArchiveIndex(data.archive, storedKeys),
     hasRepairNotice: false,
+    keepEvents: [],
   };
 }
 
-export const migrationToVersion2: Migration = { appData: migrateAppData };
+function migrateArchive(input: unknown) {
+  return { ...v.parse(v.looseObject({}), input), keepEvents: [] };
+}
+
+export const migrationToVersion2: Migration = { appData: migrateAppData, archive: migrateArchive };

@@ -2,7 +2,9 @@ import type { SpendChoice } from '../../domain/wallet/wallet';
 import type { ActionContext } from '../actionContext';
 import type { SpendResult } from '../sync/lockSync';
 
-export function createWalletActions({ getState, setSessionState, database, lock }: ActionContext) {
+export function createWalletActions(context: ActionContext) {
+  const { getState, setSessionState, runTransaction, database, lock } = context;
+
   /** A call during a pending spend does nothing, so a double tap is charged once. */
   async function spendMinutes(choice: SpendChoice): Promise<SpendResult | { status: 'busy' }> {
     if (getState().pendingSpend !== null) return { status: 'busy' };
@@ -15,5 +17,13 @@ export function createWalletActions({ getState, setSessionState, database, lock 
     await Promise.all([database.saveChanges(), lock.synchronize()]);
   }
 
-  return { spendMinutes, relockApps: lock.relockApps, reconcileLock };
+  /** Counts a "Keep my minutes" for Activity. */
+  function recordKeepEvent(): Promise<void> {
+    return runTransaction(({ data, now, createId, commit }) => {
+      const event = { id: createId(), at: now.toISOString() };
+      commit({ ...data, keepEvents: [...data.keepEvents, event] });
+    });
+  }
+
+  return { spendMinutes, recordKeepEvent, relockApps: lock.relockApps, reconcileLock };
 }
