@@ -4,6 +4,11 @@ import { version } from './package.json';
 import en from './src/i18n/en.json';
 import es from './src/i18n/es.json';
 
+// Expo's CLI reads both settings from the environment or from .env.local.
+const { BUNDLE_ID_PREFIX = 'com.lumova', APP_STORE_ID } = process.env;
+/** The App Group, the extensions' ids and the product ids derive from it, here and in Swift. */
+const BUNDLE_ID = `${BUNDLE_ID_PREFIX}.app`;
+
 const NIGHT_COLOR = '#0D0B2B';
 
 function getPermissionTexts({ permissions }: typeof en | typeof es) {
@@ -35,16 +40,20 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   locales,
   ios: {
-    bundleIdentifier: 'com.lumova.app',
-    appleTeamId: process.env.APPLE_TEAM_ID,
+    // `appleTeamId` must stay unset: `expo run:ios` lets Xcode create provisioning profiles only
+    // for a project that has no team.
+    bundleIdentifier: BUNDLE_ID,
     deploymentTarget: '16.4',
     supportsTablet: false,
     config: { usesNonExemptEncryption: false },
     entitlements: {
       'com.apple.developer.family-controls': true,
-      'com.apple.security.application-groups': ['group.com.lumova.app'],
+      'com.apple.security.application-groups': [`group.${BUNDLE_ID}`],
     },
-    infoPlist: getPermissionTexts(en),
+    infoPlist: {
+      ...getPermissionTexts(en),
+      ...(APP_STORE_ID && { LumovaAppStoreId: APP_STORE_ID }),
+    },
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyTrackingDomains: [],
