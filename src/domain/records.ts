@@ -2,6 +2,7 @@
 // migration in src/storage/migrations.
 import * as v from 'valibot';
 
+import { creatureNameSchema } from './creature/creatureName';
 import { RESET_MOVES } from './dailyReset/resetMoves';
 import {
   countSchema,
@@ -85,6 +86,8 @@ export type Wallet = v.InferOutput<typeof walletSchema>;
 
 const creatureSchema = v.object({
   id: singletonIdSchema,
+  /** Null until the user names the creature. */
+  name: v.nullable(creatureNameSchema),
   light: countSchema,
   form: v.picklist(CREATURE_FORMS),
   lastEvolvedAt: v.nullable(timestampSchema),

@@ -1,9 +1,17 @@
 import type { FormProgress } from '../domain/creature/creature';
-import type { CreatureForm } from '../domain/records';
+import type { CreatureForm, CreatureRecord } from '../domain/records';
 import type { Translator } from './translator';
 
 export function getFormName({ getText }: Translator, form: CreatureForm): string {
   return getText(`creature.forms.${form}`);
+}
+
+/** The name that the user gave, or else the name of the form. */
+export function getCreatureName(
+  translator: Translator,
+  { name, form }: Pick<CreatureRecord, 'name' | 'form'>,
+): string {
+  return name ?? getFormName(translator, form);
 }
 
 export function describeCreature(translator: Translator, form: CreatureForm): string {

@@ -6,6 +6,7 @@ import type { Migration, MigrationContext } from './migration';
 
 /** The parts of version 1 that this migration reads. Every other field passes through. */
 const version1Schema = v.looseObject({
+  creature: v.looseObject({}),
   archive: v.object({
     id: v.string(),
     monthRange: v.nullable(v.object({ first: v.string(), last: v.string() })),
@@ -39,6 +40,7 @@ function migrateAppData(input: unknown, { storedKeys }: MigrationContext) {
   return {
     ...data,
     archive: migrateArchiveIndex(data.archive, storedKeys),
+    creature: { ...data.creature, name: null },
     hasRepairNotice: false,
     keepEvents: [],
   };

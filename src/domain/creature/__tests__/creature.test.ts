@@ -1,7 +1,8 @@
+import { createInitialData } from '../../initialData';
 import { addLight, getFormForLight, getFormProgress } from '../creature';
 
 const TIMESTAMP = '2027-01-09T10:00:00.000Z';
-const EGG = { id: 'singleton', light: 45, form: 1, lastEvolvedAt: null, lastShownForm: 1 };
+const EGG = { ...createInitialData('archive', new Date(TIMESTAMP)).creature, light: 45 };
 
 it.each([
   [50, 2],
