@@ -8,6 +8,7 @@ import { useAppState } from '../store/StoreContext';
 import { CurrentCreature } from './CurrentCreature';
 import { EvolutionHero } from './EvolutionHero';
 import { HeroMessage } from './HeroMessage';
+import { InlineNotice } from './InlineNotice';
 import { NightScreen } from './NightScreen';
 import { StatGrid, type Stat } from './StatGrid';
 
@@ -15,6 +16,8 @@ interface RewardScreenProps {
   title: string;
   message: string;
   reward: Reward;
+  /** An achievement to point out above the figures, such as a personal best. */
+  note?: string;
   extraStats?: Stat[];
   actions: ReactNode;
 }
@@ -28,6 +31,7 @@ export function RewardScreen({
   title,
   message,
   reward,
+  note,
   extraStats = [],
   actions,
 }: RewardScreenProps) {
@@ -60,6 +64,7 @@ export function RewardScreen({
           message={message}
         />
       )}
+      {note && <InlineNotice tone="info" message={note} />}
       <StatGrid stats={[...rewardStats, ...extraStats]} />
     </NightScreen>
   );
