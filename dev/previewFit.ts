@@ -1,5 +1,5 @@
 import { createJointFilter } from '../src/domain/repCounter/jointFilter';
-import type { Joint, PoseFrame } from '../src/domain/workout/pose';
+import type { PoseJoint, PoseFrame } from '../src/domain/workout/pose';
 
 export const CAMERA_IMAGE = { imageWidth: 480, imageHeight: 640 };
 
@@ -32,7 +32,7 @@ export function fitFramesToPreview(frames: PoseFrame[], referenceFrames = frames
     VISIBLE_REGION.height / (bottom - top),
   );
 
-  function fitJoint({ x, y, confidence }: Joint, frame: PoseFrame): Joint {
+  function fitJoint({ x, y, confidence }: PoseJoint, frame: PoseFrame): PoseJoint {
     const pixelX = VISIBLE_REGION.centerX + scale * (x * frame.imageWidth - (left + right) / 2);
     const pixelY = VISIBLE_REGION.bottomY + scale * (y * frame.imageHeight - bottom);
     return {

@@ -1,5 +1,5 @@
 import type { Exercise } from '../../src/domain/records';
-import type { Joint, PoseFrame } from '../../src/domain/workout/pose';
+import type { PoseJoint, PoseFrame } from '../../src/domain/workout/pose';
 import {
   convertToRadians,
   createPushupProfile,
@@ -23,7 +23,12 @@ const JOINT_CONFIDENCE = 0.8;
 
 /** These keep the body in the band of the preview that Workout's text and controls leave clear. */
 const FLOOR_Y = 0.64;
-const PIXELS_PER_METRE: Record<Exercise, number> = { pushup: 165, squat: 135 };
+const PIXELS_PER_METRE: Record<Exercise, number> = {
+  pushup: 165,
+  squat: 135,
+  jumpingJack: 110,
+  armRaise: 135,
+};
 
 /** Distance of each joint from the sagittal plane, in metres. */
 const HALF_WIDTHS: Record<PairedJoint, number> = {
@@ -48,7 +53,7 @@ export function projectBody(
   const viewRadians = convertToRadians(viewDegrees);
   const scale = PIXELS_PER_METRE[exercise];
 
-  function projectPoint({ forward, up }: ProfilePoint, left: number): Joint {
+  function projectPoint({ forward, up }: ProfilePoint, left: number): PoseJoint {
     const horizontal = forward * Math.cos(viewRadians) + left * Math.sin(viewRadians);
     return {
       x: 0.5 + (horizontal * scale) / IMAGE_WIDTH,

@@ -1,14 +1,18 @@
 import {
   JOINT_NAMES,
-  type Joint,
-  type JointName,
+  type PoseJoint,
+  type PoseJointName,
   type PoseFrame,
 } from '../../src/domain/workout/pose';
 
 /** Replaces every visible joint with the result of `transformJoint`; undefined hides it. */
 export function mapJoints(
   frames: PoseFrame[],
-  transformJoint: (joint: Joint, jointName: JointName, frame: PoseFrame) => Joint | undefined,
+  transformJoint: (
+    joint: PoseJoint,
+    jointName: PoseJointName,
+    frame: PoseFrame,
+  ) => PoseJoint | undefined,
 ): PoseFrame[] {
   return frames.map((frame) => {
     const joints: PoseFrame['joints'] = {};

@@ -21,7 +21,7 @@ export type DayKey = string;
 /** A UTC calendar month, `YYYY-MM`. */
 export type MonthKey = string;
 
-export const EXERCISES = ['pushup', 'squat'] as const;
+export const EXERCISES = ['pushup', 'squat', 'jumpingJack', 'armRaise'] as const;
 export type Exercise = (typeof EXERCISES)[number];
 export type RepGrade = 'full' | 'partial';
 

@@ -39,7 +39,7 @@ describe('the frame that PoseFrameTests.swift reads', () => {
 
   it.each([
     ['PoseFrame', poseFrame],
-    ['Joint', poseFrame.joints.nose],
+    ['PoseJoint', poseFrame.joints.nose],
   ])('has the properties of %s', (interfaceName, value) => {
     const types = readSource('src/domain/workout/pose.ts');
 

@@ -22,3 +22,6 @@ export function calculateAngle(start: Point, vertex: Point, end: Point): number 
 export function calculateTilt(upper: Point, lower: Point): number {
   return Math.atan2(Math.abs(upper.x - lower.x), lower.y - upper.y) * DEGREES_PER_RADIAN;
 }
+
+/** A body axis within this angle of vertical is upright. It allows for a tilted phone. */
+export const MAX_UPRIGHT_TILT_DEGREES = 40;

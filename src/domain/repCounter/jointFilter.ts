@@ -1,8 +1,8 @@
-import { JOINT_NAMES, type Joint, type JointName, type PoseFrame } from '../workout/pose';
+import { JOINT_NAMES, type PoseJoint, type PoseJointName, type PoseFrame } from '../workout/pose';
 import type { Point } from './geometry';
 
 /** The visible joints of one person, in pixels, so that angles are not distorted. */
-export type Body = Partial<Record<JointName, Point>>;
+export type Body = Partial<Record<PoseJointName, Point>>;
 
 export type PairedJoint = 'Shoulder' | 'Elbow' | 'Wrist' | 'Hip' | 'Knee' | 'Ankle';
 
@@ -12,7 +12,7 @@ const MIN_CONFIDENCE = 0.3;
 /** Removes a one-frame outlier at 30 fps, and is too short to flatten a 0.7 s rep. */
 const MEDIAN_WINDOW_MS = 120;
 
-function isUsable(joint: Joint | undefined): joint is Joint {
+function isUsable(joint: PoseJoint | undefined): joint is PoseJoint {
   return !!joint && joint.confidence >= MIN_CONFIDENCE && Number.isFinite(joint.x + joint.y);
 }
 

@@ -1,29 +1,13 @@
-import type { Exercise, RepGrade } from '../records';
+import { EXERCISE_DEFINITIONS } from '../exercises/exercises';
+import type { Exercise } from '../records';
 import type { PoseFrame } from '../workout/pose';
 import { createJointFilter } from './jointFilter';
-import { measureLimbs } from './limbSample';
-import { getTrackingStatus, type TrackingStatus } from './posture';
-import { createRepDetector } from './repDetector';
-
-export type { TrackingStatus };
-export { classifyRep } from './repGrade';
-
-export interface FrameResult {
-  tracking: TrackingStatus;
-  /** The grade of the rep that this frame completes, if any. */
-  completedRep: RepGrade | null;
-}
+import { TRACKING_TIMEOUT_MS, type FrameResult, type TrackingStatus } from './movement';
 
 export interface RepCounter {
   /** Skips a frame that is out of order or has a non-finite timestamp or image size. */
   processFrame(frame: PoseFrame): FrameResult;
 }
-
-/** A rep survives this long without a visible limb: joints are often lost at the bottom. */
-const TRACKING_TIMEOUT_MS = 2000;
-
-/** A wrong posture that lasts this long is real and ends the set; a shorter one is jitter. */
-const POSTURE_TIMEOUT_MS = 300;
 
 /** False after a camera restart, when neither times nor pixels compare with earlier ones. */
 function isSameStream(previousFrame: PoseFrame, frame: PoseFrame): boolean {
@@ -34,13 +18,13 @@ function isSameStream(previousFrame: PoseFrame, frame: PoseFrame): boolean {
   );
 }
 
-/** Creates a streaming counter. It reports each rep once, while the body rises to the top. */
+/** Creates a streaming counter. It reports each rep once, as the body returns to its start. */
 export function createRepCounter(exercise: Exercise): RepCounter {
+  const { createTracker } = EXERCISE_DEFINITIONS[exercise];
   let filterJoints = createJointFilter();
-  let detectRep = createRepDetector(exercise);
+  let trackBody = createTracker();
   let previousFrame: PoseFrame | null = null;
   let tracking: TrackingStatus = 'noBody';
-  let lastInPositionMs = -Infinity;
 
   function processFrame(frame: PoseFrame): FrameResult {
     const { timestampMs, imageWidth, imageHeight } = frame;
@@ -49,22 +33,15 @@ export function createRepCounter(exercise: Exercise): RepCounter {
     }
     if (previousFrame && !isSameStream(previousFrame, frame)) {
       filterJoints = createJointFilter();
-      lastInPositionMs = -Infinity;
+      trackBody = createTracker();
     } else if (previousFrame && timestampMs <= previousFrame.timestampMs) {
       return { tracking, completedRep: null };
     }
     previousFrame = frame;
 
-    const body = filterJoints(frame);
-    const sample = measureLimbs(exercise, body, timestampMs);
-    tracking = getTrackingStatus(exercise, body, sample);
-
-    const timeoutMs = tracking === 'outOfPosition' ? POSTURE_TIMEOUT_MS : TRACKING_TIMEOUT_MS;
-    if (timestampMs - lastInPositionMs > timeoutMs) detectRep = createRepDetector(exercise);
-    if (!sample || tracking !== 'inPosition') return { tracking, completedRep: null };
-
-    lastInPositionMs = timestampMs;
-    return { tracking, completedRep: detectRep(sample) };
+    const result = trackBody(filterJoints(frame), timestampMs);
+    tracking = result.tracking;
+    return result;
   }
 
   return { processFrame };

@@ -11,3 +11,7 @@ export function sumMinutes(values: number[]): number {
 export function subtractMinutes(minuend: number, subtrahend: number): number {
   return sumMinutes([minuend, -subtrahend]);
 }
+
+export function multiplyMinutes(minutes: number, factor: number): number {
+  return new Decimal(minutes).times(factor).toDecimalPlaces(2).toNumber();
+}

@@ -14,10 +14,10 @@ export const JOINT_NAMES = [
   'rightAnkle',
 ] as const;
 
-export type JointName = (typeof JOINT_NAMES)[number];
+export type PoseJointName = (typeof JOINT_NAMES)[number];
 
 /** `x` and `y` run from 0 to 1 across the upright image, with the origin at the top left. */
-export interface Joint {
+export interface PoseJoint {
   x: number;
   y: number;
   confidence: number;
@@ -29,5 +29,5 @@ export interface PoseFrame {
   timestampMs: number;
   imageWidth: number;
   imageHeight: number;
-  joints: Partial<Record<JointName, Joint>>;
+  joints: Partial<Record<PoseJointName, PoseJoint>>;
 }

@@ -1,3 +1,4 @@
+import { EXERCISE_DEFINITIONS } from '../exercises/exercises';
 import type {
   ActiveWorkout,
   AppData,
@@ -7,8 +8,7 @@ import type {
   WorkoutSession,
 } from '../records';
 import { creditReward, type Reward } from '../wallet/ledger';
-
-const MINUTES_PER_FULL_REP: Record<Exercise, number> = { pushup: 1, squat: 0.5 };
+import { multiplyMinutes } from '../wallet/minutes';
 
 /** The value of a partial rep as a fraction of a full one. */
 const PARTIAL_REP_WEIGHT = 0.5;
@@ -16,9 +16,13 @@ const PARTIAL_REP_WEIGHT = 0.5;
 export function calculateWorkoutReward(exercise: Exercise, counts: RepCounts): Reward {
   const weightedReps = counts.fullReps + counts.partialReps * PARTIAL_REP_WEIGHT;
   return {
-    minutes: weightedReps * MINUTES_PER_FULL_REP[exercise],
+    minutes: multiplyMinutes(EXERCISE_DEFINITIONS[exercise].minutesPerFullRep, weightedReps),
     light: Math.floor(weightedReps),
   };
+}
+
+export function calculateFullRepReward(exercise: Exercise): Reward {
+  return calculateWorkoutReward(exercise, { fullReps: 1, partialReps: 0 });
 }
 
 export function countReps(counts: RepCounts): number {

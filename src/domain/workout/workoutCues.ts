@@ -1,4 +1,4 @@
-import type { FrameResult, TrackingStatus } from '../repCounter/repCounter';
+import type { FrameResult, TrackingStatus } from '../repCounter/movement';
 
 /** `searching` replaces `noBody` until `NO_BODY_TIMEOUT_MS` has passed. */
 export type WorkoutCue = TrackingStatus | 'searching' | 'fullRep' | 'partialRep';

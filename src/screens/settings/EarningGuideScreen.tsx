@@ -7,7 +7,6 @@ import { ListHeader } from '../../components/ListSection';
 import { FORM_THRESHOLDS } from '../../domain/creature/creature';
 import { MAX_ITEMS_PER_KIND } from '../../domain/lock/selection';
 import { CREATURE_FORMS } from '../../domain/records';
-import { calculateWorkoutReward } from '../../domain/workout/workout';
 import { useTranslator } from '../../hooks/useTranslator';
 import { EarningRates } from './EarningRates';
 import { PageHeader } from './PageHeader';
@@ -34,12 +33,8 @@ const SECTIONS = [
   },
 ] as const;
 
-const ONE_PARTIAL_REP = { fullReps: 0, partialReps: 1 };
-
 /** The values of the placeholders in the topics' texts. */
 const TOPIC_PARAMETERS = {
-  pushupMinutes: calculateWorkoutReward('pushup', ONE_PARTIAL_REP).minutes,
-  squatMinutes: calculateWorkoutReward('squat', ONE_PARTIAL_REP).minutes,
   formCount: CREATURE_FORMS.length,
   hatchLight: FORM_THRESHOLDS[2],
   itemLimit: MAX_ITEMS_PER_KIND,

@@ -4,29 +4,26 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconTile, type IconTileProps } from '../../components/IconTile';
 import { RESET_REWARD } from '../../domain/dailyReset/dailyReset';
+import { EXERCISES } from '../../domain/records';
 import { STEP_CREDIT_REWARD, STEPS_PER_CREDIT } from '../../domain/steps/stepCredits';
 import type { Reward } from '../../domain/wallet/ledger';
-import { calculateWorkoutReward } from '../../domain/workout/workout';
+import { calculateFullRepReward } from '../../domain/workout/workout';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTranslator } from '../../hooks/useTranslator';
 import { spacing } from '../../theme/layout';
-
-const ONE_FULL_REP = { fullReps: 1, partialReps: 0 };
 
 export function EarningRates() {
   const { getText } = useTranslator();
   return (
     <View style={styles.grid}>
-      <RateCard
-        icon={{ name: 'barbell', color: 'coral' }}
-        title={getText('earningGuide.rates.pushup')}
-        reward={calculateWorkoutReward('pushup', ONE_FULL_REP)}
-      />
-      <RateCard
-        icon={{ name: 'body', color: 'coral' }}
-        title={getText('earningGuide.rates.squat')}
-        reward={calculateWorkoutReward('squat', ONE_FULL_REP)}
-      />
+      {EXERCISES.map((exercise) => (
+        <RateCard
+          key={exercise}
+          icon={{ name: exercise, color: 'coral' }}
+          title={getText(`earningGuide.rates.${exercise}`)}
+          reward={calculateFullRepReward(exercise)}
+        />
+      ))}
       <RateCard
         icon={{ name: 'footsteps', color: 'green' }}
         title={getText('home.steps.count', { count: STEPS_PER_CREDIT })}

@@ -2,8 +2,9 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
+import { EXERCISE_DRAWINGS } from '../../components/exercise/exerciseDrawings';
 import type { Exercise } from '../../domain/records';
-import { JOINT_NAMES, type JointName } from '../../domain/workout/pose';
+import { JOINT_NAMES, type PoseJointName } from '../../domain/workout/pose';
 import type { PreviewPose } from '../../domain/workout/previewGeometry';
 import { fixedColors } from '../../theme/colors';
 import { BoneLine, HeadRing, JointDot } from './overlayShapes';
@@ -13,7 +14,7 @@ interface PoseOverlayProps {
   pose: SharedValue<PreviewPose>;
 }
 
-const BONES: [JointName, JointName][] = [
+const BONES: [PoseJointName, PoseJointName][] = [
   ['leftShoulder', 'rightShoulder'],
   ['leftHip', 'rightHip'],
   ['leftShoulder', 'leftHip'],
@@ -30,18 +31,15 @@ const BONES: [JointName, JointName][] = [
 
 const BODY_JOINTS = JOINT_NAMES.filter((jointName) => jointName !== 'nose');
 
-const WORKING_JOINTS: Record<Exercise, JointName[]> = {
-  pushup: ['leftShoulder', 'rightShoulder', 'leftElbow', 'rightElbow', 'leftWrist', 'rightWrist'],
-  squat: ['leftHip', 'rightHip', 'leftKnee', 'rightKnee', 'leftAnkle', 'rightAnkle'],
-};
-
 /**
  * The body in white, with the working limbs in amber. Each part is a view that a transform moves,
  * because iOS redraws an animated SVG on the CPU.
  */
 export const PoseOverlay = memo(function PoseOverlay({ exercise, pose }: PoseOverlayProps) {
-  function getPartColor(...jointNames: JointName[]): string {
-    const isWorking = jointNames.every((jointName) => WORKING_JOINTS[exercise].includes(jointName));
+  const { workingJoints } = EXERCISE_DRAWINGS[exercise];
+
+  function getPartColor(...jointNames: PoseJointName[]): string {
+    const isWorking = jointNames.every((jointName) => workingJoints.includes(jointName));
     return isWorking ? fixedColors.amber : fixedColors.white;
   }
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import type { JointName } from '../../domain/workout/pose';
+import type { PoseJointName } from '../../domain/workout/pose';
 import type { PreviewPose } from '../../domain/workout/previewGeometry';
 import { fixedColors } from '../../theme/colors';
 
@@ -15,8 +15,8 @@ interface ShapeProps {
 }
 
 interface BoneLineProps extends ShapeProps {
-  startName: JointName;
-  endName: JointName;
+  startName: PoseJointName;
+  endName: PoseJointName;
   color: string;
 }
 
@@ -45,7 +45,7 @@ export function BoneLine({ pose, startName, endName, color }: BoneLineProps) {
 }
 
 interface JointDotProps extends ShapeProps {
-  jointName: JointName;
+  jointName: PoseJointName;
   color: string;
 }
 

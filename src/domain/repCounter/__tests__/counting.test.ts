@@ -4,10 +4,10 @@ import {
   mirrorFrames,
   scaleFrames,
 } from '../../../../dev/pose/transformFrames';
-import { EXERCISES } from '../../records';
-import { classifyRep } from '../repCounter';
+import { classifyRep } from '../bend/repGrade';
 import {
   addJitter,
+  BEND_EXERCISES,
   concatenateFrames,
   generateRepHalves,
   generateReps,
@@ -28,7 +28,7 @@ describe('classifyRep', () => {
   });
 });
 
-describe.each(EXERCISES)('%s depth', (exercise) => {
+describe.each(BEND_EXERCISES)('%s depth', (exercise) => {
   it.each([
     [109, ['full']],
     [111, ['partial']],
@@ -52,7 +52,7 @@ describe.each(EXERCISES)('%s depth', (exercise) => {
   });
 });
 
-describe.each(EXERCISES)('%s top', (exercise) => {
+describe.each(BEND_EXERCISES)('%s top', (exercise) => {
   it('counts 5 reps to 170° and then 5 to 140°', () => {
     const frames = generateReps(exercise, { style: 'tiring', repCount: 10 });
 
@@ -99,7 +99,7 @@ describe.each(EXERCISES)('%s top', (exercise) => {
   });
 });
 
-describe.each(EXERCISES)('%s conditions', (exercise) => {
+describe.each(BEND_EXERCISES)('%s conditions', (exercise) => {
   it.each([0, 45, 90])('counts full reps seen %i° from the side', (viewDegrees) => {
     expect(gradeReps(exercise, generateReps(exercise, { viewDegrees }))).toEqual(THREE_FULL_REPS);
   });

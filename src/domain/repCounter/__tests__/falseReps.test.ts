@@ -1,8 +1,8 @@
 import { mapJoints } from '../../../../dev/pose/transformFrames';
-import { EXERCISES } from '../../records';
-import type { JointName, PoseFrame } from '../../workout/pose';
+import type { PoseJointName, PoseFrame } from '../../workout/pose';
 import {
   addJitter,
+  BEND_EXERCISES,
   concatenateFrames,
   generateNoBody,
   generateRepHalves,
@@ -18,7 +18,7 @@ function calculateWave({ timestampMs }: PoseFrame, periodMs: number): number {
 }
 
 /** Shifts each frame so that `jointName` keeps one height and the rest of the body moves. */
-function fixJointHeight(frames: PoseFrame[], jointName: JointName): PoseFrame[] {
+function fixJointHeight(frames: PoseFrame[], jointName: PoseJointName): PoseFrame[] {
   return mapJoints(frames, (joint, _, { joints }) => ({
     ...joint,
     y: joint.y + 0.5 - joints[jointName]!.y,
@@ -34,7 +34,7 @@ function generateWalk(farthestScale: number): PoseFrame[] {
   });
 }
 
-describe.each(EXERCISES)('%s counter', (exercise) => {
+describe.each(BEND_EXERCISES)('%s counter', (exercise) => {
   it('counts nothing for rising into position', () => {
     const [, ascent] = generateRepHalves(exercise);
 

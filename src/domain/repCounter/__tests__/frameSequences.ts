@@ -8,6 +8,8 @@ import type { Exercise, RepGrade } from '../../records';
 import type { PoseFrame } from '../../workout/pose';
 import { createRepCounter } from '../repCounter';
 
+export const BEND_EXERCISES = ['pushup', 'squat'] as const;
+
 export const THREE_FULL_REPS: RepGrade[] = ['full', 'full', 'full'];
 
 const FRAME_INTERVAL_MS = 33;

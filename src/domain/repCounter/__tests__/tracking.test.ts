@@ -12,10 +12,10 @@ import {
 
 import { generateTopFrame } from '../../../../dev/pose/generateFrames';
 import { mapJoints } from '../../../../dev/pose/transformFrames';
-import { EXERCISES } from '../../records';
 import { JOINT_NAMES } from '../../workout/pose';
 import { createRepCounter } from '../repCounter';
 import {
+  BEND_EXERCISES,
   concatenateFrames,
   generateNoBody,
   generateRepHalves,
@@ -72,7 +72,7 @@ describe('tracking status', () => {
   });
 });
 
-describe.each(EXERCISES)('%s interruptions', (exercise) => {
+describe.each(BEND_EXERCISES)('%s interruptions', (exercise) => {
   const reps = generateReps(exercise);
   const [descent, ascent] = generateRepHalves(exercise);
 
@@ -108,7 +108,7 @@ describe.each(EXERCISES)('%s interruptions', (exercise) => {
   });
 });
 
-describe.each(EXERCISES)('%s invalid input', (exercise) => {
+describe.each(BEND_EXERCISES)('%s invalid input', (exercise) => {
   const reps = generateReps(exercise);
 
   it.each([NaN, Infinity])('ignores joints at a coordinate of %f', (y) => {

@@ -1,10 +1,10 @@
-import type { Joint, PoseFrame } from '../pose';
+import type { PoseJoint, PoseFrame } from '../pose';
 import { createPoseProjector, EMPTY_POSE } from '../previewGeometry';
 
 /** A 3:4 image covers this preview at 600 x 800 points, so 100 points are cropped on each side. */
 const TALL_PREVIEW = { width: 400, height: 800 };
 
-function createJoint(x: number, y: number, confidence = 0.9): Joint {
+function createJoint(x: number, y: number, confidence = 0.9): PoseJoint {
   return { x, y, confidence };
 }
 

@@ -1,5 +1,5 @@
 import type { RepGrade } from '../../records';
-import type { FrameResult, TrackingStatus } from '../../repCounter/repCounter';
+import type { FrameResult, TrackingStatus } from '../../repCounter/movement';
 import { advanceCueState, createCueState, type WorkoutCue } from '../workoutCues';
 
 const FRAME_INTERVAL_MS = 50;

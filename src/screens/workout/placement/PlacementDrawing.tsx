@@ -4,6 +4,7 @@ import { Ellipse, G, Path, Rect, Svg, Text } from 'react-native-svg';
 import { GradientFill } from '../../../components/creature/drawing/GradientFill';
 import type { Paint } from '../../../components/creature/drawing/paints';
 import { StarField } from '../../../components/StarField';
+import { EXERCISE_DRAWINGS } from '../../../components/exercise/exerciseDrawings';
 import type { Exercise } from '../../../domain/records';
 import { useTranslator } from '../../../hooks/useTranslator';
 import { fixedColors } from '../../../theme/colors';
@@ -35,15 +36,10 @@ const FIELD_OF_VIEW_PAINT: Paint = {
   ],
 };
 
-/** A wedge from the phone's camera that encloses the person. */
-const FIELD_OF_VIEW_PATHS: Record<Exercise, string> = {
-  pushup: 'M58 105 370 56V226H158Z',
-  squat: 'M58 105 370 -20V226H158Z',
-};
-
 /** Shows where the phone stands. VoiceOver skips it, because the text below says the same. */
 export function PlacementDrawing({ exercise }: PlacementDrawingProps) {
   const { getText } = useTranslator();
+  const { fieldOfViewPath, topView } = EXERCISE_DRAWINGS[exercise];
   return (
     <View aria-hidden style={styles.container}>
       <View style={styles.sky}>
@@ -54,7 +50,7 @@ export function PlacementDrawing({ exercise }: PlacementDrawingProps) {
           <Ellipse cx={185} cy={193} rx={181} ry={54} />
         </GradientFill>
         <GradientFill paint={FIELD_OF_VIEW_PAINT}>
-          <Path d={FIELD_OF_VIEW_PATHS[exercise]} />
+          <Path d={fieldOfViewPath} />
         </GradientFill>
         <G strokeLinecap="round" strokeLinejoin="round">
           <Path
@@ -81,7 +77,7 @@ export function PlacementDrawing({ exercise }: PlacementDrawingProps) {
         >
           {getText('workout.placement.distance')}
         </Text>
-        <TopViewInset exercise={exercise} />
+        {topView && <TopViewInset {...topView} />}
         <PhoneFigure />
         <ExerciseFigure exercise={exercise} />
       </Svg>

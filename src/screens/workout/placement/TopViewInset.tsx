@@ -1,24 +1,14 @@
 import { Circle, G, Path, Rect, Text } from 'react-native-svg';
 
-import type { Exercise } from '../../../domain/records';
+import type { TopView } from '../../../components/exercise/exerciseDrawing';
 import { useTranslator } from '../../../hooks/useTranslator';
 import { fixedColors, nightPalette } from '../../../theme/colors';
 import { placementColors } from '../../../theme/placementColors';
 import { fontNames } from '../../../theme/typography';
 
-interface TopViewInsetProps {
-  exercise: Exercise;
-}
-
-const FIGURES: Record<Exercise, { headX: number; torsoPath: string; limbsPath: string }> = {
-  pushup: { headX: 76, torsoPath: 'M85 36v12l13-3v-6Z', limbsPath: 'M98 39.5h10 M98 44.5h10' },
-  squat: { headX: 92, torsoPath: 'M91 35v14l10-3v-8Z', limbsPath: 'M90 35H76 M90 49H76' },
-};
-
 /** The same scene from above, where the phone is beside the line that runs straight ahead. */
-export function TopViewInset({ exercise }: TopViewInsetProps) {
+export function TopViewInset({ headX, torsoPath, limbsPath }: TopView) {
   const { getText } = useTranslator();
-  const { headX, torsoPath, limbsPath } = FIGURES[exercise];
   return (
     <G transform="translate(16 -14)" strokeLinecap="round" strokeLinejoin="round">
       <Rect width={124} height={80} rx={16} fill={fixedColors.ink} stroke={nightPalette.fill} />

@@ -1,4 +1,4 @@
-import type { Exercise, RepGrade } from '../records';
+import type { RepGrade } from '../../records';
 import { findCycle } from './cycle';
 import type { LimbSample } from './limbSample';
 import { classifyRep, correctBottomAngle } from './repGrade';
@@ -11,7 +11,9 @@ const HISTORY_DURATION_MS = 15_000;
 const RECENT_REP_COUNT = 3;
 
 /** The returned detector takes the samples of one set and gives the grade of each completed rep. */
-export function createRepDetector(exercise: Exercise): (sample: LimbSample) => RepGrade | null {
+export function createBendDetector(
+  heightLossAtTarget: number,
+): (sample: LimbSample) => RepGrade | null {
   let history: LimbSample[] = [];
   let previousTopHeights: number[] = [];
 
@@ -34,6 +36,6 @@ export function createRepDetector(exercise: Exercise): (sample: LimbSample) => R
 
     history = [sample];
     previousTopHeights = topHeights;
-    return classifyRep(correctBottomAngle(exercise, cycle.bottom, topHeight));
+    return classifyRep(correctBottomAngle(heightLossAtTarget, cycle.bottom, topHeight));
   };
 }

@@ -1,6 +1,5 @@
-import type { Exercise } from '../records';
-import { calculateAngle, calculateDistance, type Point } from './geometry';
-import { findMidpoint, type Body, type PairedJoint } from './jointFilter';
+import { calculateAngle, calculateDistance, type Point } from '../geometry';
+import { findMidpoint, type Body, type PairedJoint } from '../jointFilter';
 
 /** An arm in a push-up, or a leg in a squat. Lengths are in pixels. */
 interface Limb {
@@ -32,14 +31,11 @@ export interface LimbSample extends Limb {
 
 const SIDES = ['left', 'right'] as const;
 
-const LIMB_JOINTS: Record<Exercise, PairedJoint[]> = {
-  pushup: ['Shoulder', 'Elbow', 'Wrist'],
-  squat: ['Hip', 'Knee', 'Ankle'],
-};
+export type LimbJoints = readonly [root: PairedJoint, hinge: PairedJoint, support: PairedJoint];
 
-function findVisibleLimbs(exercise: Exercise, body: Body): Limb[] {
+function findVisibleLimbs(limbJoints: LimbJoints, body: Body): Limb[] {
   return SIDES.flatMap((side) => {
-    const [root, hinge, support] = LIMB_JOINTS[exercise].map((joint) => body[`${side}${joint}`]);
+    const [root, hinge, support] = limbJoints.map((joint) => body[`${side}${joint}`]);
     if (!root || !hinge || !support) return [];
     return {
       root,
@@ -64,11 +60,11 @@ function measureTorso(body: Body): number {
 
 /** Returns null unless all three joints of at least one limb are visible. */
 export function measureLimbs(
-  exercise: Exercise,
+  limbJoints: LimbJoints,
   body: Body,
   timestampMs: number,
 ): LimbSample | null {
-  const visibleLimbs = findVisibleLimbs(exercise, body);
+  const visibleLimbs = findVisibleLimbs(limbJoints, body);
   if (visibleLimbs.length === 0) return null;
   const tallerLimb = visibleLimbs.reduce((taller, limb) =>
     limb.height > taller.height ? limb : taller,

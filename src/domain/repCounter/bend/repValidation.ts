@@ -1,5 +1,5 @@
 import type { Cycle } from './cycle';
-import { calculateDistance } from './geometry';
+import { calculateDistance } from '../geometry';
 
 /** Fraction of the way back to the top. Tired arms that stop at 140° pass it; halfway does not. */
 const MIN_RETURN_FRACTION = 0.65;

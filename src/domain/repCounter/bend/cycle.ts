@@ -1,4 +1,4 @@
-import { calculateDistance } from './geometry';
+import { calculateDistance } from '../geometry';
 import type { LimbSample } from './limbSample';
 
 /** A fall and rise of limb height over a stationary support. */

@@ -1,4 +1,4 @@
-import type { Exercise, RepGrade } from '../records';
+import type { RepGrade } from '../../records';
 import type { LimbSample } from './limbSample';
 
 const STRAIGHT_DEGREES = 180;
@@ -6,21 +6,15 @@ const TARGET_BOTTOM_DEGREES = 90;
 const FULL_REP_TOLERANCE_DEGREES = 20;
 
 /**
- * Fraction of the top height that a limb has lost at the target angle. The forearm stays vertical,
- * so an arm loses its upper half. The shin leans forward, so the thigh is not yet level.
- */
-const HEIGHT_LOSS_AT_TARGET: Record<Exercise, number> = { pushup: 0.5, squat: 0.35 };
-
-/**
  * Returns the bottom angle in degrees. A limb that bends toward the camera looks straighter than it
  * is, so the angle in the image is capped by the angle that the loss of height implies.
  */
 export function correctBottomAngle(
-  exercise: Exercise,
+  heightLossAtTarget: number,
   bottom: LimbSample,
   topHeight: number,
 ): number {
-  const progressToTarget = (1 - bottom.height / topHeight) / HEIGHT_LOSS_AT_TARGET[exercise];
+  const progressToTarget = (1 - bottom.height / topHeight) / heightLossAtTarget;
   const impliedDegrees =
     STRAIGHT_DEGREES - progressToTarget * (STRAIGHT_DEGREES - TARGET_BOTTOM_DEGREES);
   return Math.min(bottom.meanAngleDegrees, impliedDegrees);
