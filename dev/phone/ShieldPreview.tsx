@@ -44,9 +44,11 @@ export function ShieldPreview({ screenTime }: ShieldPreviewProps) {
             {content.primaryButton}
           </AppText>
         </Pressable>
-        <Pressable role="button" onPress={() => handlePress('secondary')} style={styles.button}>
-          <AppText variant="headline">{content.secondaryButton}</AppText>
-        </Pressable>
+        {content.secondaryButton && (
+          <Pressable role="button" onPress={() => handlePress('secondary')} style={styles.button}>
+            <AppText variant="headline">{content.secondaryButton}</AppText>
+          </Pressable>
+        )}
       </View>
     </PaletteContext>
   );

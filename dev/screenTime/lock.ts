@@ -11,6 +11,8 @@ import { followClock, getRemainingSeconds, isWindowOpen, readClock } from './unl
 const MAX_WINDOW_SECONDS = MAX_WINDOW_MINUTES * 60;
 const MIN_NOTICE_WINDOW_SECONDS = 180;
 const NOTICE_LEAD_SECONDS = 60;
+const MAX_KEEP_EVENT_COUNT = 200;
+const DOUBLE_TAP_SECONDS = 1;
 
 export function canScheduleRelock(state: SimulatedScreenTimeState): boolean {
   return state.authorizationStatus === 'approved' && !state.isSchedulingBroken;
@@ -93,6 +95,19 @@ export function recordSpend(
 export function recordRelock(store: SimulatedScreenTimeStore, clock: FakeClock): void {
   endWindow(store, clock);
   reconcileLock(store, clock);
+}
+
+/** Records a press of "Not now", unless it repeats the last one or the journal is full. */
+export function recordKeep(store: SimulatedScreenTimeStore, clock: FakeClock): void {
+  const { events } = store.getState();
+  const atSeconds = getNowSeconds(clock);
+  const keepAges = events
+    .filter((event) => event.kind === 'keep')
+    .map((event) => atSeconds - event.atSeconds);
+  const isDoubleTap = keepAges.some((seconds) => seconds >= 0 && seconds <= DOUBLE_TAP_SECONDS);
+  if (isDoubleTap || keepAges.length >= MAX_KEEP_EVENT_COUNT) return;
+  const id = createEventId(store, atSeconds);
+  store.setState({ events: [...events, { kind: 'keep', id, atSeconds }] });
 }
 
 /** Simulates the monitor extension, also for a window that is restored with `store.setState`. */

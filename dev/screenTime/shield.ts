@@ -1,9 +1,10 @@
 import { Decimal } from 'decimal.js';
 
 import type { CreatureForm } from '../../src/domain/records';
-import type { ShieldTexts } from '../../src/services/screenTime';
+import type { ShieldSnapshot, ShieldTexts } from '../../src/services/screenTime';
 import type { FakeClock } from '../clock.fake';
-import { canScheduleRelock, reconcileLock, recordSpend } from './lock';
+import { canScheduleRelock, reconcileLock, recordKeep, recordSpend } from './lock';
+import { confirmQuickSpend, getConfirmationAgeSeconds } from './quickSpendConfirmation';
 import {
   getNowSeconds,
   type SimulatedScreenTimeState,
@@ -18,7 +19,7 @@ export interface ShieldContent {
   title: string;
   subtitle: string;
   primaryButton: string;
-  secondaryButton: string;
+  secondaryButton?: string;
 }
 
 export type ShieldButton = 'primary' | 'secondary';
@@ -32,10 +33,28 @@ export function getValidRouteRequest({ routeRequest }: SimulatedScreenTimeState,
   return ageSeconds >= 0 && ageSeconds <= ROUTE_REQUEST_LIFETIME_SECONDS ? routeRequest : null;
 }
 
+export function setShieldSnapshot(
+  store: SimulatedScreenTimeStore,
+  clock: FakeClock,
+  snapshot: ShieldSnapshot,
+): void {
+  const { snapshot: previousSnapshot, events } = store.getState();
+  if (previousSnapshot?.isQuickSpendEnabled === false && snapshot.isQuickSpendEnabled) {
+    store.setState({ quickSpendConfirmation: { enabledAtSeconds: getNowSeconds(clock) } });
+  }
+  store.setState({
+    snapshot,
+    events: events.filter((event) => !snapshot.importedEventIds.includes(event.id)),
+  });
+  reconcileLock(store, clock);
+}
+
 export function getShieldContent(state: SimulatedScreenTimeState, clock: FakeClock): ShieldContent {
   if (!state.snapshot) throw new Error('The Shield has no content before setShieldSnapshot');
 
-  const { form, localeTag, texts } = state.snapshot;
+  const { form, isQuickSpendEnabled, localeTag, texts } = state.snapshot;
+  const isConfirming =
+    isQuickSpendEnabled && getConfirmationAgeSeconds(state, getNowSeconds(clock)) !== null;
   const balanceMinutes = getBalanceMinutes(state);
   const fillTemplate = (template: string, minutes: number) =>
     template.replaceAll('%{minutes}', minutes.toLocaleString(localeTag));
@@ -44,16 +63,17 @@ export function getShieldContent(state: SimulatedScreenTimeState, clock: FakeClo
       ? {
           form,
           title: fillTemplate(texts.balanceTitle, balanceMinutes),
-          subtitle: texts.balanceSubtitle,
+          subtitle: isConfirming ? texts.confirmationSubtitle : texts.balanceSubtitle,
           primaryButton: texts.spendButton,
-          secondaryButton: fillTemplate(texts.quickSpendButton, getQuickSpendMinutes(state)),
+          secondaryButton: isQuickSpendEnabled
+            ? fillTemplate(texts.quickSpendButton, getQuickSpendMinutes(state))
+            : texts.dismissButton,
         }
       : {
           form,
           title: texts.emptyTitle,
           subtitle: texts.emptySubtitle,
           primaryButton: texts.workoutButton,
-          secondaryButton: texts.dismissButton,
         };
 
   return getValidRouteRequest(state, clock)?.needsManualHandOff
@@ -75,7 +95,12 @@ export function pressShieldButton(
   const minutes = getQuickSpendMinutes(state);
   if (button === 'primary') return handOffToApp(store, clock, state.snapshot.texts);
 
-  if (minutes === 0) return 'close';
+  if (!state.snapshot.isQuickSpendEnabled) {
+    recordKeep(store, clock);
+    store.setState({ routeRequest: null });
+    return 'close';
+  }
+  if (minutes === 0 || !confirmQuickSpend(store, atSeconds)) return 'redraw';
   if (!canScheduleRelock(state)) {
     store.setState({ routeRequest: { route: 'spend', atSeconds, needsManualHandOff: true } });
     return 'redraw';

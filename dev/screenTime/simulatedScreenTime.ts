@@ -11,6 +11,7 @@ import {
   getShieldContent,
   getValidRouteRequest,
   pressShieldButton,
+  setShieldSnapshot,
   type ShieldButton,
   type ShieldContent,
   type ShieldOutcome,
@@ -61,13 +62,7 @@ export function createSimulatedScreenTime(clock: FakeClock): SimulatedScreenTime
       const { startsAtSeconds, endsAtSeconds } = unlockWindow;
       return { ...journal, window: { startsAtSeconds, endsAtSeconds } };
     },
-    async setShieldSnapshot(snapshot) {
-      store.setState(({ events }) => ({
-        snapshot,
-        events: events.filter((event) => !snapshot.importedEventIds.includes(event.id)),
-      }));
-      reconcileLock(store, clock);
-    },
+    setShieldSnapshot: async (snapshot) => setShieldSnapshot(store, clock, snapshot),
     async consumeRouteRequest() {
       const routeRequest = getValidRouteRequest(store.getState(), clock);
       store.setState({ routeRequest: null, handOffNotification: null });

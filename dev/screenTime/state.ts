@@ -42,6 +42,8 @@ export interface SimulatedScreenTimeState {
   /** The number of events ever recorded, which keeps their ids unique. */
   eventCount: number;
   snapshot: ShieldSnapshot | null;
+  /** Null if the second button has never changed from "Not now" to the quick spend. */
+  quickSpendConfirmation: { enabledAtSeconds: number; redrawnAtSeconds?: number } | null;
   routeRequest: { route: ShieldRoute; atSeconds: number; needsManualHandOff: boolean } | null;
   endingNoticeAtSeconds: number | null;
 }
@@ -65,6 +67,7 @@ export const INITIAL_STATE: SimulatedScreenTimeState = {
   events: [],
   eventCount: 0,
   snapshot: null,
+  quickSpendConfirmation: null,
   routeRequest: null,
   endingNoticeAtSeconds: null,
 };

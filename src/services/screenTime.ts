@@ -22,6 +22,8 @@ export interface ShieldTexts {
   balanceSubtitle: string;
   spendButton: string;
   quickSpendButton: string;
+  /** Asks for a second press of the quick spend, while a cached Shield may show "Not now". */
+  confirmationSubtitle: string;
   emptyTitle: string;
   emptySubtitle: string;
   workoutButton: string;
@@ -39,6 +41,8 @@ export interface ShieldSnapshot {
   form: CreatureForm;
   /** The Shield shows this balance less the journal's spends that are not in `importedEventIds`. */
   balanceMinutes: number;
+  /** While false, the Shield's second button is "Not now": it records a `keep` event. */
+  isQuickSpendEnabled: boolean;
   /** Acknowledges these events: the native layer removes them from the journal. */
   importedEventIds: string[];
   /** BCP 47 tag for number formatting. */

@@ -16,6 +16,7 @@ type Action =
       minutes: number;
       importedEventIds?: string[];
       localeTag?: string;
+      isQuickSpendEnabled?: boolean;
     }
   | { action: 'waitUntil' | 'setClock'; seconds: number }
   | { action: 'clearLock' | 'relock' | 'reconcileLock' | 'consumeRouteRequest' }
@@ -53,13 +54,17 @@ export async function runScenario({ steps }: Scenario): Promise<object[]> {
 function observeState(screenTime: SimulatedScreenTime) {
   const { shieldedItemIds, events, endingNoticeAtSeconds, unlockWindow } =
     screenTime.store.getState();
+  const lastEvent = events.at(-1);
+  const { title, subtitle, secondaryButton = null } = screenTime.getShieldContent();
   return {
     shieldedItemCount: shieldedItemIds.length,
     eventKinds: events.map((event) => event.kind),
-    remainingSeconds: events.at(-1)?.remainingSeconds ?? null,
+    remainingSeconds: lastEvent?.kind === 'relock' ? lastEvent.remainingSeconds : null,
     windowEndSeconds: unlockWindow?.endsAtSeconds ?? null,
     endingNoticeAtSeconds,
-    title: screenTime.getShieldContent().title,
+    title,
+    subtitle,
+    secondaryButton,
   };
 }
 
@@ -83,6 +88,7 @@ async function performAction(
         ...SNAPSHOT,
         balanceMinutes: step.minutes,
         importedEventIds: step.importedEventIds ?? [],
+        isQuickSpendEnabled: step.isQuickSpendEnabled ?? true,
         localeTag: step.localeTag ?? SNAPSHOT.localeTag,
       });
     case 'relock':

@@ -5,8 +5,8 @@ import { appendLedgerEntry } from '../wallet/ledger';
 import { addUnlockWindow, calculateRefundMinutes, NO_UNLOCK_WINDOW } from '../wallet/wallet';
 
 /**
- * A change to the unlock window. The native layer stores the event and the window in one atomic
- * write, for spends in the app and on the Shield alike. Times are whole epoch seconds.
+ * A change to the unlock window, or a refusal to open one. The native layer stores the event and
+ * the window in one atomic write, in the app and on the Shield alike. Times are whole epoch seconds.
  */
 export type LockEvent =
   | { kind: 'spend'; id: string; atSeconds: number; minutes: number; endsAtSeconds: number }
@@ -14,7 +14,9 @@ export type LockEvent =
    * Every end of a window, whatever its cause. `remainingSeconds` is the paid time that was really
    * left; an event that storage version 1 recorded does not have it.
    */
-  | { kind: 'relock'; id: string; atSeconds: number; remainingSeconds?: number };
+  | { kind: 'relock'; id: string; atSeconds: number; remainingSeconds?: number }
+  /** A press of "Not now" on the Shield. */
+  | { kind: 'keep'; id: string; atSeconds: number };
 
 export interface LockJournal {
   /** The open unlock window. Its times move with the device's clock when that is set back. */
@@ -65,6 +67,8 @@ function importEvents(data: AppData, events: LockEvent[]): AppData {
 function applyEvent(data: AppData, event: LockEvent): AppData {
   const eventTime = fromUnixTime(event.atSeconds);
   const identity = { id: event.id, at: eventTime.toISOString() };
+
+  if (event.kind === 'keep') return { ...data, keepEvents: [...data.keepEvents, identity] };
 
   if (event.kind === 'relock') {
     const unusedMinutes =

@@ -13,6 +13,7 @@ export function createShieldSnapshot(
   return {
     form: data.creature.form,
     balanceMinutes: data.wallet.balanceMinutes,
+    isQuickSpendEnabled: true,
     importedEventIds: data.importedEventIds,
     localeTag,
     texts: {
@@ -20,6 +21,7 @@ export function createShieldSnapshot(
       balanceSubtitle: getShieldText('balanceSubtitle'),
       spendButton: getShieldText('spendButton'),
       quickSpendButton: getShieldText('quickSpendButton'),
+      confirmationSubtitle: getShieldText('confirmationSubtitle'),
       emptyTitle: getShieldText('emptyTitle'),
       emptySubtitle: getShieldText('emptySubtitle'),
       workoutButton: getShieldText('workoutButton'),
