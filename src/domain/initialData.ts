@@ -29,6 +29,7 @@ export function createInitialData(archiveId: string, now: Date): AppData {
       lastShownForm: 1,
     },
     entitlement: FREE_ENTITLEMENT,
+    purchaseAttempts: [],
     activeWorkout: null,
     importedEventIds: [],
     archive: { id: archiveId, months: [], totals: EMPTY_TOTALS },

@@ -108,6 +108,18 @@ const entitlementSchema = v.object({
 export type Entitlement = v.InferOutput<typeof entitlementSchema>;
 export type Tier = Entitlement['tier'];
 
+/** A request to the App Store that can still lead to Pro, also after a relaunch. */
+const purchaseAttemptSchema = v.object({
+  id: v.string(),
+  kind: v.picklist([...PLAN_IDS, 'code', 'restore']),
+  /** `unconfirmed` was answered without a result, and its transaction may follow. */
+  status: v.picklist(['sent', 'awaitingApproval', 'unconfirmed']),
+  startedAt: timestampSchema,
+  /** The over-limit choice that led to the request. */
+  items: v.nullable(pickedItemsSchema),
+});
+export type PurchaseAttempt = v.InferOutput<typeof purchaseAttemptSchema>;
+
 const ledgerEntrySchema = v.object({
   id: v.string(),
   at: timestampSchema,
@@ -204,6 +216,7 @@ export const appDataSchema = v.object({
   wallet: walletSchema,
   creature: creatureSchema,
   entitlement: entitlementSchema,
+  purchaseAttempts: v.array(purchaseAttemptSchema),
   activeWorkout: v.nullable(activeWorkoutSchema),
   /** Ids of the native journal's events that `wallet` already includes. */
   importedEventIds: v.array(v.string()),

@@ -16,7 +16,8 @@ export type RouteParameters = {
   Spend: undefined;
   DailyReset: undefined;
   Evolution: undefined;
-  PaidTier: undefined;
+  /** `isForPendingItems` is true when an over-limit choice opened the screen. */
+  PaidTier: { isForPendingItems: boolean } | undefined;
   Activity: undefined;
   Forms: undefined;
   Settings: undefined;

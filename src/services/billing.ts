@@ -11,7 +11,7 @@ export interface Plan {
 }
 
 export type PurchaseFailure =
-  'cancelled' | 'pending' | 'declined' | 'unverified' | 'offline' | 'badCode';
+  'cancelled' | 'pending' | 'declined' | 'unverified' | 'offline' | 'badCode' | 'noCodeApplied';
 
 export type BillingResult<Failure extends PurchaseFailure = PurchaseFailure> =
   { status: 'ok'; entitlement: Entitlement } | { status: Failure };
@@ -22,7 +22,10 @@ export interface Billing {
   buy(planId: PlanId): Promise<BillingResult>;
   /** Resolves to the entitlement that the App Store confirms, which may be the free tier. */
   restore(): Promise<BillingResult<'cancelled' | 'offline'>>;
-  /** Passes `code` to the App Store. Resolves to `badCode` when no transaction follows. */
+  /**
+   * Passes `code` to the App Store. Resolves to `noCodeApplied` when no transaction follows, and to
+   * `badCode` only when the code is known to be invalid.
+   */
   redeem(code: string): Promise<BillingResult>;
   /** Resolves to `offline` when no purchase is active and the App Store cannot confirm that. */
   currentEntitlement(): Promise<BillingResult<'offline'>>;

@@ -18,6 +18,7 @@ import type { TimePickerProps } from './timePicker';
 
 /** The platform capabilities that the store uses. */
 export interface StoreServices {
+  alerts: Alerts;
   billing: Billing;
   clock: Clock;
   lifecycle: Lifecycle;
@@ -30,7 +31,6 @@ export interface StoreServices {
 
 /** Every platform capability and native view. An entry point passes one instance to `App`. */
 export interface Services extends StoreServices {
-  alerts: Alerts;
   camera: Camera;
   haptics: Haptics;
   network: Network;

@@ -36,7 +36,7 @@ export interface SessionState {
   hasReminderError: boolean;
   hasStepReadError: boolean;
   hasUnexpectedError: boolean;
-  /** A choice above the free limit. It is applied when the user gets Pro. */
+  /** The choice that was refused for exceeding a limit, until the user leaves App Picker. */
   pendingItems: PickedItems | null;
   /** A confirmed spend that Screen Time has not answered yet. */
   pendingSpend: SpendChoice | null;

@@ -6,6 +6,12 @@ const FREE_ITEM_LIMIT = 1;
 
 export type SelectionValidity = 'valid' | 'empty' | 'tooManyItems' | 'requiresPro';
 
+export type SelectionChange =
+  | { kind: 'replace'; items: PickedItems }
+  | { kind: 'clear' }
+  /** After a lapse, keeps the item at `itemIndex` locked and pauses the others. */
+  | { kind: 'keep'; itemIndex: number };
+
 function countItemKinds(itemKinds: LockItemKind[]) {
   const countItems = (kind: LockItemKind) =>
     itemKinds.filter((itemKind) => itemKind === kind).length;
@@ -63,4 +69,20 @@ export function setKeptItem(selection: LockSelection, itemIndex: number): LockSe
     );
   }
   return { ...selection, keptItemIndex: itemIndex };
+}
+
+export function applySelectionChange(
+  selection: LockSelection | null,
+  change: SelectionChange,
+  id: string,
+  now: Date,
+): LockSelection | null {
+  switch (change.kind) {
+    case 'replace':
+      return createLockSelection(change.items, id, now);
+    case 'clear':
+      return null;
+    case 'keep':
+      return selection && setKeptItem(selection, change.itemIndex);
+  }
 }

@@ -1,8 +1,8 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { GroupedScreen } from '../../components/GroupedScreen';
 import { exceedsTierLimit, isKeptItemChoicePending } from '../../domain/lock/selection';
-import { useAppState } from '../../store/StoreContext';
+import { useActions, useAppState } from '../../store/StoreContext';
 import { ClearSelectionRow } from './ClearSelectionRow';
 import { ItemKindGuide } from './ItemKindGuide';
 import { KeptItemChoice } from './KeptItemChoice';
@@ -13,6 +13,9 @@ export function AppPickerScreen() {
   const selection = useAppState((state) => state.data.lockSelection);
   const tier = useAppState((state) => state.data.entitlement.tier);
   const [isChangingKeptItem, setIsChangingKeptItem] = useState(false);
+  const { discardPendingItems } = useActions();
+  useEffect(() => discardPendingItems, [discardPendingItems]);
+
   // A revocation voids the tokens, so iOS can no longer draw their labels.
   const hasValidItems = selection !== null && !selection.isRevoked;
   const isChoosingKeptItem = isChangingKeptItem || isKeptItemChoicePending(selection, tier);

@@ -12,7 +12,8 @@ import { selectLockStatus } from '../../store/selectors';
 import { useActions, useAppState } from '../../store/StoreContext';
 import { HeroCard } from './HeroCard';
 
-type Rejection = Exclude<SelectionValidity, 'valid'>;
+/** `emptied` is an empty choice while a lock is on: the user has unticked every item. */
+type Rejection = Exclude<SelectionValidity, 'valid'> | 'emptied';
 
 /** The lock's status, the button that opens the system picker, and why an attempt changed nothing. */
 export function PickerCard() {
@@ -22,6 +23,7 @@ export function PickerCard() {
   const { pickItems } = useActions();
   const lockStatus = useAppState(selectLockStatus);
   const [rejection, setRejection] = useState<Rejection | null>(null);
+  const isNewSelection = lockStatus === 'empty' || lockStatus === 'revoked';
 
   const [openPicker] = useAsyncHandler(async () => {
     setRejection(null);
@@ -33,12 +35,11 @@ export function PickerCard() {
       navigation.popTo('Home');
       return;
     }
-    setRejection(result);
-    if (result === 'requiresPro') navigation.navigate('PaidTier');
+    setRejection(result === 'empty' && !isNewSelection ? 'emptied' : result);
+    if (result === 'requiresPro') navigation.navigate('PaidTier', { isForPendingItems: true });
   });
   const { startRequest, refusal } = useAuthorizationRequest(openPicker);
 
-  const isNewSelection = lockStatus === 'empty' || lockStatus === 'revoked';
   const buttonKey = isNewSelection ? 'common.chooseApps' : 'appPicker.change';
 
   return (

@@ -11,6 +11,7 @@ const OUTCOME_TONES = {
   timeout: 'info',
   pending: 'info',
   noPurchase: 'info',
+  noCodeApplied: 'info',
   offline: 'error',
   declined: 'error',
   unverified: 'error',

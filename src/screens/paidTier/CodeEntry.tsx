@@ -12,6 +12,7 @@ import { CodeField } from './CodeField';
 import { PaidTierLayout } from './PaidTierLayout';
 import { useAppStoreRequest } from './useAppStoreRequest';
 import { useIsOnline } from './useIsOnline';
+import { useOverLimitItems } from './useOverLimitItems';
 
 interface CodeEntryProps {
   onShowPlans: () => void;
@@ -21,13 +22,14 @@ export function CodeEntry({ onShowPlans }: CodeEntryProps) {
   const { getText } = useTranslator();
   const { redeemCode } = useActions();
   const isOnline = useIsOnline();
+  const items = useOverLimitItems();
   const { startRequest, isInProgress, result } = useAppStoreRequest<BillingOutcome>();
   const [code, setCode] = useState('');
   const canSubmit = isOnline && normalizeOfferCode(code) !== '';
   const idleTitle = getText(result === 'timeout' ? 'common.tryAgain' : 'paidTier.code.submit');
 
   function submitCode(): void {
-    if (canSubmit) startRequest(() => redeemCode(code));
+    if (canSubmit) startRequest(() => redeemCode(code, items));
   }
 
   return (

@@ -41,6 +41,7 @@ function migrateAppData(input: unknown, { storedKeys }: MigrationContext) {
     ...data,
     archive: migrateArchiveIndex(data.archive, storedKeys),
     creature: { ...data.creature, name: null },
+    purchaseAttempts: [],
     hasRepairNotice: false,
     keepEvents: [],
   };

@@ -15,13 +15,13 @@ describe('buying', () => {
   });
 
   it.each(['offline', 'declined', 'cancelled', 'pending', 'unverified'])(
-    'changes nothing when the outcome is %s',
+    'leaves the entitlement unchanged when the outcome is %s',
     async (billingOutcome) => {
       const { actions, getData } = await launchStore({ billingOutcome });
-      const previousData = getData();
+      const previousEntitlement = getData().entitlement;
 
       expect(await actions.buyPlan('yearly')).toBe(billingOutcome);
-      expect(getData()).toBe(previousData);
+      expect(getData().entitlement).toBe(previousEntitlement);
     },
   );
 
@@ -46,7 +46,7 @@ describe('redeeming', () => {
     expect(device.billing.store.getState().redeemedCodes).toEqual(['SPRING27']);
   });
 
-  it('stays free when no transaction follows', async () => {
+  it('stays free after an invalid code', async () => {
     const { actions, getData } = await launchStore({ billingOutcome: 'badCode' });
 
     expect(await actions.redeemCode('SPRING27')).toBe('badCode');
@@ -72,15 +72,13 @@ describe('restoring', () => {
 
   it('keeps a purchase that was made while the request was pending', async () => {
     const { actions, device, getData } = await launchStore();
-    const buy = jest.spyOn(device.billing, 'buy');
     let resolveRestore;
     device.billing.restore = () => new Promise((resolve) => (resolveRestore = resolve));
     const restore = actions.restorePurchases();
-    const purchase = actions.buyPlan('yearly');
-    await buy.mock.results[0].value;
+    await actions.buyPlan('yearly');
 
     resolveRestore({ status: 'ok', entitlement: FREE_ENTITLEMENT });
-    await Promise.all([purchase, restore]);
+    await restore;
 
     expect(getData().entitlement.tier).toBe('pro');
   });

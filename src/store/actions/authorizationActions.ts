@@ -1,3 +1,4 @@
+import { discardAttemptItems } from '../../domain/billing/purchaseAttempts';
 import type { AuthorizationResult } from '../../services/screenTime';
 import type { ActionContext } from '../actionContext';
 
@@ -22,7 +23,8 @@ export function createAuthorizationActions(context: ActionContext) {
       const { lockSelection } = data;
       if (lockSelection?.id !== selectionId) return;
       setSessionState({ pendingItems: null });
-      if (lockSelection) commit({ ...data, lockSelection: { ...lockSelection, isRevoked: true } });
+      const revokedSelection = lockSelection && { ...lockSelection, isRevoked: true };
+      commit(discardAttemptItems({ ...data, lockSelection: revokedSelection }));
     });
   }
 

@@ -1,7 +1,9 @@
+import { discardAttemptItems } from '../../domain/billing/purchaseAttempts';
 import {
-  createLockSelection,
-  setKeptItem,
+  applySelectionChange,
+  exceedsTierLimit,
   validatePickedItems,
+  type SelectionChange,
   type SelectionValidity,
 } from '../../domain/lock/selection';
 import type { PickedItems } from '../../domain/records';
@@ -11,62 +13,80 @@ import { selectTranslator } from '../selectors';
 /** Every result other than `valid` leaves the saved selection unchanged. */
 export type PickResult = SelectionValidity | 'cancelled';
 
-/** Saves `items` when the tier allows them. */
-export function savePickedItems(
-  { runTransaction, setSessionState }: ActionContext,
-  items: PickedItems,
-): Promise<SelectionValidity> {
-  return runTransaction(({ data, now, createId, commit }) => {
-    const validity = validatePickedItems(items, data.entitlement.tier);
-    setSessionState({ pendingItems: validity === 'requiresPro' ? items : null });
-    if (validity === 'valid') {
-      commit({ ...data, lockSelection: createLockSelection(items, createId(), now) });
-    }
-    return validity;
+/**
+ * Every change that the user makes to the selection passes through this function. It resolves once
+ * the lock's status is known. Clearing ends an open window first, with its refund.
+ */
+export async function changeSelection(
+  { runTransaction, setSessionState, lock }: ActionContext,
+  change: SelectionChange,
+): Promise<void> {
+  if (change.kind === 'clear') await lock.relockApps();
+  setSessionState({ pendingItems: null });
+  await runTransaction(({ data, now, createId, commit }) => {
+    const lockSelection = applySelectionChange(data.lockSelection, change, createId(), now);
+    const newData = { ...data, lockSelection };
+    commit(change.kind === 'keep' ? newData : discardAttemptItems(newData));
   });
+  await lock.synchronize();
 }
 
 export function createSelectionActions(context: ActionContext) {
-  const { services, getState, setSessionState, runTransaction, lock } = context;
-  const { screenTime } = services;
+  const { services, getState, setSessionState } = context;
+  const { screenTime, alerts } = services;
 
-  /** Opens the system picker. `requestAuthorization` must have been approved first. */
-  async function pickItems(): Promise<PickResult> {
-    const state = getState();
-    const { getText } = selectTranslator(state);
-    const { lockSelection } = state.data;
-    const token = lockSelection && !lockSelection.isRevoked ? lockSelection.opaqueTokenData : null;
+  /** A revocation voids the saved items. */
+  function getSavedItems(): PickedItems | null {
+    const { lockSelection } = getState().data;
+    return lockSelection?.isRevoked ? null : lockSelection;
+  }
 
-    const items = await screenTime.presentPicker(token, {
+  /** The picker starts from a refused choice if there is one, and else from the saved items. */
+  function presentPicker(): Promise<PickedItems | null> {
+    const { getText } = selectTranslator(getState());
+    const initialItems = getState().pendingItems ?? getSavedItems();
+    return screenTime.presentPicker(initialItems?.opaqueTokenData ?? null, {
       title: getText('systemPicker.title'),
       footer: getText('systemPicker.footer'),
       reloadButton: getText('systemPicker.reload'),
       cancelButton: getText('common.cancel'),
       doneButton: getText('common.done'),
     });
-    if (!items) return 'cancelled';
-    const validity = await savePickedItems(context, items);
-    // The caller shows the lock's status next, so it waits until that is known.
-    await lock.synchronize();
-    return validity;
   }
 
-  /** Removes every lock. An open window ends first, with its refund. */
-  async function clearSelection(): Promise<void> {
-    await lock.relockApps();
-    setSessionState({ pendingItems: null });
-    await runTransaction(({ data, commit }) => commit({ ...data, lockSelection: null }));
-    await lock.synchronize();
-  }
-
-  /** Chooses the one item that stays locked after Pro has lapsed. */
-  async function keepItem(itemIndex: number): Promise<void> {
-    await runTransaction(({ data, commit }) => {
-      if (!data.lockSelection) return;
-      commit({ ...data, lockSelection: setKeptItem(data.lockSelection, itemIndex) });
+  /** After a lapse, a new selection deletes the paused items, which a renewal would lock again. */
+  async function confirmReplacement(): Promise<boolean> {
+    const savedItems = getSavedItems();
+    if (!savedItems || !exceedsTierLimit(savedItems, getState().data.entitlement.tier)) return true;
+    const { getText } = selectTranslator(getState());
+    return alerts.requestConfirmation({
+      title: getText('appPicker.replacePaused.title'),
+      message: getText('appPicker.replacePaused.message'),
+      confirmLabel: getText('appPicker.replacePaused.confirm'),
+      cancelLabel: getText('common.cancel'),
     });
-    await lock.synchronize();
   }
 
-  return { pickItems, clearSelection, keepItem };
+  /** Opens the system picker. `requestAuthorization` must have been approved first. */
+  async function pickItems(): Promise<PickResult> {
+    const items = await presentPicker();
+    if (!items) return 'cancelled';
+
+    const validity = validatePickedItems(items, getState().data.entitlement.tier);
+    if (validity !== 'valid') {
+      setSessionState({ pendingItems: validity === 'empty' ? null : items });
+      return validity;
+    }
+    if (!(await confirmReplacement())) return 'cancelled';
+    await changeSelection(context, { kind: 'replace', items });
+    return 'valid';
+  }
+
+  return {
+    pickItems,
+    clearSelection: () => changeSelection(context, { kind: 'clear' }),
+    /** Chooses the one item that stays locked after Pro has lapsed. */
+    keepItem: (itemIndex: number) => changeSelection(context, { kind: 'keep', itemIndex }),
+    discardPendingItems: () => setSessionState({ pendingItems: null }),
+  };
 }
