@@ -2,6 +2,7 @@ import { FREE_ENTITLEMENT } from './billing/entitlement';
 import { getDayKey } from './calendar';
 import { createEmptyHistory } from './history/archiving';
 import { EMPTY_TOTALS } from './history/historyTotals';
+import { INITIAL_LIMITS } from './limits/limits';
 import type { AppData } from './records';
 import { NO_UNLOCK_WINDOW } from './wallet/wallet';
 
@@ -28,6 +29,8 @@ export function createInitialData(archiveId: string, now: Date): AppData {
       lastEvolvedAt: null,
       lastShownForm: 1,
     },
+    limits: INITIAL_LIMITS,
+    clearedItems: null,
     entitlement: FREE_ENTITLEMENT,
     purchaseAttempts: [],
     activeWorkout: null,

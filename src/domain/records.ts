@@ -4,6 +4,8 @@ import * as v from 'valibot';
 
 import { creatureNameSchema } from './creature/creatureName';
 import { RESET_MOVES } from './dailyReset/resetMoves';
+import { limitsSchema } from './limits/limits';
+import { pickedItemsSchema, LOCK_ITEM_KINDS } from './lock/pickedItems';
 import {
   countSchema,
   dayKeySchema,
@@ -31,7 +33,7 @@ export type CreatureForm = (typeof CREATURE_FORMS)[number];
 export const LANGUAGES = ['en', 'es'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
-export const LOCK_ITEM_KINDS = ['app', 'group', 'website'] as const;
+export { LOCK_ITEM_KINDS };
 export type LockItemKind = (typeof LOCK_ITEM_KINDS)[number];
 
 export const PLAN_IDS = ['monthly', 'yearly', 'lifetime'] as const;
@@ -50,13 +52,6 @@ const settingsSchema = v.object({
 export type Settings = v.InferOutput<typeof settingsSchema>;
 export type LanguageSetting = Settings['language'];
 
-/** The result of the system picker. */
-const pickedItemsSchema = v.object({
-  /** Base64 of the ordered system tokens. Only the native layer can decode it. */
-  opaqueTokenData: v.string(),
-  /** The kind of each token in `opaqueTokenData`, in the order in which the items were saved. */
-  itemKinds: v.pipe(v.array(v.picklist(LOCK_ITEM_KINDS)), v.nonEmpty()),
-});
 export type PickedItems = v.InferOutput<typeof pickedItemsSchema>;
 
 const lockSelectionSchema = v.object({
@@ -213,7 +208,10 @@ export const appDataSchema = v.object({
   installDay: dayKeySchema,
   settings: settingsSchema,
   lockSelection: v.nullable(lockSelectionSchema),
+  /** The items of a selection that the user cleared, which Home offers to lock again. */
+  clearedItems: v.nullable(pickedItemsSchema),
   wallet: walletSchema,
+  limits: limitsSchema,
   creature: creatureSchema,
   entitlement: entitlementSchema,
   purchaseAttempts: v.array(purchaseAttemptSchema),

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createInitialData } from '../domain/initialData';
 import type { AppData, PickedItems } from '../domain/records';
-import type { SpendChoice } from '../domain/wallet/wallet';
+import type { SpendChoice } from '../domain/wallet/spendQuote';
 import type { DeviceLocale } from '../services/operatingSystem';
 import type { PermissionStatus } from '../services/permission';
 import type { ShieldRoute } from '../services/screenTime';

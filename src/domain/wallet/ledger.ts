@@ -1,4 +1,5 @@
 import { addLight } from '../creature/creature';
+import { trackLedgerEntry } from '../limits/ledgerTracking';
 import type { AppData, LedgerEntry } from '../records';
 import { sumMinutes } from './minutes';
 
@@ -15,7 +16,12 @@ export function appendLedgerEntry(data: AppData, entry: LedgerEntry): AppData {
       `entry.minutes ${entry.minutes} overdraws balanceMinutes ${data.wallet.balanceMinutes}`,
     );
   }
-  return { ...data, wallet: { ...data.wallet, balanceMinutes }, ledger: [...data.ledger, entry] };
+  return {
+    ...data,
+    wallet: { ...data.wallet, balanceMinutes },
+    ledger: [...data.ledger, entry],
+    limits: trackLedgerEntry(data.limits, entry, balanceMinutes),
+  };
 }
 
 export function creditReward(

@@ -1,28 +1,15 @@
-import { addSeconds } from 'date-fns/addSeconds';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { fromUnixTime } from 'date-fns/fromUnixTime';
-import { getUnixTime } from 'date-fns/getUnixTime';
 
 import type { Wallet } from '../records';
-import { subtractMinutes, sumMinutes } from './minutes';
+import { sumMinutes } from './minutes';
 
 export const MAX_WINDOW_HOURS = 24;
 export const MAX_WINDOW_MINUTES = MAX_WINDOW_HOURS * 60;
-
-export const SPEND_CHOICES = [5, 15, 30, 'all'] as const;
-export type SpendChoice = (typeof SPEND_CHOICES)[number];
 
 export interface UnlockWindow {
   startsAt: Date;
   endsAt: Date;
   paidMinutes: number;
-}
-
-export interface SpendQuote {
-  /** The choice, capped at the balance and at the 24 h window limit. 0 when nothing can be spent. */
-  minutes: number;
-  endsAt: Date;
-  remainingBalance: number;
 }
 
 /** Returns null after the window's end, and also when the clock was set before its start. */
@@ -32,22 +19,6 @@ export function getOpenWindow(wallet: Wallet, now: Date): UnlockWindow | null {
   const endsAt = new Date(wallet.unlockEndsAt);
   if (now < startsAt || now >= endsAt) return null;
   return { startsAt, endsAt, paidMinutes: wallet.unlockStartedWith };
-}
-
-export function quoteSpend(wallet: Wallet, choice: SpendChoice, now: Date): SpendQuote {
-  const openWindow = getOpenWindow(wallet, now);
-  const minutes = Math.min(
-    choice === 'all' ? Infinity : choice,
-    wallet.balanceMinutes,
-    Math.max(0, subtractMinutes(MAX_WINDOW_MINUTES, openWindow?.paidMinutes ?? 0)),
-  );
-  // Rounded in epoch time, because a local time is ambiguous in the repeated daylight saving hour.
-  const currentSecond = fromUnixTime(getUnixTime(now));
-  return {
-    minutes,
-    endsAt: addSeconds(openWindow?.endsAt ?? currentSecond, Math.round(minutes * 60)),
-    remainingBalance: subtractMinutes(wallet.balanceMinutes, minutes),
-  };
 }
 
 /** Returns the unused whole minutes of the open window at `now`; 0 without one. */

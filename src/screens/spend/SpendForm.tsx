@@ -4,22 +4,20 @@ import { InlineNotice } from '../../components/InlineNotice';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
 import { PillButton } from '../../components/PillButton';
-import type { Wallet } from '../../domain/records';
+import type { SpendState } from '../../domain/limits/spendBlock';
 import {
-  getOpenWindow,
-  MAX_WINDOW_HOURS,
   quoteSpend,
   SPEND_CHOICES,
   type SpendChoice,
   type SpendQuote,
-} from '../../domain/wallet/wallet';
+} from '../../domain/wallet/spendQuote';
+import { getOpenWindow, MAX_WINDOW_HOURS } from '../../domain/wallet/wallet';
 import { useTranslator } from '../../hooks/useTranslator';
 import { formatEndTime } from './formatEndTime';
 import { SheetTitle } from './SheetTitle';
 import { SpendOptions } from './SpendOptions';
 
-interface SpendFormProps {
-  wallet: Wallet;
+interface SpendFormProps extends SpendState {
   now: Date;
   failure: 'saveFailed' | 'unlockFailed' | null;
   /** A confirmed choice that is still in progress, also from a sheet that was closed since. */
@@ -31,19 +29,26 @@ const [SHORTEST_CHOICE] = SPEND_CHOICES;
 
 /** Names the limit that capped `choice`, or else the note about refunds. */
 function getNoteName(choice: SpendChoice, { minutes, remainingBalance }: SpendQuote) {
-  const isCapped = choice === 'all' ? remainingBalance > 0 : minutes < choice;
+  const isCapped = typeof choice === 'number' ? minutes < choice : remainingBalance > 0;
   if (!isCapped) return 'refund';
   return remainingBalance > 0 ? 'windowLimit' : 'balanceLimit';
 }
 
-export function SpendForm({ wallet, now, failure, pendingChoice, onConfirm }: SpendFormProps) {
+export function SpendForm({
+  wallet,
+  limits,
+  now,
+  failure,
+  pendingChoice,
+  onConfirm,
+}: SpendFormProps) {
   const translator = useTranslator();
   const { getText } = translator;
   const [selectedChoice, setChoice] = useState<SpendChoice>(
     wallet.balanceMinutes < SHORTEST_CHOICE ? 'all' : SHORTEST_CHOICE,
   );
   const choice = pendingChoice ?? selectedChoice;
-  const quote = quoteSpend(wallet, choice, now);
+  const quote = quoteSpend({ wallet, limits }, choice, now);
   const mode = getOpenWindow(wallet, now) ? 'extend' : 'open';
 
   return (

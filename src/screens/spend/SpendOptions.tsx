@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { PressableScale } from '../../components/PressableScale';
-import { SPEND_CHOICES, type SpendChoice } from '../../domain/wallet/wallet';
+import { SPEND_CHOICES, type SpendChoice } from '../../domain/wallet/spendQuote';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTranslator } from '../../hooks/useTranslator';
 import { corners, spacing } from '../../theme/layout';
@@ -24,7 +24,7 @@ export function SpendOptions({ selectedChoice, balanceMinutes, onSelect }: Spend
     borderColor: palette.highlightBorder,
   };
 
-  function renderOption(choice: SpendChoice) {
+  function renderOption(choice: (typeof SPEND_CHOICES)[number]) {
     const isSelected = choice === selectedChoice;
     const [title, detail] =
       choice === 'all'

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { quoteSpend, type SpendChoice } from '../../domain/wallet/wallet';
+import { quoteSpend, type SpendChoice } from '../../domain/wallet/spendQuote';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import type { ScreenProps } from '../../navigation/routes';
@@ -17,6 +17,7 @@ export function SpendScreen({ navigation }: ScreenProps<'Spend'>) {
   const { haptics } = useServices();
   const { spendMinutes } = useActions();
   const wallet = useAppState((state) => state.data.wallet);
+  const limits = useAppState((state) => state.data.limits);
   const lockStatus = useAppState(selectLockStatus);
   const pendingSpend = useAppState((state) => state.pendingSpend);
   const now = useCurrentTime();
@@ -45,13 +46,14 @@ export function SpendScreen({ navigation }: ScreenProps<'Spend'>) {
     }
     // These two states also explain the `nothingToSpend` status.
     if (wallet.balanceMinutes === 0) return <SpendUnavailable reason="zero" />;
-    if (quoteSpend(wallet, 'all', now).minutes === 0) {
+    if (quoteSpend({ wallet, limits }, 'all', now).minutes === 0) {
       return <SpendUnavailable reason="windowLimit" />;
     }
     const hasFailed = spendStatus === 'saveFailed' || spendStatus === 'unlockFailed';
     return (
       <SpendForm
         wallet={wallet}
+        limits={limits}
         now={now}
         failure={hasFailed ? spendStatus : null}
         pendingChoice={pendingSpend}

@@ -42,6 +42,18 @@ function migrateAppData(input: unknown, { storedKeys }: MigrationContext) {
     archive: migrateArchiveIndex(data.archive, storedKeys),
     creature: { ...data.creature, name: null },
     purchaseAttempts: [],
+    limits: {
+      rules: { dailyLimitMinutes: null, pauseSeconds: null, waitHours: null, quietRanges: [] },
+      pendingChanges: [],
+      dayUsage: null,
+      lastException: null,
+      isExceptionRequested: false,
+      clockReference: null,
+      lateSpendCount: 0,
+      peakBalanceMinutes: 0,
+      dismissedSuggestions: [],
+    },
+    clearedItems: null,
     hasRepairNotice: false,
     keepEvents: [],
   };

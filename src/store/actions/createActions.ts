@@ -3,6 +3,7 @@ import { createAuthorizationActions } from './authorizationActions';
 import { createBillingActions } from './billingActions';
 import { createCreatureActions } from './creatureActions';
 import { createLaunchActions } from './launchActions';
+import { createLimitActions } from './limitActions';
 import { createResetActions } from './resetActions';
 import { createSelectionActions } from './selectionActions';
 import { createSettingsActions } from './settingsActions';
@@ -18,6 +19,7 @@ export function createActions(context: ActionContext) {
     ...createAuthorizationActions(context),
     ...createBillingActions(context),
     ...createCreatureActions(context),
+    ...createLimitActions(context),
     ...createResetActions(context),
     ...createSelectionActions(context),
     ...createSettingsActions(context),

@@ -1,4 +1,4 @@
-import type { SpendChoice } from '../../domain/wallet/wallet';
+import type { SpendChoice } from '../../domain/wallet/spendQuote';
 import type { ActionContext } from '../actionContext';
 import type { SpendResult } from '../sync/lockSync';
 

@@ -1,7 +1,7 @@
 import { importLockJournal } from '../../domain/lock/lockJournal';
 import { getLockedItemIndexes } from '../../domain/lock/selection';
 import type { AppData } from '../../domain/records';
-import { quoteSpend, type SpendChoice } from '../../domain/wallet/wallet';
+import { quoteSpend, type SpendChoice } from '../../domain/wallet/spendQuote';
 import type { StoreServices } from '../../services/services';
 import type { StateStore } from '../appState';
 import type { Database } from '../database/createDatabase';
@@ -79,14 +79,21 @@ export function createLockSync(
     await sendChanges();
   }
 
+  function markExceptionRequest(isExceptionRequested: boolean): Promise<void> {
+    return database.runTransaction(({ data, commit }) => {
+      if (data.limits.isExceptionRequested === isExceptionRequested) return;
+      commit({ ...data, limits: { ...data.limits, isExceptionRequested } });
+    });
+  }
+
   async function spendMinutes(choice: SpendChoice): Promise<SpendResult> {
     await synchronize();
     const lockStatus = selectLockStatus(getState());
     if (lockStatus !== 'locked' && lockStatus !== 'unlocked') return { status: 'unlockFailed' };
+    await markExceptionRequest(choice === 'exception');
     if (!(await database.verifyStorage())) return { status: 'saveFailed' };
 
-    const { wallet } = getState().data;
-    const { minutes, endsAt } = quoteSpend(wallet, choice, clock.getCurrentTime());
+    const { minutes, endsAt } = quoteSpend(getState().data, choice, clock.getCurrentTime());
     if (minutes === 0) return { status: 'nothingToSpend' };
 
     const isUnlocked = await tryOperation(services, 'unlock', () =>
