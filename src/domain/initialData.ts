@@ -13,6 +13,7 @@ export function createInitialData(archiveId: string, now: Date): AppData {
       id: 'singleton',
       disclaimerAcceptedAt: null,
       workoutDisclaimerAcceptedAt: null,
+      resetStance: 'standing',
       reminderEnabled: false,
       reminderHour: 8,
       reminderMinute: 0,

@@ -3,7 +3,7 @@
 import * as v from 'valibot';
 
 import { creatureNameSchema } from './creature/creatureName';
-import { RESET_MOVES } from './dailyReset/resetMoves';
+import { RESET_MOVES, STANCES } from './dailyReset/resetMoves';
 import { limitsSchema } from './limits/limits';
 import { pickedItemsSchema, LOCK_ITEM_KINDS } from './lock/pickedItems';
 import {
@@ -43,6 +43,7 @@ const settingsSchema = v.object({
   id: singletonIdSchema,
   disclaimerAcceptedAt: v.nullable(timestampSchema),
   workoutDisclaimerAcceptedAt: v.nullable(timestampSchema),
+  resetStance: v.picklist(STANCES),
   reminderEnabled: v.boolean(),
   reminderHour: v.pipe(countSchema, v.minValue(5), v.maxValue(12)),
   reminderMinute: v.pipe(countSchema, v.maxValue(59)),

@@ -8,6 +8,8 @@ import { ActivityScreen } from '../screens/activity/ActivityScreen';
 import { FormsScreen } from '../screens/activity/FormsScreen';
 import { AppPickerScreen } from '../screens/appPicker/AppPickerScreen';
 import { DailyResetScreen } from '../screens/dailyReset/DailyResetScreen';
+import { ResetRunScreen } from '../screens/dailyReset/ResetRunScreen';
+import { ResetSummaryScreen } from '../screens/dailyReset/ResetSummaryScreen';
 import { EvolutionScreen } from '../screens/EvolutionScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
@@ -82,6 +84,12 @@ export function RootStack() {
           component={DailyResetScreen}
           options={{ ...SCENE_OPTIONS, title: getText('titles.dailyReset') }}
         />
+        <Stack.Screen
+          name="ResetRun"
+          component={ResetRunScreen}
+          options={{ ...SCENE_OPTIONS, ...FADE_OPTIONS }}
+        />
+        <Stack.Screen name="ResetSummary" component={ResetSummaryScreen} options={FADE_OPTIONS} />
         <Stack.Screen
           name="PaidTier"
           component={PaidTierScreen}

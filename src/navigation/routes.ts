@@ -4,7 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-import type { WorkoutSession } from '../domain/records';
+import type { ResetRun, WorkoutSession } from '../domain/records';
 
 export type RouteParameters = {
   Onboarding: undefined;
@@ -15,6 +15,8 @@ export type RouteParameters = {
   SessionSummary: { session: WorkoutSession; offersSpend: boolean };
   Spend: undefined;
   DailyReset: undefined;
+  ResetRun: { run: ResetRun };
+  ResetSummary: undefined;
   Evolution: undefined;
   /** `isForPendingItems` is true when an over-limit choice opened the screen. */
   PaidTier: { isForPendingItems: boolean } | undefined;

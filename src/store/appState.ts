@@ -11,8 +11,11 @@ import type { StoreServices } from '../services/services';
 /** `unreadable` data is invalid or gone. After `readFailed`, it may be intact. */
 export type LoadFailure = 'unreadable' | 'readFailed' | 'newerVersion';
 
-/** A request from outside the app, which the navigator has not handled yet. */
-type RouteRequest = ShieldRoute | 'reminder';
+/**
+ * A request from outside the app, which the navigator has not handled yet. `reminder` opens Daily
+ * Reset, or Home once that is locked.
+ */
+export type RouteRequest = ShieldRoute | 'home' | 'dailyReset' | 'reminder';
 
 /** The state that only the database changes. */
 interface DatabaseState {
@@ -33,7 +36,10 @@ export interface SessionState {
   hasJournalError: boolean;
   /** True when the lock could not be sent to the native layer, so it may not be applied. */
   hasLockError: boolean;
+  /** True when the last attempt to schedule or cancel the reminder failed. */
   hasReminderError: boolean;
+  /** True once the system has accepted the reminder, until it has cancelled it. */
+  isReminderScheduled: boolean;
   hasStepReadError: boolean;
   hasUnexpectedError: boolean;
   /** The choice that was refused for exceeding a limit, until the user leaves App Picker. */
@@ -60,6 +66,7 @@ export function createStateStore({ clock, operatingSystem }: StoreServices): Sta
     hasJournalError: false,
     hasLockError: false,
     hasReminderError: false,
+    isReminderScheduled: false,
     hasStepReadError: false,
     hasUnexpectedError: false,
     pendingItems: null,

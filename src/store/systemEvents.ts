@@ -24,7 +24,7 @@ export function connectSystemEvents(
   const subscriptions = [
     lifecycle.addStateListener(handleLifecycleChange),
     billing.addUpdateListener(handleBillingUpdate),
-    notifications.addReminderPressListener(() => stateStore.setState({ routeRequest: 'reminder' })),
+    notifications.addReminderPressListener(() => actions.requestRoute('reminder')),
     startReconcileTimer(stateStore, services, actions),
     startMidnightTimer(services, actions),
   ];

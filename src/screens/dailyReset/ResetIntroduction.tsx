@@ -3,30 +3,22 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { NightScreen } from '../../components/NightScreen';
 import { PillButton } from '../../components/PillButton';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import { SpokenCuesButton } from '../../components/SpokenCuesButton';
 import { TopBar } from '../../components/TopBar';
-import { STANCES, type Stance } from '../../domain/dailyReset/resetMoves';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useAppState } from '../../store/StoreContext';
 import { gradients } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import { MoveGrid } from './MoveGrid';
 import { RewardChips } from './RewardChips';
+import { StanceControl } from './StanceControl';
 
 interface ResetIntroductionProps {
-  stance: Stance;
-  onStanceChange: (stance: Stance) => void;
   onBegin: () => void;
   onClose: () => void;
 }
 
-export function ResetIntroduction({
-  stance,
-  onStanceChange,
-  onBegin,
-  onClose,
-}: ResetIntroductionProps) {
+export function ResetIntroduction({ onBegin, onClose }: ResetIntroductionProps) {
   const { getText } = useTranslator();
   const isFreeRun = useAppState((state) => state.data.entitlement.tier === 'free');
   return (
@@ -42,13 +34,7 @@ export function ResetIntroduction({
       }
       actions={
         <>
-          <SegmentedControl
-            label={getText('dailyReset.stance.label')}
-            options={STANCES}
-            getTitle={(option) => getText(`dailyReset.stance.${option}`)}
-            value={stance}
-            onChange={onStanceChange}
-          />
+          <StanceControl />
           <PillButton
             title={getText(
               isFreeRun ? 'dailyReset.introduction.beginFree' : 'dailyReset.introduction.begin',

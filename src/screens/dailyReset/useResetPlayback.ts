@@ -3,13 +3,12 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { getResetProgress, RESET_DURATION_MS } from '../../domain/dailyReset/resetTimeline';
 import type { ResetRun } from '../../domain/records';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
+import { useExitConfirmation } from '../../hooks/useExitConfirmation';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
-import { useTranslator } from '../../hooks/useTranslator';
-import { useServices } from '../../services/ServicesContext';
 import { useActions } from '../../store/StoreContext';
 import { useActiveDuration } from './useActiveDuration';
 
-export interface ResetPlaybackOptions {
+interface ResetPlaybackOptions {
   run: ResetRun;
   /** Called once the store holds the reward of the completed run. */
   onCredited: () => void;
@@ -19,21 +18,14 @@ export interface ResetPlaybackOptions {
 
 /** Times `run` and stores each finished move. A screen that is not visible pauses the run. */
 export function useResetPlayback({ run, onCredited, onExit }: ResetPlaybackOptions) {
-  const { getText } = useTranslator();
-  const { alerts } = useServices();
+  const requestExitConfirmation = useExitConfirmation();
   const { recordResetProgress, reportError } = useActions();
   const isVisible = useIsScreenVisible();
   const [isPaused, setIsPaused] = useState(false);
   if (!isVisible && !isPaused) setIsPaused(true);
 
   const [confirmExit, isConfirmingExit] = useAsyncHandler(async () => {
-    const isConfirmed = await alerts.requestConfirmation({
-      title: getText('dailyReset.exit.title'),
-      message: getText('dailyReset.exit.message'),
-      confirmLabel: getText('dailyReset.exit.confirm'),
-      cancelLabel: getText('dailyReset.exit.cancel'),
-    });
-    if (isConfirmed) onExit();
+    if (await requestExitConfirmation('dailyReset')) onExit();
   });
 
   const isPlaying = !isPaused && !isConfirmingExit;

@@ -19,6 +19,7 @@ export function ReminderSection() {
   const { setReminderEnabled, setReminderTime, reportError } = useActions();
   const settings = useAppState((state) => state.data.settings);
   const isPermissionDenied = useAppState((state) => state.notificationPermission === 'denied');
+  const isScheduled = useAppState((state) => state.isReminderScheduled);
   const hasReminderError = useAppState((state) => state.hasReminderError);
 
   const today = clock.getCurrentTime();
@@ -53,11 +54,10 @@ export function ReminderSection() {
         icon={{ name: 'notifications', color: 'red' }}
         title={getText('settings.reminder.title')}
         subtitle={isPermissionDenied ? getText('settings.reminder.denied') : undefined}
-        isChecked={settings.reminderEnabled}
+        isChecked={isScheduled && !isPermissionDenied}
         onChange={setReminderEnabled}
       />
-      {isPermissionDenied && <SystemSettingsRow />}
-      {hasReminderError && <ReminderFailureRow />}
+      {isPermissionDenied ? <SystemSettingsRow /> : hasReminderError && <ReminderFailureRow />}
       <ListRow
         icon={{ name: 'time', color: 'blue' }}
         title={getText('settings.reminder.time')}

@@ -7,6 +7,7 @@ import type { Migration, MigrationContext } from './migration';
 /** The parts of version 1 that this migration reads. Every other field passes through. */
 const version1Schema = v.looseObject({
   creature: v.looseObject({}),
+  settings: v.looseObject({}),
   archive: v.object({
     id: v.string(),
     monthRange: v.nullable(v.object({ first: v.string(), last: v.string() })),
@@ -39,6 +40,10 @@ function migrateAppData(input: unknown, { storedKeys }: MigrationContext) {
   const data = v.parse(version1Schema, input);
   return {
     ...data,
+    settings: {
+      ...data.settings,
+      resetStance: 'standing',
+    },
     archive: migrateArchiveIndex(data.archive, storedKeys),
     creature: { ...data.creature, name: null },
     purchaseAttempts: [],

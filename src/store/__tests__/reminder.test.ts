@@ -67,6 +67,16 @@ it('is cancelled when the user turns it off', async () => {
   expect(getReminder(device)).toBeNull();
 });
 
+it('keeps a scheduling failure out of unrelated actions', async () => {
+  const { actions, device, store } = await launchWithReminder();
+  device.nativeCalls.setFault('notifications.scheduleReminder', 'failure');
+
+  await actions.setLanguage('es');
+  await actions.refreshApp();
+
+  expect(store.getState()).toMatchObject({ hasReminderError: true, hasUnexpectedError: false });
+});
+
 describe('the permission', () => {
   it('is requested when the user turns the reminder on', async () => {
     const { device } = await launchWithReminder({ notificationPermission: 'notDetermined' });

@@ -1,4 +1,5 @@
 import type { ActionContext } from '../actionContext';
+import type { RouteRequest } from '../appState';
 
 /** `foregroundChecks` run in parallel at each launch and each return to the app. */
 export function createLaunchActions(
@@ -40,6 +41,7 @@ export function createLaunchActions(
     replaceUnreadableData: () => database.replaceUnreadableData().then(refreshApp),
     reportError,
     dismissError: () => setSessionState({ hasUnexpectedError: false }),
+    requestRoute: (routeRequest: RouteRequest) => setSessionState({ routeRequest }),
     clearRouteRequest: () => setSessionState({ routeRequest: null }),
   };
 }

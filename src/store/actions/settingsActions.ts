@@ -1,3 +1,4 @@
+import type { Stance } from '../../domain/dailyReset/resetMoves';
 import type { LanguageSetting, Settings } from '../../domain/records';
 import { clampReminderTime, type TimeOfDay } from '../../domain/settings/reminder';
 import type { ActionContext } from '../actionContext';
@@ -25,6 +26,7 @@ export function createSettingsActions(context: ActionContext) {
   async function setReminderEnabled(reminderEnabled: boolean): Promise<void> {
     if (reminderEnabled) await requestNotificationPermission();
     await updateSettings({ reminderEnabled });
+    await reminder.synchronize();
   }
 
   async function setReminderTime(time: TimeOfDay): Promise<void> {
@@ -39,6 +41,7 @@ export function createSettingsActions(context: ActionContext) {
       updateSettings({ workoutDisclaimerAcceptedAt: clock.getCurrentTime().toISOString() }),
     setLanguage: (language: LanguageSetting) => updateSettings({ language }),
     setSpokenCuesEnabled: (spokenCuesEnabled: boolean) => updateSettings({ spokenCuesEnabled }),
+    setResetStance: (resetStance: Stance) => updateSettings({ resetStance }),
     refreshNotificationPermission,
     requestNotificationPermission,
     setReminderEnabled,

@@ -43,6 +43,7 @@ export function createReminderSync(stateStore: StateStore, services: StoreServic
       sender.sendIfChanged(reminder),
     );
     stateStore.setState({ hasReminderError: !isSent });
+    if (isSent) stateStore.setState({ isReminderScheduled: reminder !== null });
   });
 
   subscribeToInputs(

@@ -31,6 +31,14 @@ describe('without the permission', () => {
     expect(screen.getByRole('switch', { name: new RegExp(DENIED_TEXT) })).toBeOnTheScreen();
   });
 
+  it('leaves the switch off', async () => {
+    await renderSettings({ notificationPermission: 'denied' });
+
+    await pressControl('switch', /^Reminder/);
+
+    expect(screen.getByRole('switch', { name: /^Reminder/ })).not.toBeChecked();
+  });
+
   it('links to system settings', async () => {
     const { device } = await renderSettings({ notificationPermission: 'denied' });
 
@@ -47,6 +55,41 @@ describe('without the permission', () => {
     );
 
     expect(screen.queryByText(DENIED_TEXT)).toBeNull();
+  });
+});
+
+describe('when the system rejects the request', () => {
+  async function renderFailedScheduling() {
+    const app = await renderSettings();
+    app.device.nativeCalls.setFault('notifications.scheduleReminder', 'failure');
+    await pressControl('switch', 'Reminder');
+    return app;
+  }
+
+  it('leaves the switch off, with the reason', async () => {
+    await renderFailedScheduling();
+
+    expect(screen.getByRole('switch', { name: 'Reminder' })).not.toBeChecked();
+    expect(screen.getByText('The reminder could not be updated.')).toBeOnTheScreen();
+  });
+
+  it('turns the switch on after a successful retry', async () => {
+    const { device } = await renderFailedScheduling();
+    device.nativeCalls.setFault('notifications.scheduleReminder', undefined);
+
+    await pressControl('button', /^Try again/);
+
+    expect(screen.getByRole('switch', { name: 'Reminder' })).toBeChecked();
+  });
+
+  it('leaves the switch on while the reminder cannot be cancelled', async () => {
+    const { device } = await renderSettings();
+    await pressControl('switch', 'Reminder');
+    device.nativeCalls.setFault('notifications.cancelReminder', 'failure');
+
+    await pressControl('switch', 'Reminder');
+
+    expect(screen.getByRole('switch', { name: 'Reminder' })).toBeChecked();
   });
 });
 

@@ -7,14 +7,11 @@ import { RESET_MOVES } from '../../domain/dailyReset/resetMoves';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useSpeakCue } from '../../hooks/useSpeakCue';
 import { useTranslator } from '../../hooks/useTranslator';
+import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
 import { useAppState } from '../../store/StoreContext';
 
-interface CompletedResetProps {
-  onClose: () => void;
-}
-
-export function CompletedReset({ onClose }: CompletedResetProps) {
+export function ResetSummaryScreen({ navigation }: ScreenProps<'ResetSummary'>) {
   const { getText, formatNumber } = useTranslator();
   const { haptics } = useServices();
   const balanceMinutes = useAppState((state) => state.data.wallet.balanceMinutes);
@@ -40,7 +37,7 @@ export function CompletedReset({ onClose }: CompletedResetProps) {
           label: getText('home.balance'),
         },
       ]}
-      actions={<PillButton title={getText('common.done')} onPress={onClose} />}
+      actions={<PillButton title={getText('common.done')} onPress={navigation.goBack} />}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -5,25 +6,33 @@ import { NightScreen } from '../../components/NightScreen';
 import { SpokenCuesButton } from '../../components/SpokenCuesButton';
 import { StarField } from '../../components/StarField';
 import { TopBar } from '../../components/TopBar';
-import { RESET_MOVES, type Stance } from '../../domain/dailyReset/resetMoves';
+import { RESET_MOVES } from '../../domain/dailyReset/resetMoves';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useTranslator } from '../../hooks/useTranslator';
 import { formatCountdown } from '../../i18n/formatters';
+import type { ScreenProps } from '../../navigation/routes';
+import { useAppState } from '../../store/StoreContext';
 import { gradients } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import { MoveRing } from './MoveRing';
 import { MoveSegments } from './MoveSegments';
 import { PlaybackControls } from './PlaybackControls';
 import { useMoveCues } from './useMoveCues';
-import { useResetPlayback, type ResetPlaybackOptions } from './useResetPlayback';
+import { useResetPlayback } from './useResetPlayback';
 
-interface RunningResetProps extends ResetPlaybackOptions {
-  stance: Stance;
-}
-
-export function RunningReset({ stance, ...playbackOptions }: RunningResetProps) {
+export function ResetRunScreen({ navigation, route }: ScreenProps<'ResetRun'>) {
   const { getText } = useTranslator();
-  const { progress, isPlaying, togglePause, confirmExit } = useResetPlayback(playbackOptions);
+  const { progress, isPlaying, togglePause, confirmExit } = useResetPlayback({
+    run: route.params.run,
+    // `target` replaces this route, and not another one that has opened above it.
+    onCredited: () =>
+      navigation.dispatch({
+        ...StackActions.replace('ResetSummary'),
+        target: navigation.getState().key,
+      }),
+    onExit: navigation.goBack,
+  });
+  const stance = useAppState((state) => state.data.settings.resetStance);
   const { move, moveIndex, moveFraction, nextMove, remainingMoveMs } = progress;
   const title = getText('dailyReset.moveIndex', {
     index: moveIndex + 1,
