@@ -1,5 +1,5 @@
-import { Creature } from '../../components/creature/Creature';
 import { CreatureSilhouette } from '../../components/creature/CreatureSilhouette';
+import { CreatureThumbnail } from '../../components/creature/CreatureThumbnail';
 import type { CreatureForm } from '../../domain/records';
 import { useAppState } from '../../store/StoreContext';
 import { nightPalette } from '../../theme/colors';
@@ -12,6 +12,6 @@ interface FormImageProps {
 /** The creature in `form`, or its silhouette until the user has reached that form. */
 export function FormImage({ form, size }: FormImageProps) {
   const isReached = useAppState((state) => form <= state.data.creature.form);
-  if (isReached) return <Creature form={form} size={size} isAnimated={false} />;
+  if (isReached) return <CreatureThumbnail form={form} size={size} />;
   return <CreatureSilhouette form={form} size={size} color={nightPalette.fill} />;
 }
