@@ -37,8 +37,13 @@ jest.mock('expo-sensors', () => ({
   },
 }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
-jest.mock('react-native-vision-camera', () => ({}));
-jest.mock('react-native-worklets-core', () => ({}));
+// A reload is unsafe after either import, and Recovery's Retry reloads.
+jest.mock('react-native-vision-camera', () => {
+  throw new Error('The entry point must not import VisionCamera');
+});
+jest.mock('react-native-worklets-core', () => {
+  throw new Error('The entry point must not import worklets-core');
+});
 
 const [taskName, runStepTask] = (defineTask as jest.Mock).mock.lastCall;
 

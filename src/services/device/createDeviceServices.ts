@@ -4,15 +4,14 @@ import { appStoreBilling } from '../../../modules/app-store-billing/src';
 import type { Services } from '../services';
 import { deviceAlerts } from './alerts';
 import { createDeviceBilling } from './billing';
-import { deviceCamera } from './camera';
 import { deviceClock } from './clock';
 import { deviceHaptics } from './haptics';
+import { lazyCamera, LazyPoseCamera } from './lazyCamera';
 import { deviceLifecycle } from './lifecycle';
 import { LockedItemLabel } from './LockedItemLabel';
 import { deviceNetwork } from './network';
 import { createDeviceNotifications } from './notifications';
 import { deviceOperatingSystem } from './operatingSystem';
-import { PoseCamera } from './PoseCamera';
 import { reloadOnTimeZoneChange } from './reloadOnTimeZoneChange';
 import { deviceScreenTime } from './screenTime';
 import { deviceSheetOptions } from './sheetOptions';
@@ -35,7 +34,7 @@ export function createDeviceServices(): Services {
     ...baseServices,
     alerts: deviceAlerts,
     billing: createDeviceBilling(appStoreBilling, baseServices),
-    camera: deviceCamera,
+    camera: lazyCamera,
     haptics: deviceHaptics,
     notifications: createDeviceNotifications(),
     screenTime: deviceScreenTime,
@@ -44,7 +43,7 @@ export function createDeviceServices(): Services {
     steps: deviceSteps,
     storage: deviceStorage,
     LockedItemLabel,
-    PoseCamera,
+    PoseCamera: LazyPoseCamera,
     SafeAreaProvider,
     TimePicker,
   };

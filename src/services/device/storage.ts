@@ -8,5 +8,6 @@ export const deviceStorage: KeyValueStorage = {
   setItem: (key, value) => AsyncStorage.setItem(key, value),
   getAllKeys: () => AsyncStorage.getAllKeys(),
   // AsyncStorage reads its index from disk once per module instance, and a reload creates a new one.
+  // Only Recovery calls this, before any screen can have loaded the camera (see lazyCamera.tsx).
   reopen: () => reloadAppAsync('The stored data could not be read'),
 };

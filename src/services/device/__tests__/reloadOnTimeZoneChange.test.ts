@@ -1,32 +1,46 @@
-import { reloadAppAsync } from 'expo';
-import { getCalendars } from 'expo-localization';
-
 import { createFakeLifecycle } from '../../../../dev/operatingSystem.fake';
-import { reloadOnTimeZoneChange } from '../reloadOnTimeZoneChange';
 
-jest.mock('expo', () => ({ reloadAppAsync: jest.fn(async () => {}) }));
-jest.mock('expo-localization', () => ({ getCalendars: jest.fn() }));
+const mockReloadApp = jest.fn(async () => {});
+const mockGetCalendars = jest.fn();
 
-beforeEach(() => jest.clearAllMocks());
+jest.mock('expo', () => ({ reloadAppAsync: mockReloadApp }));
+jest.mock('expo-localization', () => ({ getCalendars: mockGetCalendars }));
+jest.mock('react-native-vision-camera', () => ({
+  Camera: { getAvailableCameraDevices: () => [] },
+}));
+jest.mock('react-native-worklets-core', () => ({}));
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.resetModules();
+});
 
 /** Launches in New York, then returns from the background in `timeZone`. */
 function resumeInTimeZone(timeZone) {
   const lifecycle = createFakeLifecycle();
-  getCalendars.mockReturnValue([{ timeZone: 'America/New_York' }]);
-  reloadOnTimeZoneChange(lifecycle);
+  mockGetCalendars.mockReturnValue([{ timeZone: 'America/New_York' }]);
+  jest.requireActual('../reloadOnTimeZoneChange').reloadOnTimeZoneChange(lifecycle);
   lifecycle.setState('background');
-  getCalendars.mockReturnValue([{ timeZone }]);
+  mockGetCalendars.mockReturnValue([{ timeZone }]);
   lifecycle.setState('active');
 }
 
 it('reloads when the app returns in another time zone', () => {
   resumeInTimeZone('Europe/Madrid');
 
-  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+  expect(mockReloadApp).toHaveBeenCalledTimes(1);
 });
 
 it('keeps running when the time zone is unchanged', () => {
   resumeInTimeZone('America/New_York');
 
-  expect(reloadAppAsync).not.toHaveBeenCalled();
+  expect(mockReloadApp).not.toHaveBeenCalled();
+});
+
+it('does not reload a runtime that has loaded the camera', async () => {
+  await jest.requireActual('../lazyCamera').lazyCamera.getPermission();
+
+  resumeInTimeZone('Europe/Madrid');
+
+  expect(mockReloadApp).not.toHaveBeenCalled();
 });
