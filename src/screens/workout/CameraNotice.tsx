@@ -12,25 +12,35 @@ import { useServices } from '../../services/ServicesContext';
 import { spacing } from '../../theme/layout';
 
 interface CameraNoticeProps {
-  status: 'denied' | 'unavailable';
+  status: 'denied' | 'unavailable' | 'failed';
   onClose: () => void;
+  onRetry?: () => void;
 }
 
 const CREATURE_SIZE = 240;
 const BADGE_SIZE = 56;
 
-export function CameraNotice({ status, onClose }: CameraNoticeProps) {
+export function CameraNotice({ status, onClose, onRetry }: CameraNoticeProps) {
   const { getText } = useTranslator();
   const { operatingSystem } = useServices();
   const [openSettings] = useAsyncHandler(() => operatingSystem.openSettings());
-  const buttons = {
-    denied: { title: getText('common.openSystemSettings'), onPress: openSettings },
-    unavailable: { title: getText('workout.camera.leave'), onPress: onClose },
-  };
+  const actions = (
+    <>
+      {status === 'denied' && (
+        <PillButton title={getText('common.openSystemSettings')} onPress={openSettings} />
+      )}
+      {onRetry && <PillButton title={getText('common.tryAgain')} onPress={onRetry} />}
+      <PillButton
+        title={getText('workout.camera.leave')}
+        variant={status === 'unavailable' ? 'primary' : 'plain'}
+        onPress={onClose}
+      />
+    </>
+  );
   return (
     <NightScreen
       topBar={<TopBar title={getText('titles.workout')} onClose={onClose} />}
-      actions={<PillButton {...buttons[status]} />}
+      actions={actions}
     >
       <HeroMessage
         illustration={

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,6 +14,7 @@ import { useActions } from '../../store/StoreContext';
 import { nightPalette } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import { PaletteContext } from '../../theme/usePalette';
+import { CameraNotice } from './CameraNotice';
 import { CameraPreview } from './CameraPreview';
 import { CueBanner } from './CueBanner';
 import { FramingGuide } from './FramingGuide';
@@ -39,16 +40,32 @@ export function LiveWorkout({ exercise, onFinish, onClose }: LiveWorkoutProps) {
   });
   const reward = calculateWorkoutReward(exercise, counts);
   const repCount = countReps(counts);
-  useKeepAwake(true);
+  const [hasCameraFailed, setHasCameraFailed] = useState(false);
+  useKeepAwake(!hasCameraFailed);
 
   // Credits the reps however the screen is left. After Finish there are none left to credit.
   useEffect(() => {
     return () => void finishWorkout().catch(reportError);
   }, [finishWorkout, reportError]);
 
+  if (hasCameraFailed) {
+    return (
+      <CameraNotice
+        status="failed"
+        onRetry={() => setHasCameraFailed(false)}
+        onClose={handleFinish}
+      />
+    );
+  }
+
   return (
     <PaletteContext value={nightPalette}>
-      <CameraPreview exercise={exercise} onFrame={handleFrame} onInterrupt={handleInterruption} />
+      <CameraPreview
+        exercise={exercise}
+        onFrame={handleFrame}
+        onInterrupt={handleInterruption}
+        onRetriesExhausted={() => setHasCameraFailed(true)}
+      />
       <View style={[styles.controls, { marginTop: insets.top }]}>
         <TopBar
           title={getText(`exercises.${exercise}`)}
