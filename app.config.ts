@@ -5,7 +5,8 @@ import en from './src/i18n/en.json';
 import es from './src/i18n/es.json';
 
 // Expo's CLI reads both settings from the environment or from .env.local.
-const { BUNDLE_ID_PREFIX = 'com.lumova', APP_STORE_ID } = process.env;
+const BUNDLE_ID_PREFIX = process.env.BUNDLE_ID_PREFIX || 'com.lumova';
+const APP_STORE_ID = process.env.APP_STORE_ID;
 /** The App Group, the extensions' ids and the product ids derive from it, here and in Swift. */
 const BUNDLE_ID = `${BUNDLE_ID_PREFIX}.app`;
 
@@ -53,6 +54,9 @@ const config: ExpoConfig = {
     infoPlist: {
       ...getPermissionTexts(en),
       ...(APP_STORE_ID && { LumovaAppStoreId: APP_STORE_ID }),
+      // The iOS 27 SDK ignores the UIApplication calls that expo-status-bar makes.
+      UIViewControllerBasedStatusBarAppearance: true,
+      UIStatusBarStyle: 'UIStatusBarStyleLightContent',
     },
     privacyManifests: {
       NSPrivacyTracking: false,
@@ -74,6 +78,7 @@ const config: ExpoConfig = {
     ],
     ['react-native-vision-camera', { enableLocation: false }],
     'expo-background-task',
+    './scripts/configPlugins/withBackgroundLaunch.ts',
     './scripts/configPlugins/withoutBackgroundFetch.ts',
     './scripts/configPlugins/withStoreKitConfiguration.ts',
     ['@bacons/apple-targets', { root: './modules/screen-time/ios/targets' }],

@@ -46,11 +46,17 @@ const impureImports = {
   message: 'src/domain must stay pure: no React, React Native, service, storage or store import.',
 };
 
+const dateFnsRootImport = {
+  name: 'date-fns',
+  allowTypeImports: true,
+  message: "Import each function by its subpath, such as 'date-fns/addDays'. The root bundles all.",
+};
+
 function restrictImports(files, patterns) {
   return {
     files,
     ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { patterns }] },
+    rules: { 'no-restricted-imports': ['error', { paths: [dateFnsRootImport], patterns }] },
   };
 }
 

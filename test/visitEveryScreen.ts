@@ -15,7 +15,7 @@ export async function visitEveryScreen({ device, store }, inspectScreen) {
   }
 
   await pressButtons('common.continue', 'healthNotice.accept', 'common.continue');
-  await pressButtons('onboarding.notifications.allow', 'common.chooseApps');
+  await pressButtons('common.continue', 'common.chooseApps');
   await simulateEvent(() => device.screenTime.completePicker(['glimpse']));
 
   await pressButtons('titles.workout', 'healthNotice.accept', 'workout.start');

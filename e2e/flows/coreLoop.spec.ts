@@ -40,7 +40,7 @@ test('a new user locks an app, earns minutes, spends them and is locked out agai
     await app.pressButton('Continue');
     await app.pressButton('I understand');
     await app.pressButton('Continue');
-    await app.pressButton('Turn on notifications');
+    await app.pressButton('Continue');
   });
 
   await test.step('lock an app', async () => {

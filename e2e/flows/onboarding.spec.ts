@@ -11,7 +11,7 @@ async function requestScreenTime(app: AppDriver, setup: Partial<DeviceSetup> = {
 
 test('a new user locks a group and sees the Shield on one of its apps', async ({ app }) => {
   await requestScreenTime(app);
-  await app.pressButton('Turn on notifications');
+  await app.pressButton('Continue');
   await app.pressButton('Choose apps');
   await app.togglePickerItems(['Social']);
   await expect(app.findButton('Earn minutes')).toBeVisible();
@@ -23,7 +23,7 @@ test('a new user locks a group and sees the Shield on one of its apps', async ({
 
 test('Back from App Picker leads to Home, not to onboarding', async ({ app }) => {
   await requestScreenTime(app);
-  await app.pressButton('Turn on notifications');
+  await app.pressButton('Continue');
 
   await app.phone.getByLabel('Home, back').click();
 

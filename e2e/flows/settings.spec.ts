@@ -2,7 +2,7 @@ import { expect, test } from '../support/fixtures';
 import { openSettingsPage, pressSettingsRow } from '../support/settingsNavigation';
 
 test('sets the reminder and opens Daily Reset from it', async ({ app }) => {
-  await app.loadSetup({ notificationPermission: 'notDetermined' });
+  await app.loadSetup({ lockedItemIds: [], notificationPermission: 'notDetermined' });
   await app.pressButton('Settings');
   const reminderSwitch = app.phone.getByRole('switch', { name: 'Reminder' });
   const timePicker = app.phone.getByLabel('Reminder time');

@@ -22,6 +22,11 @@ test('onboarding-pages', async ({ app }) => {
   await captureState(app, 'onboarding-notifications', 'onboarding.notifications.title');
 });
 
+test('notification-offer', async ({ app }) => {
+  await app.loadSetup({ notificationPermission: 'notDetermined' });
+  await captureState(app, 'notification-offer', 'onboarding.notifications.title');
+});
+
 for (const refusal of REFUSALS) {
   test(`onboarding-refused-${refusal}`, async ({ app }) => {
     await app.loadSetup({ ...FRESH_INSTALL, authorizationRefusal: refusal });

@@ -1,5 +1,6 @@
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { ScreenStack, ScreenStackItem } from 'react-native-screens';
 
 import { HaloIcon } from './HaloIcon';
 import { HeroMessage } from './HeroMessage';
@@ -13,12 +14,20 @@ interface ErrorScreenProps {
   actions: ReactNode;
 }
 
-/** A failure that replaces the navigator, so it sets the status bar itself. */
+/** A failure that replaces the navigator, so it needs its own native screen for the status bar. */
 export function ErrorScreen({ icon, title, message, actions }: ErrorScreenProps) {
   return (
-    <NightScreen actions={actions}>
-      <StatusBar style="light" />
-      <HeroMessage illustration={<HaloIcon name={icon} />} title={title} message={message} />
-    </NightScreen>
+    <ScreenStack style={StyleSheet.absoluteFill}>
+      <ScreenStackItem
+        screenId="error"
+        statusBarStyle="light"
+        headerConfig={{ hidden: true }}
+        style={StyleSheet.absoluteFill}
+      >
+        <NightScreen actions={actions}>
+          <HeroMessage illustration={<HaloIcon name={icon} />} title={title} message={message} />
+        </NightScreen>
+      </ScreenStackItem>
+    </ScreenStack>
   );
 }

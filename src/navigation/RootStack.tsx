@@ -12,6 +12,7 @@ import { ResetRunScreen } from '../screens/dailyReset/ResetRunScreen';
 import { ResetSummaryScreen } from '../screens/dailyReset/ResetSummaryScreen';
 import { EvolutionScreen } from '../screens/EvolutionScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { NotificationOfferScreen } from '../screens/onboarding/NotificationOfferScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PaidTierScreen } from '../screens/paidTier/PaidTierScreen';
 import { SessionSummaryScreen } from '../screens/SessionSummaryScreen';
@@ -24,7 +25,7 @@ import { SpendScreen } from '../screens/spend/SpendScreen';
 import { WorkoutScreen } from '../screens/workout/WorkoutScreen';
 import { useServices } from '../services/ServicesContext';
 import { useAppState } from '../store/StoreContext';
-import { nightPalette } from '../theme/colors';
+import { lightPalette, nightPalette } from '../theme/colors';
 import { fontNames } from '../theme/typography';
 import { usePalette } from '../theme/usePalette';
 import type { RouteParameters } from './routes';
@@ -51,6 +52,7 @@ export function RootStack() {
   const isOnboarded = useAppState((state) => state.data.settings.disclaimerAcceptedAt !== null);
 
   const headerOptions: NativeStackNavigationOptions = {
+    statusBarStyle: palette === lightPalette ? 'dark' : 'light',
     headerShadowVisible: false,
     headerTintColor: palette.tint,
     headerTitleStyle: { fontFamily: fontNames.semibold, color: palette.text },
@@ -60,10 +62,9 @@ export function RootStack() {
   return (
     <Stack.Navigator
       initialRouteName={isOnboarded ? 'Home' : 'Onboarding'}
-      screenLayout={({ children, options, route }) => (
-        <ScreenLayout isSheet={route.name === 'Spend'} hasHeader={options.headerShown !== false}>
-          {children}
-        </ScreenLayout>
+      screenOptions={{ statusBarStyle: 'light' }}
+      screenLayout={({ children, route }) => (
+        <ScreenLayout isSheet={route.name === 'Spend'}>{children}</ScreenLayout>
       )}
     >
       <Stack.Screen
@@ -74,6 +75,11 @@ export function RootStack() {
       <Stack.Screen name="Spend" component={SpendScreen} options={sheetOptions} />
       <Stack.Group screenOptions={NIGHT_OPTIONS}>
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        <Stack.Screen
+          name="NotificationOffer"
+          component={NotificationOfferScreen}
+          options={SCENE_OPTIONS}
+        />
         <Stack.Screen
           name="Workout"
           component={WorkoutScreen}

@@ -8,6 +8,7 @@ import type { ResetRun, WorkoutSession } from '../domain/records';
 
 export type RouteParameters = {
   Onboarding: undefined;
+  NotificationOffer: undefined;
   Home: undefined;
   AppPicker: undefined;
   /** `offersSpend` is true when the user came to earn minutes for an app that they want to open. */

@@ -10,6 +10,7 @@ import { selectLockStatus } from '../../store/selectors';
 import { useAppState } from '../../store/StoreContext';
 import { nightPalette } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
+import { useNotificationOffer } from '../onboarding/useNotificationOffer';
 import { BalanceCard } from './BalanceCard';
 import { CountdownCard } from './CountdownCard';
 import { CreatureScene } from './CreatureScene';
@@ -25,6 +26,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const hasLapsed = useAppState(({ data }) =>
     isKeptItemChoicePending(data.lockSelection, data.entitlement.tier),
   );
+  useNotificationOffer();
 
   useEffect(() => {
     if (isVisible && isEvolutionPending) navigation.navigate('Evolution');

@@ -9,26 +9,23 @@ import { OnboardingFeatures } from './OnboardingFeatures';
 import { OnboardingPage } from './OnboardingPage';
 
 interface NotificationsPageProps {
+  /** True outside onboarding, where there are no other pages. */
+  isStandalone?: boolean;
   onContinue: () => void;
 }
 
-export function NotificationsPage({ onContinue }: NotificationsPageProps) {
+export function NotificationsPage({ isStandalone, onContinue }: NotificationsPageProps) {
   const { getText } = useTranslator();
   const { requestNotificationPermission } = useActions();
-  const [requestPermission] = useAsyncHandler(async () => {
-    await requestNotificationPermission();
-    onContinue();
-  });
-
-  const actions = (
-    <>
-      <PillButton title={getText('onboarding.notifications.allow')} onPress={requestPermission} />
-      <PillButton title={getText('common.notNow')} variant="plain" onPress={onContinue} />
-    </>
+  const [requestPermission] = useAsyncHandler(() =>
+    requestNotificationPermission().finally(onContinue),
   );
 
   return (
-    <OnboardingPage name="notifications" actions={actions}>
+    <OnboardingPage
+      name={isStandalone ? null : 'notifications'}
+      actions={<PillButton title={getText('common.continue')} onPress={requestPermission} />}
+    >
       <HeroMessage
         illustration={<IconTile name="notifications" color="red" size={sizes.heroIconTile} />}
         title={getText('onboarding.notifications.title')}

@@ -7,7 +7,7 @@ const FEATURE_ICONS = {
   onDevice: { name: 'shield-checkmark', color: 'green' },
   selection: { name: 'apps', color: 'coral' },
   privacy: { name: 'eye-off', color: 'green' },
-  control: { name: 'toggle', color: 'blue' },
+  relock: { name: 'timer', color: 'blue' },
   handOff: { name: 'lock-open', color: 'violet' },
   endingNotice: { name: 'timer', color: 'green' },
   reminder: { name: 'sunny', color: 'amber' },

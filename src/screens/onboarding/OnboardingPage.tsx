@@ -8,7 +8,8 @@ import { FADE_DURATION_MS } from '../../theme/motion';
 import { PageDots, type PageName } from './PageDots';
 
 interface OnboardingPageProps {
-  name: PageName;
+  /** Null hides the page indicator. */
+  name: PageName | null;
   actions: ReactNode;
   children: ReactNode;
 }
@@ -17,7 +18,7 @@ const PAGE_FADE = FadeIn.duration(FADE_DURATION_MS).reduceMotion(ReduceMotion.Ne
 
 export function OnboardingPage({ name, actions, children }: OnboardingPageProps) {
   return (
-    <NightScreen topBar={<PageDots pageName={name} />} actions={actions}>
+    <NightScreen topBar={name && <PageDots pageName={name} />} actions={actions}>
       <Animated.View entering={PAGE_FADE} style={styles.content}>
         {children}
       </Animated.View>

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { HaloIcon } from '../../components/HaloIcon';
 import { HeroMessage } from '../../components/HeroMessage';
 import { IconTile } from '../../components/IconTile';
@@ -17,14 +19,22 @@ interface ScreenTimePageProps {
 export function ScreenTimePage({ onContinue, onSkip }: ScreenTimePageProps) {
   const { getText } = useTranslator();
   const { startRequest, hasRequested, refusal } = useAuthorizationRequest(onContinue);
+  const [hasRetried, setHasRetried] = useState(false);
+  // App Review rejects a way to skip a system prompt. A retry means that iOS may never answer.
+  const canSkip = refusal !== null || hasRetried;
+
+  function handleRequest(): void {
+    setHasRetried(hasRequested);
+    startRequest();
+  }
 
   const actions = (
     <>
       <PillButton
         title={getText(hasRequested ? 'common.retry' : 'common.continue')}
-        onPress={startRequest}
+        onPress={handleRequest}
       />
-      <PillButton title={getText('common.notNow')} variant="plain" onPress={onSkip} />
+      {canSkip && <PillButton title={getText('common.notNow')} variant="plain" onPress={onSkip} />}
     </>
   );
 
@@ -44,7 +54,7 @@ export function ScreenTimePage({ onContinue, onSkip }: ScreenTimePageProps) {
       {refusal ? (
         <InlineNotice tone="info" message={getText(`authorizationRefusals.${refusal}`)} />
       ) : (
-        <OnboardingFeatures names={['selection', 'privacy', 'control']} />
+        <OnboardingFeatures names={['selection', 'privacy', 'relock']} />
       )}
     </OnboardingPage>
   );

@@ -36,7 +36,7 @@ it('starts a fresh install on the first of four pages', async () => {
 
 it('ends on Home with the chosen app locked', async () => {
   const { device } = await openNotificationsPage();
-  await pressButton('Turn on notifications');
+  await pressButton('Continue');
 
   await pickItems(device, ['chirp']);
 
@@ -71,6 +71,12 @@ describe('Screen Time permission', () => {
 
     expect(screen.getByText(/needs this access to lock apps/)).toBeOnTheScreen();
     expect(await device.screenTime.getAuthorizationStatus()).toBe('notDetermined');
+  });
+
+  it('has no way to skip the prompt', async () => {
+    await openScreenTimePage();
+
+    expect(screen.queryByRole('button', { name: 'Not now' })).toBeNull();
   });
 
   it.each([
@@ -116,7 +122,10 @@ describe('an unanswered Screen Time request', () => {
     const request = new Promise<AuthorizationResult>((resolve) => (resolveRequest = resolve));
     jest.spyOn(device.screenTime, 'requestAuthorization').mockReturnValueOnce(request);
     await pressButton('Continue');
-    return { approveRequest: () => resolveRequest({ status: 'approved', wasPrompted: true }) };
+    return {
+      device,
+      approveRequest: () => resolveRequest({ status: 'approved', wasPrompted: true }),
+    };
   }
 
   it('leaves Retry usable', async () => {
@@ -127,8 +136,10 @@ describe('an unanswered Screen Time request', () => {
     expect(screen.getByText(NOTIFICATIONS_TITLE)).toBeOnTheScreen();
   });
 
-  it('leaves "Not now" usable', async () => {
-    await startUnansweredRequest();
+  it('offers "Not now" when the retry is unanswered too', async () => {
+    const { device } = await startUnansweredRequest();
+    jest.mocked(device.screenTime.requestAuthorization).mockReturnValueOnce(new Promise(() => {}));
+    await pressButton('Retry');
 
     await pressButton('Not now');
 
@@ -151,19 +162,16 @@ describe('notification permission', () => {
       const { device } = await openNotificationsPage();
       device.notifications.permission.setState({ promptAnswer });
 
-      await pressButton('Turn on notifications');
+      await pressButton('Continue');
 
       expect(await device.notifications.getPermission()).toBe(promptAnswer);
       expect(screen.getByText(APP_PICKER_TITLE)).toBeOnTheScreen();
     },
   );
 
-  it('can be skipped without a prompt', async () => {
-    const { device } = await openNotificationsPage();
+  it('has no way to skip the prompt', async () => {
+    await openNotificationsPage();
 
-    await pressButton('Not now');
-
-    expect(await device.notifications.getPermission()).toBe('notDetermined');
-    expect(screen.getByText(APP_PICKER_TITLE)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Not now' })).toBeNull();
   });
 });

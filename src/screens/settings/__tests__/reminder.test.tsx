@@ -23,7 +23,10 @@ it('schedules the reminder at the chosen time', async () => {
 
 describe('without the permission', () => {
   it('shows the refusal on the switch', async () => {
-    const { device } = await renderSettings({ notificationPermission: 'notDetermined' });
+    const { device } = await renderSettings({
+      lockedItemIds: [],
+      notificationPermission: 'notDetermined',
+    });
     device.notifications.permission.setState({ promptAnswer: 'denied' });
 
     await pressControl('switch', 'Reminder');
