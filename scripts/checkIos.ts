@@ -6,9 +6,20 @@ import path from 'node:path';
 
 import { checkAutolinking } from './iosChecks/autolinking';
 import { checkBundleSize, checkBundleSources, exportBundle } from './iosChecks/bundle';
+import {
+  checkAppStoreIdentifiers,
+  checkBackgroundLaunch,
+  checkCodegen,
+  checkProvisioningFlags,
+} from './iosChecks/firstBuild';
 import { checkPermissionTexts, checkUnusedCapabilities } from './iosChecks/permissions';
 import { prebuildProject } from './iosChecks/prebuild';
-import { checkAppTarget, checkExtensionTargets, checkShieldImages } from './iosChecks/targets';
+import {
+  checkAppTarget,
+  checkExtensionTargets,
+  checkSharedSources,
+  checkShieldImages,
+} from './iosChecks/targets';
 
 const REPOSITORY_DIRECTORY = path.join(__dirname, '..');
 
@@ -25,6 +36,11 @@ try {
   prebuildProject(REPOSITORY_DIRECTORY, projectDirectory);
   reportCheck('App target', checkAppTarget(projectDirectory));
   reportCheck('Extension targets', checkExtensionTargets(projectDirectory));
+  reportCheck('No shared Swift file is excluded', checkSharedSources(projectDirectory));
+  reportCheck('Xcode may create provisioning profiles', checkProvisioningFlags(projectDirectory));
+  reportCheck('App Store id and product ids', checkAppStoreIdentifiers(projectDirectory));
+  reportCheck('JavaScript starts without a scene', checkBackgroundLaunch(projectDirectory));
+  reportCheck('Codegen', checkCodegen(projectDirectory));
   reportCheck('Shield images', checkShieldImages(projectDirectory));
   reportCheck('Local modules are autolinked', checkAutolinking(projectDirectory));
   reportCheck('Permission texts in each language', checkPermissionTexts(projectDirectory));

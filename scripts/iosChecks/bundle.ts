@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { runCommand } from './runCommand';
 
-const MAX_BYTECODE_MB = 6;
+const MAX_BYTECODE_MB = 4.3;
 const BYTES_PER_MB = 1_000_000;
 const FAKE_PATH_PATTERN = /^\/(dev|test|e2e)\//;
 const DEVICE_SERVICES_PATH = '/src/services/device/createDeviceServices.ts';
@@ -35,5 +35,5 @@ export function checkBundleSources({ sourcePaths }: Bundle): string[] {
 }
 
 export function checkBundleSize({ sizeMb }: Bundle): string[] {
-  return sizeMb < MAX_BYTECODE_MB ? [] : [`The bytecode must be under ${MAX_BYTECODE_MB} MB`];
+  return sizeMb <= MAX_BYTECODE_MB ? [] : [`The bytecode must be at most ${MAX_BYTECODE_MB} MB`];
 }

@@ -1,6 +1,16 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+
 import { CREATURE_FORMS } from '../../src/domain/records';
 import { checkEqual, checkFileExists } from './assertions';
-import { APP_TARGET_NAME, readTarget, readTargetPlist, type XcodeTarget } from './xcodeProject';
+import { BUNDLE_ID } from './buildSettings';
+import {
+  APP_TARGET_NAME,
+  readExcludedPaths,
+  readTarget,
+  readTargetPlist,
+  type XcodeTarget,
+} from './xcodeProject';
 
 const TARGETS_DIRECTORY = 'modules/screen-time/ios/targets';
 const DEPLOYMENT_TARGET = '16.4';
@@ -8,7 +18,7 @@ const IPHONE_DEVICE_FAMILY = '1';
 
 const ENTITLEMENTS = {
   'com.apple.developer.family-controls': true,
-  'com.apple.security.application-groups': ['group.com.lumova.app'],
+  'com.apple.security.application-groups': [`group.${BUNDLE_ID}`],
 };
 
 /** iOS reports no error for a wrong extension point or class. It does not load the extension. */
@@ -44,9 +54,16 @@ function checkCommonSettings(projectDirectory: string, target: XcodeTarget): str
 
 export function checkAppTarget(projectDirectory: string): string[] {
   const target = readTarget(projectDirectory, APP_TARGET_NAME);
-  const { TARGETED_DEVICE_FAMILY } = target.buildSettings;
+  const { TARGETED_DEVICE_FAMILY, PRODUCT_BUNDLE_IDENTIFIER } = target.buildSettings;
+  const infoPlist = readTargetPlist(projectDirectory, target, 'INFOPLIST_FILE');
   return [
     ...checkCommonSettings(projectDirectory, target),
+    ...checkEqual('Bundle id', PRODUCT_BUNDLE_IDENTIFIER, BUNDLE_ID),
+    ...checkEqual(
+      'Status bar set by each screen',
+      infoPlist.UIViewControllerBasedStatusBarAppearance,
+      true,
+    ),
     ...checkEqual('Device family', TARGETED_DEVICE_FAMILY, IPHONE_DEVICE_FAMILY),
     ...checkFileExists(projectDirectory, `ios/${APP_TARGET_NAME}/PrivacyInfo.xcprivacy`),
   ];
@@ -63,6 +80,12 @@ export function checkExtensionTargets(projectDirectory: string): string[] {
     const sourceDirectory = `${TARGETS_DIRECTORY}/${directoryName}`;
     return [
       ...checkCommonSettings(projectDirectory, target),
+      // Swift finds the App Group by removing the last component.
+      ...checkEqual(
+        'Bundle id',
+        target.buildSettings.PRODUCT_BUNDLE_IDENTIFIER,
+        `${BUNDLE_ID}.${directoryName}`,
+      ),
       ...checkEqual('Embedded in the app', target.isEmbeddedInApp, true),
       ...checkEqual('NSExtension', { ...NSExtension }, expectedExtension),
       ...checkEqual('Source directories', target.sourceDirectoryNames, [directoryName, '_shared']),
@@ -70,6 +93,14 @@ export function checkExtensionTargets(projectDirectory: string): string[] {
       ...checkFileExists(projectDirectory, `${sourceDirectory}/PrivacyInfo.xcprivacy`),
     ].map((failure) => `${targetName}: ${failure}`);
   });
+}
+
+/** apple-targets writes an exclusion for each shared file, with a path that so far matches none. */
+export function checkSharedSources(projectDirectory: string): string[] {
+  const fileNames = readdirSync(path.join(projectDirectory, TARGETS_DIRECTORY, '_shared'));
+  return readExcludedPaths(projectDirectory)
+    .filter((excludedPath) => fileNames.includes(excludedPath))
+    .map((fileName) => `An exclusion removes _shared/${fileName} from a target`);
 }
 
 /** Prebuild only warns about an image that it cannot find. */

@@ -57,3 +57,12 @@ export function readTargetPlist(
   if (!filePath) return {};
   return plist.parse(readFileSync(path.join(projectDirectory, 'ios', filePath), 'utf8'));
 }
+
+/** The paths that any target excludes, each relative to its source directory. */
+export function readExcludedPaths(projectDirectory: string): string[] {
+  const { objects } = getPbxproj(projectDirectory).hash.project;
+  const exceptionSets = Object.values<{ membershipExceptions?: string[] }>(
+    objects.PBXFileSystemSynchronizedBuildFileExceptionSet,
+  );
+  return exceptionSets.flatMap((set) => set.membershipExceptions ?? []).map(unquote);
+}
