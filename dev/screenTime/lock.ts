@@ -110,6 +110,27 @@ export function recordKeep(store: SimulatedScreenTimeStore, clock: FakeClock): v
   store.setState({ events: [...events, { kind: 'keep', id, atSeconds }] });
 }
 
+export function recordShortening(
+  store: SimulatedScreenTimeStore,
+  clock: FakeClock,
+  endsAtSeconds: number,
+): void {
+  reconcileLock(store, clock);
+  const { unlockWindow, events } = store.getState();
+  if (!unlockWindow || endsAtSeconds >= unlockWindow.endsAtSeconds) return;
+  const atSeconds = getNowSeconds(clock);
+  if (endsAtSeconds <= atSeconds) return recordRelock(store, clock);
+
+  const id = createEventId(store, atSeconds);
+  const removedSeconds = unlockWindow.endsAtSeconds - endsAtSeconds;
+  store.setState({
+    unlockWindow: { ...unlockWindow, endsAtSeconds },
+    events: [...events, { kind: 'shorten', id, atSeconds, endsAtSeconds, removedSeconds }],
+  });
+  if (!canScheduleRelock(store.getState())) endWindow(store, clock);
+  reconcileLock(store, clock);
+}
+
 /** Simulates the monitor extension, also for a window that is restored with `store.setState`. */
 export function startMonitor(store: SimulatedScreenTimeStore, clock: FakeClock): void {
   let cancelTimer: CancelTimer | undefined;

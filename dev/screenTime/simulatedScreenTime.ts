@@ -3,9 +3,9 @@ import { createStore } from 'zustand/vanilla';
 
 import type { ScreenTime } from '../../src/services/screenTime';
 import type { FakeClock } from '../clock.fake';
-import { findSampleItem } from '../sampleItems';
+import { decodeItemIds, findSampleItem } from '../sampleItems';
 import { getAuthorizationStatus, requestAuthorization, revokeAuthorization } from './authorization';
-import { reconcileLock, recordRelock, recordSpend, startMonitor } from './lock';
+import { reconcileLock, recordRelock, recordShortening, recordSpend, startMonitor } from './lock';
 import { createFakePicker, setLockedItems } from './selection';
 import {
   getShieldContent,
@@ -17,6 +17,7 @@ import {
   type ShieldOutcome,
 } from './shield';
 import { INITIAL_STATE, type SimulatedScreenTimeStore } from './state';
+import { readClock } from './unlockWindow';
 
 export interface SimulatedScreenTime extends ScreenTime {
   /** The whole state, JSON-serializable. Change the simulated conditions with `setState`. */
@@ -54,6 +55,10 @@ export function createSimulatedScreenTime(clock: FakeClock): SimulatedScreenTime
     unlock: async (endsAt, minutes) =>
       recordSpend(store, clock, { minutes, endsAtSeconds: getUnixTime(endsAt) }),
     relock: async () => recordRelock(store, clock),
+    shortenWindow: async (endsAt) => recordShortening(store, clock, getUnixTime(endsAt)),
+    readClock: async () => readClock(clock),
+    containsItems: async (token, otherToken) =>
+      decodeItemIds(otherToken).every((itemId) => decodeItemIds(token).includes(itemId)),
     async reconcileLock() {
       reconcileLock(store, clock);
       const { unlockWindow, events, snapshot, hasLockedItems } = store.getState();

@@ -1,15 +1,12 @@
-// The TypeScript counterpart of UnlockWindow.swift and ClockReading.swift.
+// The TypeScript counterpart of UnlockWindow.swift.
 import { getUnixTime } from 'date-fns/getUnixTime';
 
+import {
+  measureClockShift,
+  SHIFT_TOLERANCE_SECONDS,
+  type ClockReading,
+} from '../../src/domain/lock/clockReading';
 import type { FakeClock } from '../clock.fake';
-
-const SHIFT_TOLERANCE_SECONDS = 2;
-
-interface ClockReading {
-  wallSeconds: number;
-  monotonicSeconds: number;
-  bootId: number;
-}
 
 export interface SimulatedWindow {
   startsAtSeconds: number;
@@ -21,19 +18,12 @@ export function readClock(clock: FakeClock): ClockReading {
   return {
     wallSeconds: getUnixTime(clock.getCurrentTime()),
     monotonicSeconds: Math.floor(clock.getMonotonicMs() / 1000),
-    bootId: clock.getBootId(),
+    bootId: String(clock.getBootId()),
   };
 }
 
-function measureClockShift({ clockReference: earlier }: SimulatedWindow, now: ClockReading) {
-  if (now.bootId !== earlier.bootId) return 0;
-  const shiftSeconds =
-    now.wallSeconds - earlier.wallSeconds - (now.monotonicSeconds - earlier.monotonicSeconds);
-  return Math.abs(shiftSeconds) > SHIFT_TOLERANCE_SECONDS ? shiftSeconds : 0;
-}
-
 export function getRemainingSeconds(window: SimulatedWindow, now: ClockReading): number {
-  const realSeconds = now.wallSeconds - measureClockShift(window, now);
+  const realSeconds = now.wallSeconds - measureClockShift(window.clockReference, now);
   if (realSeconds < window.startsAtSeconds - SHIFT_TOLERANCE_SECONDS) return 0;
   return Math.max(0, window.endsAtSeconds - Math.max(realSeconds, window.startsAtSeconds));
 }
@@ -46,7 +36,7 @@ export function isWindowOpen(window: SimulatedWindow, now: ClockReading): boolea
 
 /** Moves the window with a wall clock that was set back. */
 export function followClock(window: SimulatedWindow, now: ClockReading): SimulatedWindow {
-  const shiftSeconds = measureClockShift(window, now);
+  const shiftSeconds = measureClockShift(window.clockReference, now);
   if (shiftSeconds >= 0) return window;
   return {
     startsAtSeconds: window.startsAtSeconds + shiftSeconds,

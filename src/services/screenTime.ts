@@ -1,5 +1,6 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import type { ClockReading } from '../domain/lock/clockReading';
 import type { LockJournal } from '../domain/lock/lockJournal';
 import type { CreatureForm, PickedItems } from '../domain/records';
 
@@ -69,6 +70,15 @@ export interface ScreenTime {
   unlock(endsAt: Date, minutes: number): Promise<void>;
   /** Ends the unlock window and records a `relock` event. Does nothing without an open window. */
   relock(): Promise<void>;
+  /**
+   * Moves the end of the open window to an earlier `endsAt` and records a `shorten` event. Relocks
+   * when `endsAt` has passed or cannot be scheduled.
+   */
+  shortenWindow(endsAt: Date): Promise<void>;
+  /** Reads the system's clocks. Unlike `Clock.getMonotonicMs`, they continue across processes. */
+  readClock(): Promise<ClockReading>;
+  /** Resolves to whether every item of `otherToken` is also in `token`. */
+  containsItems(token: string, otherToken: string): Promise<boolean>;
   /** Compares the stored window with both clocks, updates the shield and returns the journal. */
   reconcileLock(): Promise<LockJournal>;
   setShieldSnapshot(snapshot: ShieldSnapshot): Promise<void>;

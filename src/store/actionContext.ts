@@ -10,7 +10,7 @@ import type { ReminderSync } from './sync/reminderSync';
 interface ActionServices extends Omit<StoreServices, 'storage' | 'screenTime' | 'notifications'> {
   screenTime: Omit<
     ScreenTime,
-    'applyLock' | 'unlock' | 'relock' | 'reconcileLock' | 'setShieldSnapshot'
+    'applyLock' | 'unlock' | 'relock' | 'shortenWindow' | 'reconcileLock' | 'setShieldSnapshot'
   >;
   notifications: Omit<StoreServices['notifications'], 'scheduleReminder' | 'cancelReminder'>;
 }

@@ -1,4 +1,7 @@
+import * as v from 'valibot';
+
 import { screenTimeModule } from '../../modules/screen-time/src';
+import { clockReadingSchema } from '../../src/domain/lock/clockReading';
 import { LOCK_ITEM_KINDS } from '../../src/domain/records';
 import { deviceScreenTime } from '../../src/services/device/screenTime';
 import messages from '../fixtures/screen-time/messages.json';
@@ -9,6 +12,7 @@ jest.mock('expo', () => ({
   requireNativeView: jest.fn(),
   requireNativeModule: () => ({
     presentPicker: jest.fn(),
+    readClock: jest.fn(),
     reconcileLock: jest.fn(),
     requestAuthorization: jest.fn(),
     setShieldSnapshot: jest.fn(),
@@ -65,6 +69,14 @@ describe('deviceScreenTime', () => {
     nativeModule.reconcileLock.mockResolvedValue('{"events":[],"hasSnapshot":true}');
 
     expect(await deviceScreenTime.reconcileLock()).toEqual({ events: [], hasSnapshot: true });
+  });
+
+  it('parses a clock reading that can be stored', async () => {
+    nativeModule.readClock.mockResolvedValue(JSON.stringify(messages.clockReading));
+
+    expect(v.parse(clockReadingSchema, await deviceScreenTime.readClock())).toEqual(
+      messages.clockReading,
+    );
   });
 
   it('parses the picked items', async () => {

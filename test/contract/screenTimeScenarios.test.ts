@@ -4,10 +4,11 @@ import handOff from '../fixtures/screen-time/hand-off.json';
 import notNow from '../fixtures/screen-time/not-now.json';
 import selection from '../fixtures/screen-time/selection.json';
 import shield from '../fixtures/screen-time/shield.json';
+import shortening from '../fixtures/screen-time/shortening.json';
 import spending from '../fixtures/screen-time/spending.json';
 import { runScenario, type Scenario } from '../screenTime/scenario';
 
-const FIXTURES = { spending, clock, endingNotice, selection, shield, notNow, handOff };
+const FIXTURES = { spending, shortening, clock, endingNotice, selection, shield, notNow, handOff };
 
 describe.each(Object.entries(FIXTURES))('scenarios shared with Swift: %s', (_name, scenarios) => {
   it.each(scenarios as Scenario[])('$title', async (scenario) => {

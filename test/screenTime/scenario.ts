@@ -18,7 +18,7 @@ type Action =
       localeTag?: string;
       isQuickSpendEnabled?: boolean;
     }
-  | { action: 'waitUntil' | 'setClock'; seconds: number }
+  | { action: 'shortenWindow' | 'waitUntil' | 'setClock'; seconds: number }
   | { action: 'clearLock' | 'relock' | 'reconcileLock' | 'consumeRouteRequest' }
   | { action: 'getShieldContent' | 'pressPrimaryButton' | 'pressSecondaryButton' }
   | { action: 'stopMonitor' | 'breakScheduling' | 'disableHandOff' | 'postHandOffs' | 'reboot' };
@@ -83,6 +83,8 @@ async function performAction(
       return screenTime.applyLock(null, []);
     case 'unlock':
       return screenTime.unlock(fromUnixTime(step.seconds), step.minutes);
+    case 'shortenWindow':
+      return screenTime.shortenWindow(fromUnixTime(step.seconds));
     case 'setShieldSnapshot':
       return screenTime.setShieldSnapshot({
         ...SNAPSHOT,

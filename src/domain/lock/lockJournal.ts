@@ -2,6 +2,7 @@ import { fromUnixTime } from 'date-fns/fromUnixTime';
 
 import type { AppData, LedgerEntry } from '../records';
 import { appendLedgerEntry } from '../wallet/ledger';
+import { subtractMinutes } from '../wallet/minutes';
 import { addUnlockWindow, calculateRefundMinutes, NO_UNLOCK_WINDOW } from '../wallet/wallet';
 
 /**
@@ -15,6 +16,14 @@ export type LockEvent =
    * left; an event that storage version 1 recorded does not have it.
    */
   | { kind: 'relock'; id: string; atSeconds: number; remainingSeconds?: number }
+  /** An earlier end for a window that stays open. */
+  | {
+      kind: 'shorten';
+      id: string;
+      atSeconds: number;
+      endsAtSeconds: number;
+      removedSeconds: number;
+    }
   /** A press of "Not now" on the Shield. */
   | { kind: 'keep'; id: string; atSeconds: number };
 
@@ -70,6 +79,11 @@ function applyEvent(data: AppData, event: LockEvent): AppData {
 
   if (event.kind === 'keep') return { ...data, keepEvents: [...data.keepEvents, identity] };
 
+  if (event.kind === 'shorten') {
+    const endsAt = fromUnixTime(event.endsAtSeconds);
+    return shortenUnlockWindow(data, endsAt, event.removedSeconds / 60, identity);
+  }
+
   if (event.kind === 'relock') {
     const unusedMinutes =
       event.remainingSeconds === undefined
@@ -93,9 +107,28 @@ function applyEvent(data: AppData, event: LockEvent): AppData {
 }
 
 /** Refunds the whole minutes of `unusedMinutes`, and never more than the window cost. */
-function closeUnlockWindow(data: AppData, unusedMinutes: number, refund: EntryIdentity): AppData {
+function refundMinutes(data: AppData, unusedMinutes: number, refund: EntryIdentity): AppData {
   const minutes = Math.floor(Math.min(unusedMinutes, data.wallet.unlockStartedWith));
-  const lockedData = { ...data, wallet: { ...data.wallet, ...NO_UNLOCK_WINDOW } };
-  if (minutes === 0) return lockedData;
-  return appendLedgerEntry(lockedData, { ...refund, kind: 'refund', minutes, refId: null });
+  if (minutes === 0) return data;
+  const unlockStartedWith = subtractMinutes(data.wallet.unlockStartedWith, minutes);
+  return appendLedgerEntry(
+    { ...data, wallet: { ...data.wallet, unlockStartedWith } },
+    { ...refund, kind: 'refund', minutes, refId: null },
+  );
+}
+
+function closeUnlockWindow(data: AppData, unusedMinutes: number, refund: EntryIdentity): AppData {
+  const refundedData = refundMinutes(data, unusedMinutes, refund);
+  return { ...refundedData, wallet: { ...refundedData.wallet, ...NO_UNLOCK_WINDOW } };
+}
+
+function shortenUnlockWindow(
+  data: AppData,
+  endsAt: Date,
+  removedMinutes: number,
+  refund: EntryIdentity,
+): AppData {
+  if (data.wallet.unlockState === 'locked') return data;
+  const wallet = { ...data.wallet, unlockEndsAt: endsAt.toISOString() };
+  return refundMinutes({ ...data, wallet }, removedMinutes, refund);
 }
