@@ -4,6 +4,7 @@ import type { DeviceSetup } from '../../dev/deviceSetup';
 import type { PhoneModelName } from '../../dev/phone/phoneModels';
 import type { AppProcess, Simulator } from '../../dev/simulator';
 import { getTranslator, type TextKey, type TextParameters } from '../../src/i18n/translator';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/theme/tapTiming';
 
 declare const simulator: Simulator;
 
@@ -68,6 +69,12 @@ export class AppDriver {
 
   async pressButton(name: string | RegExp) {
     await this.findButton(name).click();
+    await this.waitForTapInterval();
+  }
+
+  /** Waits until a further tap is a deliberate one. */
+  async waitForTapInterval() {
+    await this.page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
   }
 
   async pressLocalizedButton(key: TextKey, parameters?: TextParameters) {

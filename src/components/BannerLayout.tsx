@@ -8,9 +8,10 @@ import { useTranslator } from '../hooks/useTranslator';
 import { useServices } from '../services/ServicesContext';
 import type { AppState } from '../store/appState';
 import { useActions, useAppState } from '../store/StoreContext';
+import { fixedColors, nightPalette } from '../theme/colors';
 import { spacing } from '../theme/layout';
 import { BAR_MAX_FONT_SCALE } from '../theme/typography';
-import { usePalette } from '../theme/usePalette';
+import { PaletteContext, usePalette } from '../theme/usePalette';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -38,7 +39,7 @@ export function BannerLayout({ isEnabled, children }: BannerLayoutProps) {
   return (
     <>
       <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
-      {kind && <Banner kind={kind} />}
+      <PaletteContext value={nightPalette}>{kind && <Banner kind={kind} />}</PaletteContext>
     </>
   );
 }
@@ -59,7 +60,7 @@ function Banner({ kind }: { kind: BannerKind }) {
   }, [clock, dismissError, hasUnexpectedError]);
 
   const barStyle = {
-    backgroundColor: palette.card,
+    backgroundColor: fixedColors.ink,
     borderTopColor: palette.separator,
     paddingBottom: Math.max(insets.bottom, spacing.md),
   };

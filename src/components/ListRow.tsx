@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import type { Palette } from '../theme/colors';
 import { sizes, spacing } from '../theme/layout';
 import { usePalette } from '../theme/usePalette';
 import { AppText } from './AppText';
+import { GuardedPressable } from './GuardedPressable';
 import { Icon } from './Icon';
 import { IconTile, type IconTileProps } from './IconTile';
 
@@ -39,14 +40,14 @@ export function ListRow({
     );
   }
   return (
-    <Pressable
+    <GuardedPressable
       role={role}
       aria-checked={isChecked}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={({ pressed }) => pressed && { backgroundColor: palette.fill }}
     >
       <RowContent {...content} />
-    </Pressable>
+    </GuardedPressable>
   );
 }
 

@@ -1,4 +1,4 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
 import Animated, {
   interpolate,
   useAnimatedStyle,
@@ -10,13 +10,14 @@ import Animated, {
 
 import { useServices } from '../services/ServicesContext';
 import { FADE_TIMING, PRESSED_SCALE, springs } from '../theme/motion';
+import { GuardedPressable } from './GuardedPressable';
 
 interface PressableScaleProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+const AnimatedPressable = Animated.createAnimatedComponent(GuardedPressable);
 const PRESSED_OPACITY = 0.6;
 
 /** A button that scales on a spring and plays a light haptic. Under Reduce Motion it fades. */
