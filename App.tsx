@@ -22,6 +22,8 @@ export function App({ services: givenServices, store }: AppProps) {
   const services = useMemo(() => addCallTimeouts(givenServices), [givenServices]);
   const { SafeAreaProvider, operatingSystem } = services;
   const loadStatus = useStore(store, (state) => state.loadStatus);
+  // An import changes the id, which discards every screen that shows the replaced data.
+  const archiveId = useStore(store, (state) => state.data.archive.id);
 
   useEffect(() => store.connectSystemEvents(), [store]);
 
@@ -38,7 +40,7 @@ export function App({ services: givenServices, store }: AppProps) {
               FallbackComponent={CrashScreen}
               onError={(error) => operatingSystem.logError('render', error)}
             >
-              {loadStatus === 'ready' && <AppNavigator />}
+              {loadStatus === 'ready' && <AppNavigator key={archiveId} />}
               {loadStatus !== 'ready' && loadStatus !== 'loading' && (
                 <RecoveryScreen reason={loadStatus} />
               )}

@@ -9,6 +9,7 @@ import { fontNames } from '../src/theme/typography';
 import { usePalette } from '../src/theme/usePalette';
 import { ControlPanel } from './panel/ControlPanel';
 import { AlertDialog } from './phone/AlertDialog';
+import { FileDialogs } from './phone/FileDialogs';
 import { PhoneFrame } from './phone/PhoneFrame';
 import { SampleApp } from './phone/SampleApp';
 import { SystemPicker } from './phone/SystemPicker';
@@ -37,6 +38,7 @@ export function DevApp() {
           {isRunning && <App services={services} store={store} />}
         </View>
         <SystemPicker screenTime={device.screenTime} />
+        <FileDialogs files={device.files} />
         <AlertDialog alerts={device.alerts} />
         {foregroundItem && <SampleApp item={foregroundItem} screenTime={device.screenTime} />}
       </PhoneFrame>

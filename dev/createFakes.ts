@@ -3,6 +3,7 @@ import { createFakeCamera } from './camera.fake';
 import { createFakeClock } from './clock.fake';
 import type { DeviceSetup } from './deviceSetup';
 import { createFakeAlerts, createFakeHaptics, createFakeSpeech } from './feedback.fake';
+import { createFakeFiles } from './files.fake';
 import { createNativeCalls } from './nativeCalls';
 import { createFakeNotifications } from './notifications.fake';
 import { createFakeLifecycle, createFakeOperatingSystem } from './operatingSystem.fake';
@@ -21,6 +22,7 @@ export function createFakes(setup: DeviceSetup) {
     billing,
     camera: createFakeCamera(setup.cameraPermission),
     clock,
+    files: createFakeFiles(),
     haptics: createFakeHaptics(),
     lifecycle: createFakeLifecycle(),
     nativeCalls: createNativeCalls(),

@@ -20,6 +20,9 @@ interface FakeOperatingSystemState {
   openedUrls: string[];
 }
 
+/** Shared by all fake devices, so that ids are unique across phones as UUIDs are. */
+let idCount = 0;
+
 export function createFakeOperatingSystem(languageTags: string[]) {
   const store = createStore<FakeOperatingSystemState>(() => ({
     languageTags,
@@ -28,7 +31,6 @@ export function createFakeOperatingSystem(languageTags: string[]) {
     openedUrls: [],
   }));
   const loggedErrors: { operationName: string; error: unknown }[] = [];
-  let idCount = 0;
 
   async function openUrl(url: string): Promise<void> {
     store.setState(({ openedUrls }) => ({ openedUrls: [...openedUrls, url] }));

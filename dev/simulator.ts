@@ -6,7 +6,7 @@ import { startProcess } from './appProcess';
 import { createFakeDevice } from './createFakeDevice';
 import type { FakeDevice } from './createFakes';
 import { createFakeServices } from './createFakeServices';
-import type { DeviceSetup } from './deviceSetup';
+import { FRESH_INSTALL, type DeviceSetup } from './deviceSetup';
 import type { PhoneModelName } from './phone/phoneModels';
 import type { SampleItem } from './sampleItems';
 
@@ -69,7 +69,27 @@ async function loadSetup(setup: Partial<DeviceSetup>): Promise<void> {
   launchApp(await createFakeDevice(setup));
 }
 
+/** Changes to a fresh phone, which has only the files that the user saved on this one. */
+async function moveToNewPhone(): Promise<void> {
+  const { clock, files, operatingSystem } = getProcess().device;
+  const device = await createFakeDevice({
+    ...FRESH_INSTALL,
+    startTime: clock.getCurrentTime().toISOString(),
+    languageTags: operatingSystem.getLocale().languageTags,
+  });
+  device.files.store.setState({ savedFiles: files.store.getState().savedFiles });
+  launchApp(device);
+}
+
 /** The simulated phone: its fake device, Lumova's process and the app in the foreground. */
-export const simulator = { state, getProcess, killApp, launchApp, switchApp, loadSetup };
+export const simulator = {
+  state,
+  getProcess,
+  killApp,
+  launchApp,
+  switchApp,
+  loadSetup,
+  moveToNewPhone,
+};
 
 export type Simulator = typeof simulator;

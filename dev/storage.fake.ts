@@ -35,6 +35,7 @@ export function createFakeStorage() {
       droppedKeys.clear();
       items.set(key, value);
     },
+    removeItems: async (keys: string[]) => keys.forEach((key) => items.delete(key)),
     async getAllKeys() {
       assertReadable();
       return [...items.keys()].filter((key) => !droppedKeys.has(key));

@@ -34,6 +34,7 @@ export async function visitEveryScreen({ device, store }, inspectScreen) {
   await swipeBack();
 
   await pressButtons('titles.settings', 'titles.paidTier', 'paidTier.redeemCode', 'common.close');
+  await pressButtons('titles.export', 'common.close', 'titles.import', 'common.close');
   for (const page of ['language', 'healthNotice', 'privacy', 'earningGuide']) {
     await pressButtons(`titles.${page}`);
     await swipeBack();

@@ -66,6 +66,7 @@ export function PhoneControls({ device }: DeviceProps) {
         ))}
       </PanelRow>
       <PanelRow label="App">
+        <PanelButton title="New iPhone" onPress={simulator.moveToNewPhone} />
         <PanelButton title="Kill" onPress={simulator.killApp} />
         <PanelButton title="Restart" onPress={() => simulator.launchApp(device)} />
         {reminder && <PanelButton title="Tap the reminder" onPress={tapReminder} />}

@@ -38,6 +38,7 @@ export function createInitialData(archiveId: string, now: Date): AppData {
     importedEventIds: [],
     archive: { id: archiveId, months: [], totals: EMPTY_TOTALS },
     hasRepairNotice: false,
+    transfer: { historyIds: [archiveId], lastExportedAt: null, hasReplacedCompletedReset: false },
     ...createEmptyHistory(),
   };
 }

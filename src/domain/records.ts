@@ -15,6 +15,7 @@ import {
   singletonIdSchema,
   timestampSchema,
 } from './schemaPrimitives';
+import { transferSchema } from './transfer/transferSchema';
 
 /** An instant in the format of `Date.prototype.toISOString`. */
 export type IsoTimestamp = string;
@@ -222,6 +223,7 @@ export const appDataSchema = v.object({
   archive: archiveIndexSchema,
   /** True from the repair of damaged data until the user dismisses the notice. */
   hasRepairNotice: v.boolean(),
+  transfer: transferSchema,
   ...historySchema.entries,
 });
 export type AppData = v.InferOutput<typeof appDataSchema>;

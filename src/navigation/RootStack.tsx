@@ -22,6 +22,9 @@ import { LanguageScreen } from '../screens/settings/LanguageScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SpendScreen } from '../screens/spend/SpendScreen';
+import { ExportScreen } from '../screens/transfer/ExportScreen';
+import { ImportResultScreen } from '../screens/transfer/ImportResultScreen';
+import { ImportScreen } from '../screens/transfer/ImportScreen';
 import { WorkoutScreen } from '../screens/workout/WorkoutScreen';
 import { useServices } from '../services/ServicesContext';
 import { useAppState } from '../store/StoreContext';
@@ -75,6 +78,9 @@ export function RootStack() {
       <Stack.Screen name="Spend" component={SpendScreen} options={sheetOptions} />
       <Stack.Group screenOptions={NIGHT_OPTIONS}>
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        <Stack.Screen name="Export" component={ExportScreen} options={SCENE_OPTIONS} />
+        <Stack.Screen name="Import" component={ImportScreen} options={SCENE_OPTIONS} />
+        <Stack.Screen name="ImportResult" component={ImportResultScreen} />
         <Stack.Screen
           name="NotificationOffer"
           component={NotificationOfferScreen}

@@ -28,6 +28,9 @@ export type RouteParameters = {
   HealthNotice: undefined;
   Privacy: undefined;
   EarningGuide: undefined;
+  Export: undefined;
+  Import: undefined;
+  ImportResult: undefined;
 };
 
 export type ScreenProps<Name extends keyof RouteParameters> = NativeStackScreenProps<

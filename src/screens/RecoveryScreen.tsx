@@ -8,6 +8,7 @@ import { useTranslator } from '../hooks/useTranslator';
 import { useServices } from '../services/ServicesContext';
 import type { LoadFailure } from '../store/appState';
 import { useActions, useAppState } from '../store/StoreContext';
+import { ImportFlow } from './transfer/ImportFlow';
 
 interface RecoveryScreenProps {
   reason: LoadFailure;
@@ -25,6 +26,7 @@ export function RecoveryScreen({ reason }: RecoveryScreenProps) {
   const { alerts, clock, operatingSystem } = useServices();
   const { refreshApp, loadBackup, replaceUnreadableData } = useActions();
   const hasReadableBackup = useAppState((state) => state.hasReadableBackup);
+  const [isImportOpen, setIsImportOpen] = useState(false);
 
   const describeAttempt = () =>
     getText('errors.lastAttempt', { time: formatTime(clock.getCurrentTime()) });
@@ -58,16 +60,25 @@ export function RecoveryScreen({ reason }: RecoveryScreenProps) {
     });
   });
 
+  if (isImportOpen) return <ImportFlow onClose={() => setIsImportOpen(false)} />;
+
   const actions = (
     <>
       {notice && <InlineNotice message={notice} />}
       <PillButton title={getText('common.retry')} isLoading={isRetrying} onPress={retryLoading} />
       {reason === 'unreadable' && (
-        <PillButton
-          title={getText('errors.startOver.action')}
-          variant="plain"
-          onPress={confirmStartOver}
-        />
+        <>
+          <PillButton
+            title={getText('titles.import')}
+            variant="secondary"
+            onPress={() => setIsImportOpen(true)}
+          />
+          <PillButton
+            title={getText('errors.startOver.action')}
+            variant="plain"
+            onPress={confirmStartOver}
+          />
+        </>
       )}
       {reason === 'readFailed' && hasReadableBackup && (
         <PillButton

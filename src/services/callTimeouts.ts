@@ -18,6 +18,7 @@ const UNLIMITED_CALLS: { [Name in keyof Services]?: (keyof Services[Name])[] } =
   // The paid tier's screen limits its wait for `getPlans` itself, and accepts a late answer.
   billing: ['getPlans', 'buy', 'redeem', 'restore', 'showManageSubscriptions'],
   camera: ['requestPermission'],
+  files: ['shareFile', 'pickFile'],
   notifications: ['requestPermission'],
   screenTime: ['requestAuthorization', 'presentPicker'],
   steps: ['requestPermission'],

@@ -13,6 +13,7 @@ export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   /** Writes one key atomically. */
   setItem(key: string, value: string): Promise<void>;
+  removeItems(keys: string[]): Promise<void>;
   getAllKeys(): Promise<readonly string[]>;
   /** Restores the keys that a failed read has hidden. On the phone, this restarts the JavaScript. */
   reopen(): Promise<void>;

@@ -4,6 +4,7 @@ import type { ComponentType, PropsWithChildren } from 'react';
 import type { Billing } from './billing';
 import type { Camera, PoseCameraProps } from './camera';
 import type { Alerts, Haptics, Speech } from './feedback';
+import type { Files } from './files';
 import type { Notifications } from './notifications';
 import type {
   Clock,
@@ -21,6 +22,7 @@ export interface StoreServices {
   alerts: Alerts;
   billing: Billing;
   clock: Clock;
+  files: Files;
   lifecycle: Lifecycle;
   notifications: Notifications;
   screenTime: ScreenTime;

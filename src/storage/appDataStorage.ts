@@ -27,6 +27,12 @@ function createRepairDefaults(now: Date): object {
   };
 }
 
+export function assertLedgerBalanced(data: AppData): void {
+  const unexplainedMinutes = calculateUnexplainedMinutes(data);
+  if (unexplainedMinutes === 0) return;
+  throw new Error(`wallet.balanceMinutes differs from the ledger by ${unexplainedMinutes}`);
+}
+
 function createAppDataFormat(now: Date): DocumentFormat<AppData> {
   return {
     kind: 'appData',
@@ -37,10 +43,7 @@ function createAppDataFormat(now: Date): DocumentFormat<AppData> {
         createRepairDefaults(now),
       );
       if (repairCount > 0) return { data: rebalanceTotals(data), repairCount };
-      const unexplainedMinutes = calculateUnexplainedMinutes(data);
-      if (unexplainedMinutes !== 0) {
-        throw new Error(`wallet.balanceMinutes differs from the ledger by ${unexplainedMinutes}`);
-      }
+      assertLedgerBalanced(data);
       return { data, repairCount };
     },
   };
@@ -93,6 +96,12 @@ export function writeAppData(
 /** Keeps the stored data under other keys, before it is repaired or replaced. */
 export function preserveAppData(storage: KeyValueStorage, copyId: string): Promise<void> {
   return copyRawDocument(storage, APP_DATA_KEY, `invalid.${copyId}`);
+}
+
+/** Deletes the archives of a history that never became the app's data. */
+export async function removeHistoryKeys(storage: KeyValueStorage, archiveId: string) {
+  const keys = await storage.getAllKeys();
+  await storage.removeItems(keys.filter((key) => key.includes(`.${archiveId}.`)));
 }
 
 /** True when storage holds any key of the app, such as an archive. */

@@ -36,6 +36,11 @@ const envelopeSchema = v.object({
   data: v.optional(v.unknown()),
 });
 
+/** The primary copy was written, so a new process would load the new data. */
+export class BackupWriteError extends Error {
+  override name = 'BackupWriteError';
+}
+
 function getBackupKey(key: string): string {
   return `${key}.backup`;
 }
@@ -48,7 +53,9 @@ export async function writeDocument(
 ): Promise<void> {
   const json = JSON.stringify({ schemaVersion: SCHEMA_VERSION, revision, data });
   await storage.setItem(key, json);
-  await storage.setItem(getBackupKey(key), json);
+  await storage.setItem(getBackupKey(key), json).catch((cause: unknown) => {
+    throw new BackupWriteError(`The backup of ${key} was not written`, { cause });
+  });
 }
 
 /** Reads the newest valid copy of `key`. `missing` means that neither copy exists. */

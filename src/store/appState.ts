@@ -42,6 +42,8 @@ export interface SessionState {
   isReminderScheduled: boolean;
   hasStepReadError: boolean;
   hasUnexpectedError: boolean;
+  /** Makes the navigator, which an import restarts, open with the import's result. */
+  hasImportResult: boolean;
   /** The choice that was refused for exceeding a limit, until the user leaves App Picker. */
   pendingItems: PickedItems | null;
   /** A confirmed spend that Screen Time has not answered yet. */
@@ -69,6 +71,7 @@ export function createStateStore({ clock, operatingSystem }: StoreServices): Sta
     isReminderScheduled: false,
     hasStepReadError: false,
     hasUnexpectedError: false,
+    hasImportResult: false,
     pendingItems: null,
     pendingSpend: null,
     routeRequest: null,

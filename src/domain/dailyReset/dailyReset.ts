@@ -4,12 +4,17 @@ import { RESET_MOVES } from './resetMoves';
 
 export const RESET_REWARD: Reward = { minutes: 5, light: 10 };
 
+export function hasCompletedReset({ archive, resetRuns, transfer }: AppData): boolean {
+  return (
+    archive.totals.completedResetCount > 0 ||
+    resetRuns.some((run) => run.completedAt !== null) ||
+    transfer.hasReplacedCompletedReset
+  );
+}
+
 /** The free tier includes one completed run. */
 export function isResetLocked(data: AppData): boolean {
-  const hasCompletedRun =
-    data.archive.totals.completedResetCount > 0 ||
-    data.resetRuns.some((run) => run.completedAt !== null);
-  return data.entitlement.tier === 'free' && hasCompletedRun;
+  return data.entitlement.tier === 'free' && hasCompletedReset(data);
 }
 
 export function createResetRun(id: string, now: Date): ResetRun {

@@ -44,6 +44,25 @@ export function isCurrentStepDay(day: StepDay, now: Date): boolean {
   return day.startsAt <= currentTimestamp && currentTimestamp < day.endsAt;
 }
 
+/** Raises `data`'s recent days to what `otherDays` has credited, so that no step is credited twice. */
+export function mergeStepCredits(data: AppData, otherDays: StepDay[], now: Date): StepDay[] {
+  const firstReadableDay = getDayKey(addDays(now, -PEDOMETER_RETENTION_DAYS));
+  const creditedDays = otherDays.filter(
+    (day) => day.thousandsCredited > 0 && day.date >= firstReadableDay,
+  );
+  return creditedDays
+    .reduce((days, { date }) => upsertStepDay(days, new Date(`${date}T00:00`)), data.stepDays)
+    .map((day) => {
+      const otherDay = creditedDays.find(({ date }) => date === day.date);
+      if (!otherDay) return day;
+      return {
+        ...day,
+        steps: Math.max(day.steps, otherDay.steps),
+        thousandsCredited: Math.max(day.thousandsCredited, otherDay.thousandsCredited),
+      };
+    });
+}
+
 function addRecentStepDays(data: AppData, now: Date): StepDay[] {
   // A step day precedes `installDay` when the device's date was ahead during the install.
   const firstDay = data.stepDays.reduce(

@@ -10,6 +10,7 @@ const TOPICS = [
   { key: 'apps', icon: { name: 'eye-off', color: 'violet' } },
   { key: 'records', icon: { name: 'phone-portrait', color: 'green' } },
   { key: 'backup', icon: { name: 'cloud-offline', color: 'blue' } },
+  { key: 'export', icon: { name: 'share-outline', color: 'pink' } },
   { key: 'network', icon: { name: 'card', color: 'amber' } },
 ] as const;
 

@@ -10,6 +10,7 @@ import { LockSection } from './LockSection';
 import { ProCard } from './ProCard';
 import { ReminderSection } from './ReminderSection';
 import { SwitchRow } from './SwitchRow';
+import { TransferSection } from './TransferSection';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { getText } = useTranslator();
@@ -37,6 +38,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           onChange={setSpokenCuesEnabled}
         />
       </ListSection>
+      <TransferSection />
       <ListSection>
         <ListRow
           icon={{ name: 'sparkles', color: 'amber' }}

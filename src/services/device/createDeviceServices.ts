@@ -5,10 +5,12 @@ import type { Services } from '../services';
 import { deviceAlerts } from './alerts';
 import { createDeviceBilling } from './billing';
 import { deviceClock } from './clock';
+import { deleteTransferFiles, deviceFiles } from './files';
 import { deviceHaptics } from './haptics';
 import { lazyCamera, LazyPoseCamera } from './lazyCamera';
 import { deviceLifecycle } from './lifecycle';
 import { LockedItemLabel } from './LockedItemLabel';
+import { logError } from './logError';
 import { deviceNetwork } from './network';
 import { createDeviceNotifications } from './notifications';
 import { deviceOperatingSystem } from './operatingSystem';
@@ -23,6 +25,7 @@ import { TimePicker } from './TimePicker';
 /** Creates the iPhone's services. Call it once, while the entry point loads. */
 export function createDeviceServices(): Services {
   reloadOnTimeZoneChange(deviceLifecycle);
+  deleteTransferFiles().catch((error) => logError('deleteTransferFiles', error));
 
   const baseServices = {
     clock: deviceClock,
@@ -35,6 +38,7 @@ export function createDeviceServices(): Services {
     alerts: deviceAlerts,
     billing: createDeviceBilling(appStoreBilling, baseServices),
     camera: lazyCamera,
+    files: deviceFiles,
     haptics: deviceHaptics,
     notifications: createDeviceNotifications(),
     screenTime: deviceScreenTime,

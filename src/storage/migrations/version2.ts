@@ -60,6 +60,11 @@ function migrateAppData(input: unknown, { storedKeys }: MigrationContext) {
     },
     clearedItems: null,
     hasRepairNotice: false,
+    transfer: {
+      historyIds: [data.archive.id],
+      lastExportedAt: null,
+      hasReplacedCompletedReset: false,
+    },
     keepEvents: [],
   };
 }

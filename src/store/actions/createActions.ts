@@ -9,6 +9,7 @@ import { createSelectionActions } from './selectionActions';
 import { createSettingsActions } from './settingsActions';
 import { createStepActions } from './stepActions';
 import { createStorageActions } from './storageActions';
+import { createTransferActions } from './transferActions';
 import { createWalletActions } from './walletActions';
 import { createWorkoutActions } from './workoutActions';
 
@@ -25,6 +26,7 @@ export function createActions(context: ActionContext) {
     ...createSettingsActions(context),
     ...createStepActions(context),
     ...createStorageActions(context),
+    ...createTransferActions(context),
     ...createWalletActions(context),
     ...createWorkoutActions(context),
   };

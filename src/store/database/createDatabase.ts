@@ -3,6 +3,7 @@ import type { StateStore } from '../appState';
 import { createArchiver } from './archiver';
 import { createDataLoader } from './dataLoader';
 import { createDataWriter } from './dataWriter';
+import { createImporter } from './importer';
 import { createTransactionRunner } from './transaction';
 
 export type Database = ReturnType<typeof createDatabase>;
@@ -15,6 +16,7 @@ export function createDatabase(stateStore: StateStore, services: StoreServices) 
     runTransaction,
     saveChanges: writer.saveChanges,
     verifyStorage: writer.verifyStorage,
+    ...createImporter(services, writer),
     ...createDataLoader(stateStore, services, writer),
     ...createArchiver(stateStore, services, runTransaction),
   };

@@ -92,11 +92,7 @@ export function createDataLoader(
         await readUnlessReady();
         if (getStatus() !== 'unreadable') return;
         await preserveAppData(storage, operatingSystem.createId());
-        // The primary copy alone replaces the data, so the outcome is whatever now loads.
-        await tryOperation(services, 'writeAppData', () =>
-          writer.overwriteData(stateStore.getState().data),
-        );
-        if (!(await readUnlessReady())) throw new Error('The new data could not be written');
+        await writer.replaceData((initialData) => initialData);
       }),
   };
 }

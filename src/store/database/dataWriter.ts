@@ -1,6 +1,7 @@
 import type { AppData } from '../../domain/records';
 import type { StoreServices } from '../../services/services';
 import { writeAppData } from '../../storage/appDataStorage';
+import { BackupWriteError } from '../../storage/documents';
 import type { StateStore } from '../appState';
 import { coalesceTask, createTaskQueue } from '../taskQueue';
 import { tryOperation } from '../tryOperation';
@@ -38,8 +39,24 @@ export function createDataWriter(stateStore: StateStore, services: StoreServices
     /** Resolves to whether storage is writable, which only a write can show. */
     verifyStorage: coalesceTask(enqueueWrite, () => saveData(null)),
 
-    /** Writes `data` without changing the state. Rejects when the write fails. */
-    overwriteData: (data: AppData) => enqueueWrite(() => writeData(data, null)),
+    /**
+     * Replaces all the data, also data that did not load. The state changes only once the primary
+     * copy is written, so a rejection has changed nothing.
+     */
+    replaceData: (createData: (currentData: AppData) => AppData) =>
+      enqueueWrite(async () => {
+        const data = createData(stateStore.getState().data);
+        const replacedState = { loadStatus: 'ready', data, savedData: data } as const;
+        try {
+          await writeData(data, null);
+          stateStore.setState({ ...replacedState, hasSaveError: false });
+        } catch (error) {
+          // The retry also undoes a write that timed out and still reached the disk.
+          stateStore.setState({ hasSaveError: true });
+          if (!(error instanceof BackupWriteError)) throw error;
+          stateStore.setState(replacedState);
+        }
+      }),
 
     /** Makes the next write newer than the loaded document. */
     setRevision(loadedRevision: number): void {
