@@ -13,6 +13,7 @@ export interface DeviceSetup {
   balanceMinutes: number;
   light: number;
   historyDayCount: number;
+  isOnboarded: boolean;
   hasAcceptedWorkoutDisclaimer: boolean;
   hasCompletedReset: boolean;
   plan: PlanId | null;
@@ -34,6 +35,7 @@ export const DEFAULT_SETUP: DeviceSetup = {
   balanceMinutes: 0,
   light: 0,
   historyDayCount: 0,
+  isOnboarded: true,
   hasAcceptedWorkoutDisclaimer: true,
   hasCompletedReset: false,
   plan: null,

@@ -31,7 +31,7 @@ export function createSampleData(setup: DeviceSetup, now: Date): AppData {
     ...data,
     settings: {
       ...data.settings,
-      disclaimerAcceptedAt: at,
+      disclaimerAcceptedAt: setup.isOnboarded ? at : null,
       workoutDisclaimerAcceptedAt: setup.hasAcceptedWorkoutDisclaimer ? at : null,
     },
     lockSelection: hasLockedItems

@@ -1,10 +1,11 @@
-// Renders the app icon, the splash image and the Shield images from the creature's drawing.
+// Renders the app icon, the splash image, the forms and the Reset moves from the creature's drawing.
 import path from 'node:path';
 import { chromium } from '@playwright/test';
 import { build } from 'esbuild';
 
 import { CHROMIUM_LAUNCH_OPTIONS } from './chromium';
 const OUTPUT_DIRECTORY = path.join(__dirname, '..', 'assets');
+const WEBP_QUALITY = 85;
 
 async function bundleAssetPage(): Promise<string> {
   const { outputFiles } = await build({
@@ -28,7 +29,11 @@ async function renderAssets(): Promise<void> {
 
     for (const asset of await assets.all()) {
       const fileName = String(await asset.getAttribute('data-file-name'));
-      await asset.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName), omitBackground: true });
+      await asset.screenshot({
+        path: path.join(OUTPUT_DIRECTORY, fileName),
+        omitBackground: true,
+        quality: fileName.endsWith('.webp') ? WEBP_QUALITY : undefined,
+      });
       console.log(`Rendered assets/${fileName}`);
     }
   } finally {

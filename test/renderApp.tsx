@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, type RenderOptions } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { App } from '../App';
@@ -24,12 +24,12 @@ export async function renderApp(setup: Partial<DeviceSetup> = {}) {
 }
 
 /** Launches a new process on `device`. Call `killApp` first to end the previous one. */
-export async function renderAppOnDevice(device: FakeDevice) {
+export async function renderAppOnDevice(device: FakeDevice, options?: RenderOptions) {
   const { services: processDevice, killProcess } = startProcess(device);
   const screenTime = createFakeScreenTime(processDevice.screenTime);
   const services = { ...createFakeServices(processDevice), screenTime };
   const store = createAppStore(services);
-  const { unmount } = render(<App services={services} store={store} />);
+  const { unmount } = render(<App services={services} store={store} />, options);
   await runTimers(0);
   return {
     device,

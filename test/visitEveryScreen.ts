@@ -1,5 +1,6 @@
+import { RESET_DURATION_MS } from '../src/domain/dailyReset/resetTimeline';
 import { selectTranslator } from '../src/store/selectors';
-import { pressButton, simulateEvent, swipeBack } from './renderApp';
+import { pressButton, simulateEvent, skipTime, swipeBack } from './renderApp';
 import { performPushups } from './workoutSteps';
 
 /** Goes from a fresh install through every route, and calls `inspectScreen` after each step. */
@@ -28,6 +29,9 @@ export async function visitEveryScreen({ device, store }, inspectScreen) {
 
   await pressButtons('titles.dailyReset', 'dailyReset.introduction.beginFree', 'common.close');
   await simulateEvent(() => device.alerts.answerConfirmation(true));
+  await pressButtons('titles.dailyReset', 'dailyReset.introduction.beginFree');
+  await skipTime(device, RESET_DURATION_MS);
+  await pressButtons('common.done', 'titles.dailyReset', 'common.close');
 
   await pressButtons('titles.activity', 'titles.forms');
   await swipeBack();

@@ -1,22 +1,73 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedProps, useDerivedValue, withTiming } from 'react-native-reanimated';
-import { Circle, Svg } from 'react-native-svg';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useDerivedValue,
+  withTiming,
+  type DerivedValue,
+} from 'react-native-reanimated';
 
 import { usePalette } from '../theme/usePalette';
 
-interface ProgressRingProps {
+interface RingStyle {
+  size: number;
+  strokeWidth: number;
+  color: string;
+}
+
+interface ProgressRingProps extends Omit<RingStyle, 'strokeWidth'> {
   /** From 0 to 1, clockwise from the top. */
   fraction: number;
-  size: number;
-  color: string;
   strokeWidth?: number;
   children?: ReactNode;
 }
 
-const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+interface HalfArcProps extends RingStyle {
+  /** 0 for the right half of the ring, and 180 for the left half. */
+  startDegrees: number;
+  endDegrees: DerivedValue<number>;
+}
+
 const STROKE_RATIO = 0.11;
 
+function Circle({ size, strokeWidth, color }: RingStyle) {
+  const shape = { width: size, height: size, borderRadius: size / 2, borderWidth: strokeWidth };
+  return <View style={[styles.layer, shape, { borderColor: color }]} />;
+}
+
+/** The round end of the arc, at the top of its parent. */
+function Cap({ strokeWidth, color }: RingStyle) {
+  const shape = { width: strokeWidth, height: strokeWidth, borderRadius: strokeWidth / 2 };
+  return <View style={[styles.cap, shape, { backgroundColor: color }]} />;
+}
+
+/** A semicircle that rotates into a clipping view, which covers one half of the ring. */
+function HalfArc({ startDegrees, endDegrees, ...ringStyle }: HalfArcProps) {
+  const square = { width: ringStyle.size, height: ringStyle.size };
+  const rotationStyle = useAnimatedStyle(() => {
+    const arcDegrees = clamp(endDegrees.get() - startDegrees, 0, 180);
+    return {
+      opacity: arcDegrees > 0 ? 1 : 0,
+      transform: [{ rotate: `${(arcDegrees - 180).toFixed(3)}deg` }],
+    };
+  });
+  // The clipping view is the left half of its parent, so it is turned to start at `startDegrees`.
+  const placementStyle = { transform: [{ rotate: `${startDegrees + 180}deg` }] };
+  return (
+    <View style={[StyleSheet.absoluteFill, placementStyle]}>
+      <View style={styles.leftHalf}>
+        <Animated.View style={[square, rotationStyle]}>
+          <View style={styles.leftHalf}>
+            <Circle {...ringStyle} />
+          </View>
+        </Animated.View>
+      </View>
+    </View>
+  );
+}
+
+/** Progress only rotates views. An animated SVG would be redrawn on the CPU at every frame. */
 export function ProgressRing({
   fraction,
   size,
@@ -25,28 +76,26 @@ export function ProgressRing({
   children,
 }: ProgressRingProps) {
   const palette = usePalette();
-  const radius = (size - strokeWidth) / 2;
-  const circumference = 2 * Math.PI * radius;
-  const circleProps = { cx: size / 2, cy: size / 2, r: radius, strokeWidth, fill: 'none' };
-
-  const animatedFraction = useDerivedValue(() => withTiming(fraction));
-  const arcProps = useAnimatedProps(() => ({
-    strokeDashoffset: circumference * (1 - animatedFraction.get()),
+  const ringStyle = { size, strokeWidth, color };
+  const endDegrees = useDerivedValue(() => withTiming(360 * fraction));
+  const endCapStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${endDegrees.get().toFixed(3)}deg` }],
   }));
 
   return (
     <View style={[styles.container, { width: size, height: size }]}>
-      <View aria-hidden style={styles.ring}>
-        <Svg width={size} height={size}>
-          <Circle {...circleProps} stroke={palette.fill} />
-          <AnimatedCircle
-            {...circleProps}
-            stroke={color}
-            strokeLinecap="round"
-            strokeDasharray={[circumference, circumference]}
-            animatedProps={arcProps}
-          />
-        </Svg>
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <Circle {...ringStyle} color={palette.fill} />
+        {fraction > 0 && (
+          <>
+            <HalfArc {...ringStyle} startDegrees={0} endDegrees={endDegrees} />
+            <HalfArc {...ringStyle} startDegrees={180} endDegrees={endDegrees} />
+            <Cap {...ringStyle} />
+            <Animated.View style={[StyleSheet.absoluteFill, endCapStyle]}>
+              <Cap {...ringStyle} />
+            </Animated.View>
+          </>
+        )}
       </View>
       {children}
     </View>
@@ -55,5 +104,7 @@ export function ProgressRing({
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', justifyContent: 'center' },
-  ring: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
+  layer: { position: 'absolute' },
+  leftHalf: { width: '50%', height: '100%', overflow: 'hidden' },
+  cap: { alignSelf: 'center' },
 });

@@ -4,7 +4,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { ResetCreature } from '../../components/creature/ResetCreature';
+import { MoveThumbnail } from '../../components/creature/MoveThumbnail';
 import { RESET_MOVES } from '../../domain/dailyReset/resetMoves';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -21,6 +21,7 @@ const RESERVED_HEIGHT = 469;
 export function MoveGrid() {
   const { getText } = useTranslator();
   const form = useAppState((state) => state.data.creature.form);
+  const stance = useAppState((state) => state.data.settings.resetStance);
   const availableHeight = useSafeAreaFrame().height - RESERVED_HEIGHT;
   const thumbnailSize = clamp(availableHeight / ROW_COUNT, MIN_THUMBNAIL_SIZE, MAX_THUMBNAIL_SIZE);
   const flexBasis = useIsLargeText() ? '100%' : '30%';
@@ -28,7 +29,7 @@ export function MoveGrid() {
     <View style={styles.grid}>
       {RESET_MOVES.map((move) => (
         <Card key={move} accessible style={[styles.tile, { flexBasis }]}>
-          <ResetCreature form={form} move={move} size={thumbnailSize} isPlaying={false} />
+          <MoveThumbnail form={form} move={move} stance={stance} size={thumbnailSize} />
           <View style={styles.name}>
             <AppText variant="footnote" isCentered>
               {getText(`dailyReset.moves.${move}.name`)}

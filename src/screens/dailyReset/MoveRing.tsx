@@ -31,6 +31,7 @@ const CREATURE_SIZE_RATIO = 0.86;
 export function MoveRing({ move, fraction, isPlaying, badge }: MoveRingProps) {
   const { getText } = useTranslator();
   const form = useAppState((state) => state.data.creature.form);
+  const stance = useAppState((state) => state.data.settings.resetStance);
   const size = Math.min(MAX_RING_SIZE, useSafeAreaFrame().height - RESERVED_HEIGHT);
   const name = getText(`dailyReset.moves.${move}.name`);
   return (
@@ -44,6 +45,7 @@ export function MoveRing({ move, fraction, isPlaying, badge }: MoveRingProps) {
         <ResetCreature
           form={form}
           move={move}
+          stance={stance}
           size={size * CREATURE_SIZE_RATIO}
           isPlaying={isPlaying}
           label={getText('dailyReset.demonstration', { name })}

@@ -7,6 +7,7 @@ import type { ResetMove } from '../../domain/dailyReset/resetMoves';
 import { useTranslator } from '../../hooks/useTranslator';
 import { fixedColors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
+import { SeatedToggle } from './SeatedToggle';
 
 interface PlaybackControlsProps {
   isPlaying: boolean;
@@ -16,18 +17,24 @@ interface PlaybackControlsProps {
 
 const BUTTON_SIZE = 76;
 
-/** The pause button, above the name of the next move. */
+/** The stance and pause buttons, above the name of the next move. */
 export function PlaybackControls({ isPlaying, nextMove, onToggle }: PlaybackControlsProps) {
   const { getText } = useTranslator();
   return (
     <View style={styles.controls}>
-      <PressableScale
-        aria-label={getText(isPlaying ? 'dailyReset.pause' : 'dailyReset.resume')}
-        onPress={onToggle}
-        style={[styles.button, !isPlaying && styles.resumeButton]}
-      >
-        <Icon name={isPlaying ? 'pause' : 'play'} size={34} color={fixedColors.ink} />
-      </PressableScale>
+      <View style={styles.row}>
+        <View style={styles.side}>
+          <SeatedToggle />
+        </View>
+        <PressableScale
+          aria-label={getText(isPlaying ? 'dailyReset.pause' : 'dailyReset.resume')}
+          onPress={onToggle}
+          style={[styles.button, !isPlaying && styles.resumeButton]}
+        >
+          <Icon name={isPlaying ? 'pause' : 'play'} size={34} color={fixedColors.ink} />
+        </PressableScale>
+        <View style={styles.side} />
+      </View>
       <AppText variant="subheadStrong" isCentered>
         {nextMove
           ? getText('dailyReset.nextMove', { name: getText(`dailyReset.moves.${nextMove}.name`) })
@@ -39,6 +46,8 @@ export function PlaybackControls({ isPlaying, nextMove, onToggle }: PlaybackCont
 
 const styles = StyleSheet.create({
   controls: { alignItems: 'center', gap: spacing.md, paddingBottom: spacing.xs },
+  row: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center' },
+  side: { flex: 1, alignItems: 'center' },
   button: {
     width: BUTTON_SIZE,
     height: BUTTON_SIZE,

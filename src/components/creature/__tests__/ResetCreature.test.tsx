@@ -8,7 +8,7 @@ import { advanceTime, countSvgViews, getJointStyle, withVisibility } from './ani
 function createNeckTilts({ isPlaying = true, isVisible = true } = {}) {
   return withVisibility(
     isVisible,
-    <ResetCreature form={4} move="neckTilts" size={300} isPlaying={isPlaying} />,
+    <ResetCreature form={4} move="neckTilts" stance="standing" size={300} isPlaying={isPlaying} />,
   );
 }
 
@@ -19,13 +19,22 @@ function getHeadTiltDegrees() {
 }
 
 it.each(CREATURE_FORMS)('exposes form %i as an image named by label', (form) => {
-  render(<ResetCreature form={form} move="marching" size={300} isPlaying label="Marching" />);
+  render(
+    <ResetCreature
+      form={form}
+      move="marching"
+      stance="seated"
+      size={300}
+      isPlaying
+      label="Marching"
+    />,
+  );
 
   expect(screen.getByRole('img', { name: 'Marching' })).toBeOnTheScreen();
 });
 
 it.each(RESET_MOVES)('draws %s as a single SVG when mounted paused', (move) => {
-  render(<ResetCreature form={7} move={move} size={80} isPlaying={false} />);
+  render(<ResetCreature form={7} move={move} stance="seated" size={80} isPlaying={false} />);
 
   expect(countSvgViews()).toBe(1);
 });

@@ -1,4 +1,4 @@
-import { RESET_MOVES } from '../../../domain/dailyReset/resetMoves';
+import { RESET_MOVES, STANCES } from '../../../domain/dailyReset/resetMoves';
 import { APPEARANCES, getLightSurfaceY } from '../drawing/appearance';
 import { getCreaturePose } from '../motion/creaturePose';
 import type { FigurePose } from '../rendering/figurePose';
@@ -19,27 +19,54 @@ function getLargestChange(before: FigurePose, after: FigurePose): number {
   return Math.max(...changes);
 }
 
-describe.each(RESET_MOVES)('%s', (move) => {
-  const { periodMs, guides, getFrame } = MOVE_ANIMATIONS[move];
+describe.each(RESET_MOVES.flatMap((move) => STANCES.map((stance) => [stance, move])))(
+  '%s %s',
+  (stance, move) => {
+    const { periodMs, guides, getFrame } = MOVE_ANIMATIONS[move][stance];
 
-  function getPoseAt(timeMs: number) {
-    return getResetPose(APPEARANCES[4], getFrame((timeMs / periodMs) % 1));
+    function getPoseAt(timeMs: number) {
+      return getResetPose(APPEARANCES[4], getFrame((timeMs / periodMs) % 1));
+    }
+
+    it('completes a whole number of cycles in 60 s', () => {
+      expect(60_000 % periodMs).toBe(0);
+    });
+
+    it('has a transform for each guide', () => {
+      expect(getFrame(0).guideTransforms).toHaveLength(guides.length);
+    });
+
+    it('moves without a jump, including between cycles', () => {
+      for (let timeMs = 0; timeMs <= periodMs; timeMs += FRAME_DURATION_MS) {
+        expect(
+          getLargestChange(getPoseAt(timeMs), getPoseAt(timeMs + FRAME_DURATION_MS)),
+        ).toBeLessThan(6);
+      }
+    });
+  },
+);
+
+describe('on the chair', () => {
+  const PHASES = [0, 0.25, 0.5, 0.75];
+
+  function getSeatedPoses(move) {
+    const { getFrame } = MOVE_ANIMATIONS[move].seated;
+    return PHASES.map((phase) => getResetPose(APPEARANCES[4], getFrame(phase)));
   }
 
-  it('completes a whole number of cycles in 60 s', () => {
-    expect(60_000 % periodMs).toBe(0);
+  it.each(RESET_MOVES)('keeps the hips still during %s', (move) => {
+    const positions = getSeatedPoses(move).map(({ upperBody }) => `${upperBody.x} ${upperBody.y}`);
+
+    expect(new Set(positions).size).toBe(1);
   });
 
-  it('has a transform for each guide', () => {
-    expect(getFrame(0).guideTransforms).toHaveLength(guides.length);
-  });
+  it('circles the upper body forward, right, back and left during hipCircles', () => {
+    const [forward, right, back, left] = getSeatedPoses('hipCircles');
 
-  it('moves without a jump, including between cycles', () => {
-    for (let timeMs = 0; timeMs <= periodMs; timeMs += FRAME_DURATION_MS) {
-      expect(
-        getLargestChange(getPoseAt(timeMs), getPoseAt(timeMs + FRAME_DURATION_MS)),
-      ).toBeLessThan(6);
-    }
+    expect(forward.head.scaleX).toBeGreaterThan(1);
+    expect(right.upperBody.rotation).toBeGreaterThan(10);
+    expect(back.head.scaleX).toBeLessThan(1);
+    expect(left.upperBody.rotation).toBeLessThan(-10);
   });
 });
 

@@ -14,7 +14,7 @@ const DIMENSIONS = {
   Leg: { segmentLength: RIG.legLength / 2, radius: 11.5 },
 };
 
-const HAND_OUTLINE_COLOR = '#E5762A';
+export const LIMB_OUTLINE_COLOR = '#E5762A';
 
 interface LimbProps extends PartProps {
   side: Side;
@@ -60,7 +60,7 @@ export function Limb({ appearance, side, kind, isFar = false }: LimbProps) {
         <Layer bounds={bounds}>
           <Rect {...capsule} fill={tipColor} />
           {kind === 'Arm' && (
-            <Stroke path={handOutline} width={1.5} color={HAND_OUTLINE_COLOR} opacity={0.55} />
+            <Stroke path={handOutline} width={1.5} color={LIMB_OUTLINE_COLOR} opacity={0.55} />
           )}
         </Layer>
       </Joint>

@@ -1,5 +1,6 @@
 import { Circle, Ellipse, Path } from 'react-native-svg';
 
+import type { Stance } from '../../../domain/dailyReset/resetMoves';
 import type { PartProps } from '../drawing/appearance';
 import { Appendages } from '../drawing/Appendages';
 import { Aura } from '../drawing/Aura';
@@ -10,10 +11,13 @@ import { OUTLINES } from '../drawing/outlines';
 import { CORE_PAINT, createAuraPaint, createBodyPaint } from '../drawing/paints';
 import { scaleUniformly, type GridPoint } from '../rendering/geometry';
 import { useRenderer } from '../rendering/RendererContext';
+import { Chair } from './Chair';
 import { Limb } from './Limb';
 import { MotionGuides } from './MotionGuides';
 import type { MoveAnimation } from './moveAnimation';
 import { RIG } from './posture';
+import { SeatedLegs } from './SeatedLegs';
+import { SEATED_DROP } from './seatedPosture';
 
 const PELVIS: GridPoint = [RIG.centerX, RIG.hipY];
 const NECK: GridPoint = [RIG.centerX, RIG.neckY];
@@ -66,12 +70,13 @@ function ScaledHead({ appearance }: PartProps) {
   );
 }
 
-interface ResetFigureProps extends PartProps {
+export interface ResetFigureProps extends PartProps {
   animation: MoveAnimation;
+  stance: Stance;
 }
 
 /** The wings and the tail are reduced, so that the arms stand out from them. */
-function ScaledAppendages({ appearance, animation }: ResetFigureProps) {
+function ScaledAppendages({ appearance, animation }: Omit<ResetFigureProps, 'stance'>) {
   const { Group } = useRenderer();
   const scale = appearance.wings?.pairCount === 2 ? 0.64 : 0.78;
   const frontView = { y: -28, ...scaleUniformly(scale) };
@@ -83,31 +88,47 @@ function ScaledAppendages({ appearance, animation }: ResetFigureProps) {
   );
 }
 
-/** The long-limbed rig. The near arms are drawn after the head, so that it never hides them. */
-export function ResetFigure({ appearance, animation }: ResetFigureProps) {
-  const { Joint } = useRenderer();
+/**
+ * The long-limbed rig, from back to front. The near arms are drawn after the head, so that it never
+ * hides them. Seen from the front, the seated legs are between the torso and the hands.
+ */
+export function ResetFigure({ appearance, animation, stance }: ResetFigureProps) {
+  const { Group, Joint } = useRenderer();
   const { guides, isSideView } = animation;
+  const isSeated = stance === 'seated';
+  const hasSeatedLegs = isSeated && !isSideView;
+  const bodyOffset = { y: isSeated ? SEATED_DROP : 0 };
   const rightArm = <Limb appearance={appearance} side="right" kind="Arm" isFar={isSideView} />;
   return (
     <>
       <Aura appearance={appearance} />
       <GroundGlow appearance={appearance} />
       <MotionGuides guides={guides} shape="ring" />
-      <Joint name="upperBody" pivot={PELVIS}>
-        <ScaledAppendages appearance={appearance} animation={animation} />
-        {isSideView && rightArm}
-      </Joint>
-      <Limb appearance={appearance} side="right" kind="Leg" isFar={isSideView} />
-      <Limb appearance={appearance} side="left" kind="Leg" />
-      <Joint name="upperBody" pivot={PELVIS}>
-        <Torso appearance={appearance} />
-        <Joint name="head" pivot={NECK}>
-          <ScaledHead appearance={appearance} />
+      {isSeated && <Chair isSideView={isSideView} />}
+      <Group transform={bodyOffset}>
+        <Joint name="upperBody" pivot={PELVIS}>
+          <ScaledAppendages appearance={appearance} animation={animation} />
+          {isSideView && rightArm}
         </Joint>
-        {!isSideView && rightArm}
-        <Limb appearance={appearance} side="left" kind="Arm" />
-      </Joint>
-      <MotionGuides guides={guides} shape="arrow" />
+        {!hasSeatedLegs && (
+          <>
+            <Limb appearance={appearance} side="right" kind="Leg" isFar={isSideView} />
+            <Limb appearance={appearance} side="left" kind="Leg" />
+          </>
+        )}
+        <Joint name="upperBody" pivot={PELVIS}>
+          <Torso appearance={appearance} />
+        </Joint>
+        {hasSeatedLegs && <SeatedLegs appearance={appearance} />}
+        <Joint name="upperBody" pivot={PELVIS}>
+          <Joint name="head" pivot={NECK}>
+            <ScaledHead appearance={appearance} />
+          </Joint>
+          {!isSideView && rightArm}
+          <Limb appearance={appearance} side="left" kind="Arm" />
+        </Joint>
+        <MotionGuides guides={guides} shape="arrow" />
+      </Group>
     </>
   );
 }

@@ -22,16 +22,17 @@ function getSegmentTransform(start: GridPoint, end: GridPoint, length: number): 
 export function getLimbPose(
   name: LimbName,
   root: GridPoint,
-  { end, bend }: LimbTarget,
+  { end, bend, middle: middleOffset }: LimbTarget,
   length: number,
 ): FigurePose {
   'worklet';
   const distance = Math.hypot(end[0], end[1]);
   const bendDistance = (bend * Math.sqrt(Math.max(0, length ** 2 - distance ** 2))) / 2;
-  const middle: GridPoint = [
-    root[0] + end[0] / 2 + (bendDistance * end[1]) / distance,
-    root[1] + end[1] / 2 - (bendDistance * end[0]) / distance,
+  const [middleX, middleY] = middleOffset ?? [
+    end[0] / 2 + (bendDistance * end[1]) / distance,
+    end[1] / 2 - (bendDistance * end[0]) / distance,
   ];
+  const middle: GridPoint = [root[0] + middleX, root[1] + middleY];
   const tip: GridPoint = [root[0] + end[0], root[1] + end[1]];
   return {
     [`${name}Upper`]: getSegmentTransform(root, middle, length / 2),

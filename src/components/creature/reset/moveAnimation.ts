@@ -1,5 +1,6 @@
+import type { Stance } from '../../../domain/dailyReset/resetMoves';
 import type { GridPoint, PartTransform } from '../rendering/geometry';
-import type { Posture } from './posture';
+import { STANDING_POSTURE, type Posture } from './posture';
 
 /** An elliptical arc that shows the path of a movement. */
 export interface MotionGuide {
@@ -26,4 +27,23 @@ export interface MoveAnimation {
   guides: readonly MotionGuide[];
   /** A worklet. `phase` runs from 0 to 1, and both ends give the same frame. */
   getFrame: (phase: number) => MoveFrame;
+}
+
+export type MoveAnimations = Record<Stance, MoveAnimation>;
+
+/** Returns `animation` with the fields from `getChanges`, a worklet, replaced in each posture. */
+export function overridePosture(
+  animation: MoveAnimation,
+  getChanges: (posture: Posture, phase: number) => Partial<Posture>,
+): MoveAnimation {
+  const { getFrame } = animation;
+  return {
+    ...animation,
+    getFrame: (phase) => {
+      'worklet';
+      const frame = getFrame(phase);
+      const posture = { ...STANDING_POSTURE, ...frame.posture };
+      return { ...frame, posture: { ...posture, ...getChanges(posture, phase) } };
+    },
+  };
 }

@@ -20,6 +20,8 @@ export interface LimbTarget {
    * viewer at 0, which foreshortens the limb.
    */
   bend: number;
+  /** The elbow or knee relative to its shoulder or hip. It replaces the one that `bend` gives. */
+  middle?: GridPoint;
 }
 
 /** A body position. Lengths are in grid units and angles in degrees, clockwise. */
@@ -27,6 +29,8 @@ export interface Posture {
   pelvisOffset: GridPoint;
   /** Rotation of the upper body about the pelvis. */
   lean: number;
+  /** Lean of the upper body toward the viewer, up to 1. A negative value leans back. */
+  forwardLean: number;
   /** Rotation of the upper body about the spine, from -1 (facing left) to 1 (facing right). */
   turn: number;
   headTilt: number;
@@ -64,6 +68,7 @@ export function createRaisedArms(lift: number): Record<Side, LimbTarget> {
 export const STANDING_POSTURE: Posture = {
   pelvisOffset: [0, 0],
   lean: 0,
+  forwardLean: 0,
   turn: 0,
   headTilt: 0,
   shoulderOffset: [0, 0],

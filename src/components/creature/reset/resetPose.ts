@@ -20,14 +20,14 @@ function getSidePose(side: Side, posture: Posture): FigurePose {
     RIG.centerX + direction * hipHalfWidth + pelvisOffset[0],
     RIG.hipY + pelvisOffset[1],
   ];
-  const { end: footOffset, bend } = legs[side];
+  const footOffset = legs[side].end;
   const foot: GridPoint = [
     footOffset[0] - pelvisOffset[0],
     RIG.legLength + footOffset[1] - pelvisOffset[1],
   ];
   return {
     ...getLimbPose(`${side}Arm`, shoulder, arms[side], RIG.armLength),
-    ...getLimbPose(`${side}Leg`, hip, { end: foot, bend }, RIG.legLength),
+    ...getLimbPose(`${side}Leg`, hip, { ...legs[side], end: foot }, RIG.legLength),
   };
 }
 
@@ -35,7 +35,7 @@ function getSidePose(side: Side, posture: Posture): FigurePose {
 export function getResetPose(appearance: Appearance, frame: MoveFrame): FigurePose {
   'worklet';
   const posture = { ...STANDING_POSTURE, ...frame.posture };
-  const { pelvisOffset, lean, turn, headTilt, inhalation } = posture;
+  const { pelvisOffset, lean, forwardLean, turn, headTilt, inhalation } = posture;
   const pose: FigurePose = {
     ...getFacePose(appearance, posture.happiness, posture.eyeClosure),
     ...getSidePose('left', posture),
@@ -43,11 +43,21 @@ export function getResetPose(appearance: Appearance, frame: MoveFrame): FigurePo
     aura: scaleUniformly(0.9 + 0.1 * inhalation),
     // Full-strength rays would compete with the arms and the guides.
     rays: { opacity: 0.35 },
-    upperBody: { x: pelvisOffset[0], y: pelvisOffset[1], rotation: lean },
+    upperBody: {
+      x: pelvisOffset[0],
+      y: pelvisOffset[1],
+      rotation: lean,
+      scaleY: 1 - 0.07 * forwardLean,
+    },
     torso: { scaleX: 1 + 0.22 * inhalation - 0.12 * turn ** 2, scaleY: 1 + 0.08 * inhalation },
     core: { x: 13 * turn, ...scaleUniformly(1 + 0.4 * inhalation - 0.2 * turn ** 2) },
-    head: { x: 4 * turn, y: -6 * inhalation, rotation: headTilt },
-    face: { x: 19 * turn, y: -6 * inhalation, scaleX: 1 - 0.24 * turn ** 2 },
+    head: {
+      x: 4 * turn,
+      y: 9 * forwardLean - 6 * inhalation,
+      rotation: headTilt,
+      ...scaleUniformly(1 + 0.13 * forwardLean),
+    },
+    face: { x: 19 * turn, y: 8 * forwardLean - 6 * inhalation, scaleX: 1 - 0.24 * turn ** 2 },
     wings: { rotation: 10 * inhalation, scaleX: 1 - 0.35 * turn ** 2 },
     tail: { x: -10 * turn, rotation: 12 - 0.6 * lean },
   };

@@ -1,9 +1,9 @@
 import { getCosine, getSine } from '../../motion/waveforms';
-import type { MoveAnimation } from '../moveAnimation';
+import type { MoveAnimation, MoveAnimations } from '../moveAnimation';
 import { createSymmetricLimbs } from '../posture';
 
 /** Arms out to the sides, with the hands drawing circles. */
-export const armCircles: MoveAnimation = {
+const animation: MoveAnimation = {
   periodMs: 2000,
   thumbnailPhase: 0.9,
   guides: [
@@ -23,3 +23,6 @@ export const armCircles: MoveAnimation = {
     };
   },
 };
+
+/** Only the upper body moves, so it moves alike on the chair. */
+export const armCircles: MoveAnimations = { standing: animation, seated: animation };

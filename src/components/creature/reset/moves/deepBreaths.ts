@@ -1,10 +1,10 @@
 import { getRamp } from '../../motion/waveforms';
 import { scaleUniformly } from '../../rendering/geometry';
-import type { MoveAnimation } from '../moveAnimation';
+import type { MoveAnimation, MoveAnimations } from '../moveAnimation';
 import { createSymmetricLimbs } from '../posture';
 
 /** In for 4 s as the arms open, a hold of 1 s, and out for 5 s as the hands return to the belly. */
-export const deepBreaths: MoveAnimation = {
+const animation: MoveAnimation = {
   periodMs: 10_000,
   thumbnailPhase: 0.4,
   guides: [
@@ -32,3 +32,6 @@ export const deepBreaths: MoveAnimation = {
     };
   },
 };
+
+/** Only the upper body moves, so it moves alike on the chair. */
+export const deepBreaths: MoveAnimations = { standing: animation, seated: animation };

@@ -1,9 +1,10 @@
 import { getCosine, getSine } from '../../motion/waveforms';
-import type { MoveAnimation } from '../moveAnimation';
+import type { MoveAnimation, MoveAnimations } from '../moveAnimation';
 import { createSymmetricLimbs, WIDE_STANCE } from '../posture';
+import { createHandsOnLap } from '../seatedPosture';
 
 /** Hands on the hips, which circle under a steady head. */
-export const hipCircles: MoveAnimation = {
+const standing: MoveAnimation = {
   periodMs: 3000,
   thumbnailPhase: 0.25,
   guides: [
@@ -28,3 +29,31 @@ export const hipCircles: MoveAnimation = {
     };
   },
 };
+
+/** The hips stay on the seat, and the upper body circles above them. */
+const seated: MoveAnimation = {
+  periodMs: 5000,
+  thumbnailPhase: 0.18,
+  guides: [
+    { center: [160, 140], radii: [128, 30], arcDegrees: [218, 128] },
+    { center: [160, 140], radii: [128, 30], arcDegrees: [52, -38] },
+  ],
+  getFrame: (phase) => {
+    'worklet';
+    const sway = getSine(phase);
+    const lean = 18 * sway;
+    return {
+      posture: {
+        lean,
+        forwardLean: 0.35 + 0.65 * getCosine(phase),
+        shoulderOffset: [2, 3 + 3 * getCosine(phase)],
+        headTilt: -8 * sway,
+        arms: createHandsOnLap(lean),
+        happiness: 1,
+      },
+      guideTransforms: [{ opacity: 0.7 - 0.3 * sway }, { opacity: 0.7 + 0.3 * sway }],
+    };
+  },
+};
+
+export const hipCircles: MoveAnimations = { standing, seated };

@@ -1,5 +1,5 @@
 import type { ResetMove } from '../../../../domain/dailyReset/resetMoves';
-import type { MoveAnimation } from '../moveAnimation';
+import type { MoveAnimations } from '../moveAnimation';
 import { armCircles } from './armCircles';
 import { deepBreaths } from './deepBreaths';
 import { hipCircles } from './hipCircles';
@@ -10,7 +10,7 @@ import { shoulderRolls } from './shoulderRolls';
 import { sideBends } from './sideBends';
 import { torsoTwists } from './torsoTwists';
 
-export const MOVE_ANIMATIONS: Record<ResetMove, MoveAnimation> = {
+export const MOVE_ANIMATIONS: Record<ResetMove, MoveAnimations> = {
   deepBreaths,
   neckTilts,
   shoulderRolls,

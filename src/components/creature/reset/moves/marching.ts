@@ -1,6 +1,7 @@
 import { getPulse, getSine } from '../../motion/waveforms';
-import type { MoveAnimation } from '../moveAnimation';
+import { overridePosture, type MoveAnimation, type MoveAnimations } from '../moveAnimation';
 import { getLimbEnd, type LimbTarget } from '../posture';
+import { SEATED_DROP } from '../seatedPosture';
 
 /** `lift` raises the knee to hip height at 1. The bend is exaggerated to clear the belly. */
 function createSteppingLeg(lift: number): LimbTarget {
@@ -15,7 +16,7 @@ function createSwingingArm(swing: number): LimbTarget {
 }
 
 /** Knees lift in turn with the opposite arm. The side view shows the bend of the knees. */
-export const marching: MoveAnimation = {
+const standing: MoveAnimation = {
   periodMs: 1875,
   thumbnailPhase: 0.75,
   isSideView: true,
@@ -40,3 +41,33 @@ export const marching: MoveAnimation = {
     };
   },
 };
+
+const SEATED_PELVIS_X = -10;
+
+/** The thigh is level at a `lift` of 0 and raised at 1. The shin hangs from the knee. */
+function createSeatedLeg(lift: number): LimbTarget {
+  'worklet';
+  const knee = getLimbEnd(90 + 30 * lift, 42);
+  return {
+    middle: knee,
+    end: [knee[0] + SEATED_PELVIS_X + 3 + 24 * lift, knee[1] - SEATED_DROP - 12 * lift],
+    bend: 0,
+  };
+}
+
+const seated: MoveAnimation = {
+  ...overridePosture(standing, (_, phase) => {
+    'worklet';
+    return {
+      pelvisOffset: [SEATED_PELVIS_X, 0],
+      legs: {
+        left: createSeatedLeg(getPulse(phase, 0.5, 1)),
+        right: createSeatedLeg(getPulse(phase, 0, 0.5)),
+      },
+    };
+  }),
+  periodMs: 2500,
+  guides: [{ center: [176, 224], radii: [70, 70], arcDegrees: [22, -20] }],
+};
+
+export const marching: MoveAnimations = { standing, seated };

@@ -1,8 +1,9 @@
 import { getAlternatingHolds } from '../../motion/waveforms';
-import type { MoveAnimation } from '../moveAnimation';
+import { overridePosture, type MoveAnimation, type MoveAnimations } from '../moveAnimation';
+import { HANDS_ON_LAP } from '../seatedPosture';
 
 /** One ear toward its shoulder, a hold, and then the other side. */
-export const neckTilts: MoveAnimation = {
+const standing: MoveAnimation = {
   periodMs: 10_000,
   thumbnailPhase: 0.25,
   guides: [
@@ -21,3 +22,10 @@ export const neckTilts: MoveAnimation = {
     };
   },
 };
+
+const seated = overridePosture(standing, () => {
+  'worklet';
+  return { arms: HANDS_ON_LAP };
+});
+
+export const neckTilts: MoveAnimations = { standing, seated };

@@ -1,9 +1,10 @@
 import { getPulse, getRamp } from '../../motion/waveforms';
-import type { MoveAnimation } from '../moveAnimation';
-import { createRaisedArms } from '../posture';
+import { overridePosture, type MoveAnimation, type MoveAnimations } from '../moveAnimation';
+import { createRaisedArms, createSymmetricLimbs } from '../posture';
+import { HANDS_ON_LAP, interpolateLimb } from '../seatedPosture';
 
 /** Both arms sweep overhead and stretch, and then float down as the knees soften. */
-export const reachAndRelease: MoveAnimation = {
+const standing: MoveAnimation = {
   periodMs: 7500,
   thumbnailPhase: 0.4,
   guides: [
@@ -31,3 +32,15 @@ export const reachAndRelease: MoveAnimation = {
     };
   },
 };
+
+/** The hands start and end on the lap. */
+const seated = overridePosture(standing, ({ arms }, phase) => {
+  'worklet';
+  const distanceFromLap = getRamp(phase, 0, 0.16) - getRamp(phase, 0.72, 0.95);
+  return {
+    pelvisOffset: [0, 0],
+    arms: createSymmetricLimbs(interpolateLimb(HANDS_ON_LAP.right, arms.right, distanceFromLap)),
+  };
+});
+
+export const reachAndRelease: MoveAnimations = { standing, seated };

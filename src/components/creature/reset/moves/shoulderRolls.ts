@@ -1,9 +1,10 @@
 import { getCosine, getPulse, getSine } from '../../motion/waveforms';
-import type { MoveAnimation } from '../moveAnimation';
+import { overridePosture, type MoveAnimation, type MoveAnimations } from '../moveAnimation';
 import { createSymmetricLimbs } from '../posture';
+import { HANDS_ON_LAP } from '../seatedPosture';
 
 /** Both shoulders circle up, back and down while the arms hang. */
-export const shoulderRolls: MoveAnimation = {
+const standing: MoveAnimation = {
   periodMs: 3000,
   thumbnailPhase: 0.58,
   guides: [
@@ -28,3 +29,13 @@ export const shoulderRolls: MoveAnimation = {
     };
   },
 };
+
+/** The hands stay on the lap, so the elbows follow the shoulders. */
+const seated = overridePosture(standing, ({ shoulderOffset }) => {
+  'worklet';
+  const [x, y] = HANDS_ON_LAP.right.end;
+  const end = [x + 6 - shoulderOffset[0], y - 3 - shoulderOffset[1]] as const;
+  return { arms: createSymmetricLimbs({ end, bend: 0.9 }) };
+});
+
+export const shoulderRolls: MoveAnimations = { standing, seated };

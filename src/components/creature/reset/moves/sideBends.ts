@@ -1,9 +1,10 @@
-import { getAlternatingHolds } from '../../motion/waveforms';
-import type { MoveAnimation } from '../moveAnimation';
+import { getAlternatingHolds, getRamp } from '../../motion/waveforms';
+import { overridePosture, type MoveAnimation, type MoveAnimations } from '../moveAnimation';
 import { createRaisedArms, WIDE_STANCE } from '../posture';
+import { createRestingArm, interpolateLimb, SEAT_EDGE_POINT } from '../seatedPosture';
 
 /** One arm overhead and a lean away from it, a hold, and then the other side. */
-export const sideBends: MoveAnimation = {
+const standing: MoveAnimation = {
   periodMs: 10_000,
   thumbnailPhase: 0.25,
   guides: [
@@ -33,3 +34,20 @@ export const sideBends: MoveAnimation = {
     };
   },
 };
+
+/** The lower hand holds the seat. */
+const seated = overridePosture(standing, ({ arms, lean }, phase) => {
+  'worklet';
+  const { right, left } = getAlternatingHolds(phase);
+  const leftRestingArm = createRestingArm('left', SEAT_EDGE_POINT, Math.min(0, lean));
+  const rightRestingArm = createRestingArm('right', SEAT_EDGE_POINT, Math.max(0, lean));
+  return {
+    pelvisOffset: [0, 0],
+    arms: {
+      left: interpolateLimb(leftRestingArm, arms.left, getRamp(right, 0, 0.5)),
+      right: interpolateLimb(rightRestingArm, arms.right, getRamp(left, 0, 0.5)),
+    },
+  };
+});
+
+export const sideBends: MoveAnimations = { standing, seated };

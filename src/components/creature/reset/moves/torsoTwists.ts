@@ -1,5 +1,5 @@
 import { getRamp, getSine } from '../../motion/waveforms';
-import type { MoveAnimation } from '../moveAnimation';
+import type { MoveAnimation, MoveAnimations } from '../moveAnimation';
 import { createSymmetricLimbs, WIDE_STANCE } from '../posture';
 
 /** `swing` moves the arm from across the belly at -1 to out at its own side at 1. */
@@ -12,7 +12,7 @@ function createSwingingArms(swing: number) {
 }
 
 /** The upper body turns from side to side over still hips, and the arms follow loosely. */
-export const torsoTwists: MoveAnimation = {
+const standing: MoveAnimation = {
   periodMs: 4000,
   thumbnailPhase: 0.25,
   guides: [
@@ -37,3 +37,12 @@ export const torsoTwists: MoveAnimation = {
     };
   },
 };
+
+/** The turn is slower, and its arrows pass above the lap. */
+const seated: MoveAnimation = {
+  ...standing,
+  periodMs: 6000,
+  guides: standing.guides.map((guide) => ({ ...guide, center: [160, 194], radii: [92, 20] })),
+};
+
+export const torsoTwists: MoveAnimations = { standing, seated };

@@ -1,0 +1,23 @@
+import { FINAL_FORM_SETUP, measureTopScreen } from './measureScreen';
+import { pressButton, renderApp } from './renderApp';
+import { visitEveryScreen } from './visitEveryScreen';
+
+const MAX_NODE_COUNT = 500;
+
+it('mounts at most 500 native nodes on every screen', async () => {
+  const measurements = [];
+
+  await visitEveryScreen(await renderApp(FINAL_FORM_SETUP), () =>
+    measurements.push(measureTopScreen()),
+  );
+
+  expect(measurements.filter(({ nodeCount }) => nodeCount > MAX_NODE_COUNT)).toEqual([]);
+});
+
+it('mounts at most 500 native nodes on Activity with a long history', async () => {
+  await renderApp({ historyDayCount: 120, light: 5_000 });
+
+  await pressButton('Activity');
+
+  expect(measureTopScreen().nodeCount).toBeLessThanOrEqual(MAX_NODE_COUNT);
+});
