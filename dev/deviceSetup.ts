@@ -1,3 +1,4 @@
+import type { LimitRules } from '../src/domain/limits/limits';
 import type { PlanId } from '../src/domain/records';
 import type { PermissionStatus } from '../src/services/permission';
 import type { AuthorizationRefusal } from '../src/services/screenTime';
@@ -16,6 +17,7 @@ export interface DeviceSetup {
   isOnboarded: boolean;
   hasAcceptedWorkoutDisclaimer: boolean;
   hasCompletedReset: boolean;
+  limitRules: Partial<LimitRules>;
   plan: PlanId | null;
   todayStepCount: number;
   cameraPermission: PermissionStatus;
@@ -38,6 +40,7 @@ export const DEFAULT_SETUP: DeviceSetup = {
   isOnboarded: true,
   hasAcceptedWorkoutDisclaimer: true,
   hasCompletedReset: false,
+  limitRules: {},
   plan: null,
   todayStepCount: 0,
   cameraPermission: 'granted',

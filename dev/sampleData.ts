@@ -38,6 +38,7 @@ export function createSampleData(setup: DeviceSetup, now: Date): AppData {
       ? createLockSelection(createPickedItems(setup.lockedItemIds), 'sample', now)
       : null,
     creature: { ...creature, lastShownForm: creature.form },
+    limits: { ...data.limits, rules: { ...data.limits.rules, ...setup.limitRules } },
     entitlement: setup.plan ? createProEntitlement(setup.plan, now) : data.entitlement,
   };
 }

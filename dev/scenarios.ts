@@ -1,4 +1,5 @@
 import { FRESH_INSTALL, type DeviceSetup } from './deviceSetup';
+import { ALL_LIMITS } from './sampleLimits';
 
 export const SCENARIOS: Record<string, Partial<DeviceSetup>> = {
   'Fresh install': FRESH_INSTALL,
@@ -10,6 +11,7 @@ export const SCENARIOS: Record<string, Partial<DeviceSetup>> = {
     lockedItemIds: ['social', 'tiles', 'news-site'],
     historyDayCount: 90,
   },
+  'With limits': { balanceMinutes: 142, light: 742, limitRules: ALL_LIMITS },
   'Pro lapsed': {
     lockedItemIds: ['chirp', 'glimpse', 'games'],
     balanceMinutes: 12,

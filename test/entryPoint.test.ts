@@ -10,6 +10,7 @@ jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
   requireNativeModule: () => ({
     reconcileLock: async () => JSON.stringify({ events: [], hasSnapshot: false }),
+    readClock: async () => JSON.stringify({ wallSeconds: 0, monotonicSeconds: 0 }),
     applyLock: async () => {},
     setShieldSnapshot: async () => {},
   }),

@@ -1,6 +1,6 @@
 import { RESET_DURATION_MS } from '../src/domain/dailyReset/resetTimeline';
 import { selectTranslator } from '../src/store/selectors';
-import { pressButton, simulateEvent, skipTime, swipeBack } from './renderApp';
+import { pressButton, pressControl, simulateEvent, skipTime, swipeBack } from './renderApp';
 import { performPushups } from './workoutSteps';
 
 /** Goes from a fresh install through every route, and calls `inspectScreen` after each step. */
@@ -43,4 +43,11 @@ export async function visitEveryScreen({ device, store }, inspectScreen) {
     await pressButtons(`titles.${page}`);
     await swipeBack();
   }
+
+  await pressButtons('titles.limits', 'limits.settings.pauseSeconds.title');
+  await pressControl('radio', '10 s');
+  await pressButtons('limits.editor.save', 'limits.quietHours.add', 'limits.editor.save');
+  await swipeBack();
+  await swipeBack();
+  await pressButtons('common.openLockedApps', 'spend.keep');
 }

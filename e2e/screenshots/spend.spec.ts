@@ -29,7 +29,7 @@ test('spend-choice', async ({ app }) => {
 test('spend-capped', async ({ app }) => {
   await openSpend(app, 7.75);
   await selectOption(app, '15');
-  await captureState(app, 'spend-capped', 'spend.notes.balanceLimit');
+  await captureState(app, 'spend-capped', 'spend.notes.balance');
 });
 
 test('spend-capped-at-24-hours', async ({ app }) => {

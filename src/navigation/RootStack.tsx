@@ -12,6 +12,9 @@ import { ResetRunScreen } from '../screens/dailyReset/ResetRunScreen';
 import { ResetSummaryScreen } from '../screens/dailyReset/ResetSummaryScreen';
 import { EvolutionScreen } from '../screens/EvolutionScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { LimitSettingScreen } from '../screens/limits/LimitSettingScreen';
+import { LimitsScreen } from '../screens/limits/LimitsScreen';
+import { QuietRangeScreen } from '../screens/limits/QuietRangeScreen';
 import { NotificationOfferScreen } from '../screens/onboarding/NotificationOfferScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PaidTierScreen } from '../screens/paidTier/PaidTierScreen';
@@ -27,6 +30,7 @@ import { ImportResultScreen } from '../screens/transfer/ImportResultScreen';
 import { ImportScreen } from '../screens/transfer/ImportScreen';
 import { WorkoutScreen } from '../screens/workout/WorkoutScreen';
 import { useServices } from '../services/ServicesContext';
+import { selectHasSpendLimit } from '../store/selectors';
 import { useAppState } from '../store/StoreContext';
 import { lightPalette, nightPalette } from '../theme/colors';
 import { fontNames } from '../theme/typography';
@@ -53,6 +57,7 @@ export function RootStack() {
   const { sheetOptions } = useServices();
   const palette = usePalette();
   const isOnboarded = useAppState((state) => state.data.settings.disclaimerAcceptedAt !== null);
+  const isSpendScene = useAppState(selectHasSpendLimit);
 
   const headerOptions: NativeStackNavigationOptions = {
     statusBarStyle: palette === lightPalette ? 'dark' : 'light',
@@ -67,7 +72,7 @@ export function RootStack() {
       initialRouteName={isOnboarded ? 'Home' : 'Onboarding'}
       screenOptions={{ statusBarStyle: 'light' }}
       screenLayout={({ children, route }) => (
-        <ScreenLayout isSheet={route.name === 'Spend'}>{children}</ScreenLayout>
+        <ScreenLayout isSheet={route.name === 'Spend' && !isSpendScene}>{children}</ScreenLayout>
       )}
     >
       <Stack.Screen
@@ -75,7 +80,11 @@ export function RootStack() {
         component={HomeScreen}
         options={{ headerShown: false, title: getText('titles.home') }}
       />
-      <Stack.Screen name="Spend" component={SpendScreen} options={sheetOptions} />
+      <Stack.Screen
+        name="Spend"
+        component={SpendScreen}
+        options={isSpendScene ? { ...NIGHT_OPTIONS, ...SCENE_OPTIONS } : sheetOptions}
+      />
       <Stack.Group screenOptions={NIGHT_OPTIONS}>
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         <Stack.Screen name="Export" component={ExportScreen} options={SCENE_OPTIONS} />
@@ -134,6 +143,23 @@ export function RootStack() {
           name="Settings"
           component={SettingsScreen}
           options={{ title: getText('titles.settings'), headerLargeTitleEnabled: true }}
+        />
+        <Stack.Screen
+          name="Limits"
+          component={LimitsScreen}
+          options={{ title: getText('titles.limits'), headerLargeTitleEnabled: true }}
+        />
+        <Stack.Screen
+          name="LimitSetting"
+          component={LimitSettingScreen}
+          options={({ route }) => ({
+            title: getText(`limits.settings.${route.params.name}.title`),
+          })}
+        />
+        <Stack.Screen
+          name="QuietRange"
+          component={QuietRangeScreen}
+          options={{ title: getText('limits.blocks.quietHours') }}
         />
         <Stack.Screen
           name="Language"

@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { QuietRange, SettingName } from '../domain/limits/limits';
 import type { ResetRun, WorkoutSession } from '../domain/records';
 
 export type RouteParameters = {
@@ -24,6 +25,10 @@ export type RouteParameters = {
   Activity: undefined;
   Forms: undefined;
   Settings: undefined;
+  Limits: undefined;
+  LimitSetting: { name: SettingName };
+  /** Without `range`, the screen adds one. */
+  QuietRange: { range?: QuietRange };
   Language: undefined;
   HealthNotice: undefined;
   Privacy: undefined;

@@ -1,3 +1,4 @@
+import { hasSpendLimit } from '../domain/limits/limits';
 import { getTranslator, type Translator } from '../i18n/translator';
 import type { AppState } from './appState';
 
@@ -11,4 +12,8 @@ export function selectLockStatus({ data, hasJournalError, hasLockError }: AppSta
 
 export function selectTranslator({ data, deviceLocale }: AppState): Translator {
   return getTranslator(data.settings.language, deviceLocale);
+}
+
+export function selectHasSpendLimit({ data }: AppState): boolean {
+  return hasSpendLimit(data.limits.rules);
 }

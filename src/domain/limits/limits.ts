@@ -2,13 +2,10 @@ import { minutesInDay } from 'date-fns/constants';
 import * as v from 'valibot';
 
 import { clockReadingSchema } from '../lock/clockReading';
-import { pickedItemsSchema } from '../lock/pickedItems';
+import { selectionChangeSchema } from '../lock/pickedItems';
+import type { AppData } from '../records';
 import { countSchema, minutesSchema, timestampSchema } from '../schemaPrimitives';
 
-/** In each list of options, null turns the limit off. */
-export const DAILY_LIMIT_OPTIONS = [null, 15, 30, 45, 60, 90, 120, 180, 240] as const;
-export const PAUSE_OPTIONS = [null, 10, 30] as const;
-export const WAIT_OPTIONS = [null, 1, 24] as const;
 export const MAX_QUIET_RANGE_COUNT = 3;
 
 const minuteOfDaySchema = v.pipe(countSchema, v.maxValue(minutesInDay - 1));
@@ -43,10 +40,33 @@ const ruleChangeSchema = v.variant('kind', [
 ]);
 export type RuleChange = v.InferOutput<typeof ruleChangeSchema>;
 
+export type SettingChange = Extract<RuleChange, { value: unknown }>;
+export type SettingName = SettingChange['kind'];
+
+/** The choices that each setting offers. Null turns it off. */
+export const SETTING_CHANGES: Record<SettingName, [SettingChange, ...SettingChange[]]> = {
+  dailyLimitMinutes: [
+    { kind: 'dailyLimitMinutes', value: null },
+    ...[15, 30, 45, 60, 90, 120, 180, 240].map((value) => ({
+      kind: 'dailyLimitMinutes' as const,
+      value,
+    })),
+  ],
+  pauseSeconds: [
+    { kind: 'pauseSeconds', value: null },
+    { kind: 'pauseSeconds', value: 10 },
+    { kind: 'pauseSeconds', value: 30 },
+  ],
+  waitHours: [
+    { kind: 'waitHours', value: null },
+    { kind: 'waitHours', value: 1 },
+    { kind: 'waitHours', value: 24 },
+  ],
+};
+
 const changeSchema = v.variant('kind', [
   ruleChangeSchema,
-  /** Null `items` clear the selection. */
-  v.object({ kind: v.literal('selection'), items: v.nullable(pickedItemsSchema) }),
+  v.object({ kind: v.literal('selection'), selectionChange: selectionChangeSchema }),
   v.object({ kind: v.literal('import') }),
 ]);
 export type LimitChange = v.InferOutput<typeof changeSchema>;
@@ -104,4 +124,9 @@ export function hasSpendLimit(rules: LimitRules): boolean {
 
 export function hasAnyLimit(rules: LimitRules): boolean {
   return hasSpendLimit(rules) || rules.waitHours !== null;
+}
+
+/** Returns `data` itself when `limits` are its own, so that nothing is written. */
+export function setLimits(data: AppData, limits: Limits): AppData {
+  return limits === data.limits ? data : { ...data, limits };
 }

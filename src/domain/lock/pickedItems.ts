@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import { countSchema } from '../schemaPrimitives';
+
 export const LOCK_ITEM_KINDS = ['app', 'group', 'website'] as const;
 
 /** The result of the system picker. */
@@ -9,3 +11,11 @@ export const pickedItemsSchema = v.object({
   /** The kind of each token in `opaqueTokenData`, in the order in which the items were saved. */
   itemKinds: v.pipe(v.array(v.picklist(LOCK_ITEM_KINDS)), v.nonEmpty()),
 });
+
+export const selectionChangeSchema = v.variant('kind', [
+  v.object({ kind: v.literal('replace'), items: pickedItemsSchema }),
+  v.object({ kind: v.literal('clear') }),
+  /** After a lapse, keeps the item at `itemIndex` locked and pauses the others. */
+  v.object({ kind: v.literal('keep'), itemIndex: countSchema }),
+]);
+export type SelectionChange = v.InferOutput<typeof selectionChangeSchema>;

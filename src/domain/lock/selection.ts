@@ -1,16 +1,11 @@
 import type { LockItemKind, LockSelection, PickedItems, Tier } from '../records';
+import type { SelectionChange } from './pickedItems';
 
 /** Above this many tokens of one kind, iOS shields nothing and reports no error. */
 export const MAX_ITEMS_PER_KIND = 50;
 const FREE_ITEM_LIMIT = 1;
 
 export type SelectionValidity = 'valid' | 'empty' | 'tooManyItems' | 'requiresPro';
-
-export type SelectionChange =
-  | { kind: 'replace'; items: PickedItems }
-  | { kind: 'clear' }
-  /** After a lapse, keeps the item at `itemIndex` locked and pauses the others. */
-  | { kind: 'keep'; itemIndex: number };
 
 function countItemKinds(itemKinds: LockItemKind[]) {
   const countItems = (kind: LockItemKind) =>

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { GroupedScreen } from '../../components/GroupedScreen';
 import { exceedsTierLimit, isKeptItemChoicePending } from '../../domain/lock/selection';
 import { useActions, useAppState } from '../../store/StoreContext';
+import { PendingSelectionSection } from '../limits/PendingChangeRows';
 import { ClearSelectionRow } from './ClearSelectionRow';
 import { ItemKindGuide } from './ItemKindGuide';
 import { KeptItemChoice } from './KeptItemChoice';
@@ -28,6 +29,7 @@ export function AppPickerScreen() {
     <GroupedScreen>
       {/* The key discards the card's notice once the selection is replaced or cleared. */}
       <PickerCard key={selection?.id} />
+      <PendingSelectionSection />
       {hasValidItems ? (
         <SelectionList
           selection={selection}

@@ -29,7 +29,7 @@ export function PickerCard() {
     setRejection(null);
     const result = await pickItems();
     // The user can leave the screen while the lock is being applied.
-    if (result === 'cancelled' || !navigation.isFocused()) return;
+    if (result === 'cancelled' || result === 'pending' || !navigation.isFocused()) return;
     if (result === 'valid') {
       haptics.playHaptic('success');
       navigation.popTo('Home');

@@ -11,6 +11,7 @@ import { useStackNavigation } from '../../navigation/routes';
 import type { LockStatus } from '../../store/selectors';
 import { useActions, useAppState } from '../../store/StoreContext';
 import { spacing } from '../../theme/layout';
+import { LimitStatusLine } from '../limits/LimitStatusLine';
 
 interface BalanceCardProps {
   lockStatus: Exclude<LockStatus, 'unlocked'>;
@@ -50,6 +51,7 @@ export function BalanceCard({ lockStatus }: BalanceCardProps) {
       {(status === 'revoked' || status === 'failed') && (
         <InlineNotice message={getText(`home.${status}Note`)} />
       )}
+      {lockStatus === 'locked' && <LimitStatusLine />}
     </Card>
   );
 }

@@ -7,6 +7,7 @@ import { formatCountdown } from '../../i18n/formatters';
 import { useStackNavigation } from '../../navigation/routes';
 import { useActions, useAppState } from '../../store/StoreContext';
 import { usePalette } from '../../theme/usePalette';
+import { LimitStatusLine } from '../limits/LimitStatusLine';
 import { StatusCard } from './StatusCard';
 
 export function CountdownCard() {
@@ -39,6 +40,7 @@ export function CountdownCard() {
           onPress={relockApps}
         />
       }
+      footer={<LimitStatusLine />}
     />
   );
 }

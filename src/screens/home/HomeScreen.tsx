@@ -10,6 +10,8 @@ import { selectLockStatus } from '../../store/selectors';
 import { useAppState } from '../../store/StoreContext';
 import { nightPalette } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
+import { LockAgainCard } from '../limits/LockAgainCard';
+import { SuggestionCard } from '../limits/SuggestionCard';
 import { useNotificationOffer } from '../onboarding/useNotificationOffer';
 import { BalanceCard } from './BalanceCard';
 import { CountdownCard } from './CountdownCard';
@@ -40,6 +42,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         <View style={styles.cards}>
           {lockStatus === 'unlocked' ? <CountdownCard /> : <BalanceCard lockStatus={lockStatus} />}
           {hasLapsed && lockStatus !== 'revoked' && <LapseCard />}
+          <LockAgainCard />
+          <SuggestionCard />
           <EarningCards />
           <StepsCard />
         </View>

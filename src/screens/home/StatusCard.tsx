@@ -16,6 +16,7 @@ interface StatusCardProps {
   isTimer?: boolean;
   detail: string;
   button?: ReactNode;
+  footer?: ReactNode;
   /** Makes the ring and the labels a button of their own. */
   summaryAction?: { hint: string; onPress: () => void };
 }
@@ -27,6 +28,7 @@ export function StatusCard({
   isTimer,
   detail,
   button,
+  footer,
   summaryAction,
 }: StatusCardProps) {
   const isLargeText = useIsLargeText();
@@ -48,27 +50,31 @@ export function StatusCard({
   );
 
   return (
-    <Card style={isLargeText ? styles.column : [styles.row, styles.card]}>
-      {summaryAction ? (
-        <PressableScale
-          accessibilityHint={summaryAction.hint}
-          onPress={summaryAction.onPress}
-          style={summaryStyle}
-        >
-          {summary}
-        </PressableScale>
-      ) : (
-        <View accessible style={summaryStyle}>
-          {summary}
-        </View>
-      )}
-      {button}
+    <Card style={styles.card}>
+      <View style={isLargeText ? styles.column : [styles.row, styles.mainRow]}>
+        {summaryAction ? (
+          <PressableScale
+            accessibilityHint={summaryAction.hint}
+            onPress={summaryAction.onPress}
+            style={summaryStyle}
+          >
+            {summary}
+          </PressableScale>
+        ) : (
+          <View accessible style={summaryStyle}>
+            {summary}
+          </View>
+        )}
+        {button}
+      </View>
+      {footer}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs },
+  card: { gap: spacing.sm },
+  mainRow: { gap: spacing.xs },
   column: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   flexible: { flex: 1 },

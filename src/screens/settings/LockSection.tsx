@@ -2,6 +2,7 @@ import { startOfSecond } from 'date-fns/startOfSecond';
 
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
+import { hasAnyLimit } from '../../domain/limits/limits';
 import { getLockedItemIndexes } from '../../domain/lock/selection';
 import type { AppData } from '../../domain/records';
 import { calculateRefundMinutes } from '../../domain/wallet/wallet';
@@ -31,6 +32,7 @@ export function LockSection() {
   const navigation = useStackNavigation();
   const summary = useAppState((state) => describeLockedItems(translator, state.data));
   const lockStatus = useAppState(selectLockStatus);
+  const hasLimit = useAppState(({ data }) => hasAnyLimit(data.limits.rules));
   return (
     <ListSection header={getText('titles.appPicker')}>
       <ListRow
@@ -39,6 +41,13 @@ export function LockSection() {
         value={summary}
         hasChevron
         onPress={() => navigation.navigate('AppPicker')}
+      />
+      <ListRow
+        icon={{ name: 'hourglass', color: 'amber' }}
+        title={getText('titles.limits')}
+        value={getText(hasLimit ? 'limits.on' : 'limits.off')}
+        hasChevron
+        onPress={() => navigation.navigate('Limits')}
       />
       {lockStatus === 'unlocked' && <RelockRow />}
     </ListSection>

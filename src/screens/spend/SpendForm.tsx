@@ -4,67 +4,71 @@ import { InlineNotice } from '../../components/InlineNotice';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
 import { PillButton } from '../../components/PillButton';
+import { getRemainingDailyMinutes } from '../../domain/limits/dayUsage';
 import type { SpendState } from '../../domain/limits/spendBlock';
-import {
-  quoteSpend,
-  SPEND_CHOICES,
-  type SpendChoice,
-  type SpendQuote,
-} from '../../domain/wallet/spendQuote';
+import { subtractMinutes } from '../../domain/wallet/minutes';
+import { quoteSpend, SPEND_CHOICES, type SpendChoice } from '../../domain/wallet/spendQuote';
 import { getOpenWindow, MAX_WINDOW_HOURS } from '../../domain/wallet/wallet';
 import { useTranslator } from '../../hooks/useTranslator';
+import { formatDuration } from '../../i18n/timeTexts';
 import { formatEndTime } from './formatEndTime';
 import { SheetTitle } from './SheetTitle';
 import { SpendOptions } from './SpendOptions';
 
-interface SpendFormProps extends SpendState {
+interface SpendFormProps {
+  state: SpendState;
   now: Date;
   failure: 'saveFailed' | 'unlockFailed' | null;
-  /** A confirmed choice that is still in progress, also from a sheet that was closed since. */
-  pendingChoice: SpendChoice | null;
+  /** The exception, or a confirmed choice that is in progress, also from a sheet closed since. */
+  fixedChoice: SpendChoice | null;
+  isPending: boolean;
   onConfirm: (choice: SpendChoice) => void;
 }
 
 const [SHORTEST_CHOICE] = SPEND_CHOICES;
-
-/** Names the limit that capped `choice`, or else the note about refunds. */
-function getNoteName(choice: SpendChoice, { minutes, remainingBalance }: SpendQuote) {
-  const isCapped = typeof choice === 'number' ? minutes < choice : remainingBalance > 0;
-  if (!isCapped) return 'refund';
-  return remainingBalance > 0 ? 'windowLimit' : 'balanceLimit';
-}
+/** A balance from this size is also given in hours. */
+const LARGE_BALANCE_MINUTES = 180;
 
 export function SpendForm({
-  wallet,
-  limits,
+  state,
   now,
   failure,
-  pendingChoice,
+  fixedChoice,
+  isPending,
   onConfirm,
 }: SpendFormProps) {
   const translator = useTranslator();
   const { getText } = translator;
+  const { wallet, limits } = state;
+  const { balanceMinutes } = wallet;
   const [selectedChoice, setChoice] = useState<SpendChoice>(
-    wallet.balanceMinutes < SHORTEST_CHOICE ? 'all' : SHORTEST_CHOICE,
+    balanceMinutes < SHORTEST_CHOICE ? 'all' : SHORTEST_CHOICE,
   );
-  const choice = pendingChoice ?? selectedChoice;
-  const quote = quoteSpend({ wallet, limits }, choice, now);
+  const choice = fixedChoice ?? selectedChoice;
+  const isException = choice === 'exception';
+  const quote = quoteSpend(state, choice, now);
   const mode = getOpenWindow(wallet, now) ? 'extend' : 'open';
+  const noteName = isException ? 'exception' : (quote.cap ?? 'refund');
+  const balanceKey =
+    balanceMinutes < LARGE_BALANCE_MINUTES ? 'spend.balance' : 'spend.largeBalance';
 
   return (
     <>
       <SheetTitle
-        title={getText(`spend.${mode}.title`)}
-        subtitle={getText('spend.balance', { count: wallet.balanceMinutes })}
+        title={getText(`spend.${isException ? 'exception' : mode}.title`)}
+        subtitle={getText(balanceKey, {
+          count: balanceMinutes,
+          duration: formatDuration(translator, balanceMinutes),
+        })}
       />
-      <SpendOptions
-        selectedChoice={choice}
-        balanceMinutes={wallet.balanceMinutes}
-        onSelect={setChoice}
-      />
-      <ListSection
-        footer={getText(`spend.notes.${getNoteName(choice, quote)}`, { hours: MAX_WINDOW_HOURS })}
-      >
+      {!isException && (
+        <SpendOptions
+          selectedChoice={choice}
+          balanceMinutes={balanceMinutes}
+          onSelect={setChoice}
+        />
+      )}
+      <ListSection footer={getText(`spend.notes.${noteName}`, { hours: MAX_WINDOW_HOURS })}>
         <ListRow
           title={getText('spend.endTime')}
           value={formatEndTime(translator, quote.endsAt, now)}
@@ -73,12 +77,21 @@ export function SpendForm({
           title={getText('spend.remainingBalance')}
           value={getText('common.minutes', { minutes: quote.remainingBalance })}
         />
+        {limits.rules.dailyLimitMinutes !== null && !isException && (
+          <ListRow
+            title={getText('spend.remainingToday')}
+            value={formatDuration(
+              translator,
+              subtractMinutes(getRemainingDailyMinutes(limits, now), quote.minutes),
+            )}
+          />
+        )}
       </ListSection>
       {failure && <InlineNotice message={getText(`spend.failures.${failure}`)} />}
       <PillButton
         title={getText(`spend.${mode}.confirm`, { count: quote.minutes })}
         icon={mode === 'extend' ? 'add' : 'lock-open'}
-        isLoading={pendingChoice !== null}
+        isLoading={isPending}
         onPress={() => onConfirm(choice)}
       />
     </>

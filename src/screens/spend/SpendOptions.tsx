@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { PressableScale } from '../../components/PressableScale';
+import { OptionTile } from '../../components/OptionTile';
 import { SPEND_CHOICES, type SpendChoice } from '../../domain/wallet/spendQuote';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTranslator } from '../../hooks/useTranslator';
-import { corners, spacing } from '../../theme/layout';
-import { usePalette } from '../../theme/usePalette';
+import { spacing } from '../../theme/layout';
 
 interface SpendOptionsProps {
   selectedChoice: SpendChoice;
@@ -16,32 +15,21 @@ interface SpendOptionsProps {
 
 export function SpendOptions({ selectedChoice, balanceMinutes, onSelect }: SpendOptionsProps) {
   const { getText, formatNumber } = useTranslator();
-  const palette = usePalette();
   const isLargeText = useIsLargeText();
-  const defaultColors = { backgroundColor: palette.card, borderColor: palette.card };
-  const selectedColors = {
-    backgroundColor: palette.highlightFill,
-    borderColor: palette.highlightBorder,
-  };
 
   function renderOption(choice: (typeof SPEND_CHOICES)[number]) {
-    const isSelected = choice === selectedChoice;
     const [title, detail] =
       choice === 'all'
         ? [getText('spend.all'), getText('common.minutes', { minutes: balanceMinutes })]
         : [formatNumber(choice), getText('common.minuteUnit')];
     return (
-      <PressableScale
+      <OptionTile
         key={choice}
         role="radio"
-        aria-label={`${title} ${detail}`}
-        aria-checked={isSelected}
+        label={`${title} ${detail}`}
+        isSelected={choice === selectedChoice}
         onPress={() => onSelect(choice)}
-        style={[
-          styles.option,
-          !isLargeText && styles.column,
-          isSelected ? selectedColors : defaultColors,
-        ]}
+        style={!isLargeText && styles.column}
       >
         <AppText variant="title" isCentered numberOfLines={1} adjustsFontSizeToFit>
           {title}
@@ -49,7 +37,7 @@ export function SpendOptions({ selectedChoice, balanceMinutes, onSelect }: Spend
         <AppText variant="footnote" color="secondaryText" isCentered>
           {detail}
         </AppText>
-      </PressableScale>
+      </OptionTile>
     );
   }
 
@@ -64,9 +52,4 @@ const styles = StyleSheet.create({
   options: { gap: spacing.sm },
   row: { flexDirection: 'row' },
   column: { flex: 1 },
-  option: {
-    ...corners.option,
-    paddingVertical: spacing.md,
-    borderWidth: 2,
-  },
 });

@@ -1,16 +1,22 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
+import { getDayUsage } from '../../domain/limits/dayUsage';
+import { findSpendBlock, isExceptionAvailable } from '../../domain/limits/spendBlock';
 import { quoteSpend, type SpendChoice } from '../../domain/wallet/spendQuote';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useLifecycleState } from '../../hooks/useLifecycleState';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
-import { selectLockStatus } from '../../store/selectors';
+import { selectHasSpendLimit, selectLockStatus } from '../../store/selectors';
 import { useActions, useAppState } from '../../store/StoreContext';
 import type { SpendResult } from '../../store/sync/lockSync';
+import { SceneBody } from './SceneBody';
 import { SheetBody } from './SheetBody';
 import { SpendConfirmation } from './SpendConfirmation';
 import { SpendForm } from './SpendForm';
+import { SpendPause } from './SpendPause';
+import { SpendRefusal } from './SpendRefusal';
 import { SpendUnavailable } from './SpendUnavailable';
 
 export function SpendScreen({ navigation }: ScreenProps<'Spend'>) {
@@ -20,9 +26,16 @@ export function SpendScreen({ navigation }: ScreenProps<'Spend'>) {
   const limits = useAppState((state) => state.data.limits);
   const lockStatus = useAppState(selectLockStatus);
   const pendingSpend = useAppState((state) => state.pendingSpend);
+  const Body = useAppState(selectHasSpendLimit) ? SceneBody : SheetBody;
   const now = useCurrentTime();
+  const lifecycleState = useLifecycleState();
   const [initialEndsAt] = useState(wallet.unlockEndsAt);
   const [spendStatus, setSpendStatus] = useState<SpendResult['status'] | null>(null);
+  const [isExceptionChosen, setIsExceptionChosen] = useState(false);
+  const [isPauseOver, setIsPauseOver] = useState(false);
+
+  // Leaving the app restarts the pause, also one that was over.
+  if (isPauseOver && lifecycleState !== 'active') setIsPauseOver(false);
 
   const [confirmSpend] = useAsyncHandler(async (choice: SpendChoice) => {
     setSpendStatus(null);
@@ -36,31 +49,52 @@ export function SpendScreen({ navigation }: ScreenProps<'Spend'>) {
     if (hasPaidWindowEnded) navigation.goBack();
   }, [hasPaidWindowEnded, navigation]);
 
-  function renderContent() {
-    if (lockStatus !== 'locked' && lockStatus !== 'unlocked') {
-      return <SpendUnavailable reason={lockStatus} />;
-    }
-    // The wallet changes before `spendMinutes` resolves, so `spendStatus` would be too late here.
-    if (wallet.unlockEndsAt !== null && wallet.unlockEndsAt !== initialEndsAt) {
-      return <SpendConfirmation endsAt={new Date(wallet.unlockEndsAt)} now={now} />;
-    }
-    // These two states also explain the `nothingToSpend` status.
-    if (wallet.balanceMinutes === 0) return <SpendUnavailable reason="zero" />;
-    if (quoteSpend({ wallet, limits }, 'all', now).minutes === 0) {
-      return <SpendUnavailable reason="windowLimit" />;
-    }
-    const hasFailed = spendStatus === 'saveFailed' || spendStatus === 'unlockFailed';
+  const renderBody = (content: ReactNode) => <Body onClose={navigation.goBack}>{content}</Body>;
+
+  if (lockStatus !== 'locked' && lockStatus !== 'unlocked') {
+    return renderBody(<SpendUnavailable reason={lockStatus} />);
+  }
+  // The wallet changes before `spendMinutes` resolves, so `spendStatus` would be too late here.
+  if (wallet.unlockEndsAt !== null && wallet.unlockEndsAt !== initialEndsAt) {
+    return renderBody(<SpendConfirmation endsAt={new Date(wallet.unlockEndsAt)} now={now} />);
+  }
+
+  // The next three states also explain the `nothingToSpend` status.
+  const spendState = { wallet, limits };
+  const block = findSpendBlock(spendState, now);
+  const isException = isExceptionChosen && isExceptionAvailable(spendState, now);
+  if (block && !isException) {
+    const chooseException = () => setIsExceptionChosen(true);
     return (
-      <SpendForm
-        wallet={wallet}
-        limits={limits}
-        now={now}
-        failure={hasFailed ? spendStatus : null}
-        pendingChoice={pendingSpend}
-        onConfirm={confirmSpend}
+      <SpendRefusal block={block} state={spendState} now={now} onException={chooseException} />
+    );
+  }
+  if (wallet.balanceMinutes === 0) return renderBody(<SpendUnavailable reason="zero" />);
+  if (!block && quoteSpend(spendState, 'all', now).minutes === 0) {
+    return renderBody(<SpendUnavailable reason="windowLimit" />);
+  }
+
+  const { pauseSeconds } = limits.rules;
+  if (pauseSeconds !== null && !isPauseOver && pendingSpend === null) {
+    return (
+      <SpendPause
+        key={lifecycleState}
+        durationSeconds={pauseSeconds}
+        dayUsage={getDayUsage(limits, now)}
+        onContinue={() => setIsPauseOver(true)}
       />
     );
   }
 
-  return <SheetBody onClose={navigation.goBack}>{renderContent()}</SheetBody>;
+  const hasFailed = spendStatus === 'saveFailed' || spendStatus === 'unlockFailed';
+  return renderBody(
+    <SpendForm
+      state={spendState}
+      now={now}
+      failure={hasFailed ? spendStatus : null}
+      fixedChoice={isException ? 'exception' : pendingSpend}
+      isPending={pendingSpend !== null}
+      onConfirm={confirmSpend}
+    />,
+  );
 }

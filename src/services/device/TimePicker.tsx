@@ -22,8 +22,8 @@ export function TimePicker({
       mode="time"
       display="compact"
       value={moveToReferenceDay(value)}
-      minimumDate={moveToReferenceDay(minimumTime)}
-      maximumDate={moveToReferenceDay(maximumTime)}
+      minimumDate={minimumTime && moveToReferenceDay(minimumTime)}
+      maximumDate={maximumTime && moveToReferenceDay(maximumTime)}
       locale={localeTag}
       accentColor={palette.tint}
       accessibilityLabel={label}

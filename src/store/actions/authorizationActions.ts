@@ -1,4 +1,4 @@
-import { discardAttemptItems } from '../../domain/billing/purchaseAttempts';
+import { discardStoredChoices } from '../../domain/limits/selectionWait';
 import type { AuthorizationResult } from '../../services/screenTime';
 import type { ActionContext } from '../actionContext';
 
@@ -24,7 +24,7 @@ export function createAuthorizationActions(context: ActionContext) {
       if (lockSelection?.id !== selectionId) return;
       setSessionState({ pendingItems: null });
       const revokedSelection = lockSelection && { ...lockSelection, isRevoked: true };
-      commit(discardAttemptItems({ ...data, lockSelection: revokedSelection }));
+      commit(discardStoredChoices({ ...data, lockSelection: revokedSelection }));
     });
   }
 

@@ -13,7 +13,7 @@ import type { BillingResult, PurchaseFailure } from '../../services/billing';
 import type { ActionContext } from '../actionContext';
 import { coalesceTask, createTaskQueue } from '../taskQueue';
 import { tryOperation } from '../tryOperation';
-import { changeSelection } from './selectionActions';
+import { changeSelection } from './changeSelection';
 
 export type BillingOutcome = 'pro' | 'noPurchase' | PurchaseFailure;
 

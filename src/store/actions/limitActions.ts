@@ -1,10 +1,16 @@
-import type { Limits, RuleChange, Suggestion } from '../../domain/limits/limits';
+import {
+  setLimits,
+  type Limits,
+  type RuleChange,
+  type Suggestion,
+} from '../../domain/limits/limits';
 import {
   addPendingChange,
   findReadyChange,
   isImportAllowed,
   removePendingChange,
 } from '../../domain/limits/pendingChanges';
+import type { QuietRangeError } from '../../domain/limits/quietHours';
 import {
   applyRuleChange,
   requestRuleChange,
@@ -12,33 +18,25 @@ import {
 } from '../../domain/limits/ruleChanges';
 import { dismissSuggestion } from '../../domain/limits/suggestions';
 import type { ActionContext } from '../actionContext';
+import { applySelectionChangeNow } from './changeSelection';
 
-/** After `clockUnavailable` and `notReady`, nothing has changed. */
-export type LimitChangeStatus = RuleChangeResult['status'] | 'clockUnavailable' | 'notReady';
-
-/** Resolves to whether the limits now follow the device's clock, which a wait depends on. */
-export async function synchronizeClock({ lock, getState }: ActionContext): Promise<boolean> {
-  await lock.synchronize();
-  return !getState().hasJournalError;
-}
+/** After an error, nothing has changed. */
+export type LimitChangeError = QuietRangeError | 'clockUnavailable' | 'notReady';
+type LimitChangeStatus = 'applied' | 'pending' | LimitChangeError;
 
 export function createLimitActions(context: ActionContext) {
   const { services, getState, runTransaction, lock } = context;
 
-  function updateLimits(update: (limits: Limits, now: Date) => Limits): Promise<void> {
-    return runTransaction(({ data, now, commit }) => {
-      const limits = update(data.limits, now);
-      if (limits !== data.limits) commit({ ...data, limits });
-    });
+  function updateLimits(update: (limits: Limits) => Limits): Promise<void> {
+    return runTransaction(({ data, commit }) => commit(setLimits(data, update(data.limits))));
   }
 
   async function updateRules(
-    update: (limits: Limits, now: Date) => { status: LimitChangeStatus; limits: Limits },
+    update: (limits: Limits, now: Date) => RuleChangeResult,
   ): Promise<LimitChangeStatus> {
-    if (!(await synchronizeClock(context))) return 'clockUnavailable';
     const changeStatus = await runTransaction(({ data, now, commit }) => {
       const { status, limits } = update(data.limits, now);
-      if (limits !== data.limits) commit({ ...data, limits });
+      commit(setLimits(data, limits));
       return status;
     });
     // This shortens an open window that the new rules do not allow.
@@ -46,39 +44,49 @@ export function createLimitActions(context: ActionContext) {
     return changeStatus;
   }
 
+  async function changeLimit(change: RuleChange): Promise<LimitChangeStatus> {
+    if (!(await lock.synchronizeClock())) return 'clockUnavailable';
+    return updateRules((limits, now) => requestRuleChange(limits, change, now));
+  }
+
+  /** Applies the rule or selection change that `changeKey` names, once its wait is over. */
+  async function applyPendingChange(changeKey: string): Promise<LimitChangeStatus> {
+    if (!(await lock.synchronizeClock())) return 'clockUnavailable';
+    const change = findReadyChange(
+      getState().data.limits,
+      changeKey,
+      services.clock.getCurrentTime(),
+    );
+    if (!change || change.kind === 'import') return 'notReady';
+    if (change.kind !== 'selection')
+      return updateRules((limits) => applyRuleChange(limits, change));
+    await applySelectionChangeNow(context, change.selectionChange);
+    return 'applied';
+  }
+
+  /** Starts the wait for an import, unless it has started already. */
+  async function requestImport(): Promise<LimitChangeStatus> {
+    if (!(await lock.synchronizeClock())) return 'clockUnavailable';
+    return updateRules((limits, now) => ({
+      status: 'pending',
+      limits: addPendingChange(limits, { kind: 'import' }, now),
+    }));
+  }
+
   /** True when no wait is set, or a pending `import` is ready. */
   async function checkImportAllowed(): Promise<boolean> {
     if (getState().data.limits.rules.waitHours === null) return true;
-    if (!(await synchronizeClock(context))) return false;
+    if (!(await lock.synchronizeClock())) return false;
     return isImportAllowed(getState().data.limits, services.clock.getCurrentTime());
   }
 
   return {
+    changeLimit,
+    applyPendingChange,
+    requestImport,
     checkImportAllowed,
-
-    /** Starts the wait for an import, unless it has started already. */
-    requestImport: () =>
-      updateRules((limits, now) => ({
-        status: 'pending',
-        limits: addPendingChange(limits, { kind: 'import' }, now),
-      })),
-
-    changeLimit: (change: RuleChange) =>
-      updateRules((limits, now) => requestRuleChange(limits, change, now)),
-
-    /** Applies the pending change to the rule that `changeKey` names, once its wait is over. */
-    applyPendingRuleChange: (changeKey: string) =>
-      updateRules((limits, now) => {
-        const change = findReadyChange(limits, changeKey, now);
-        if (!change || change.kind === 'selection' || change.kind === 'import') {
-          return { status: 'notReady', limits };
-        }
-        return applyRuleChange(limits, change);
-      }),
-
     cancelPendingChange: (changeKey: string) =>
       updateLimits((limits) => removePendingChange(limits, changeKey)),
-
     dismissSuggestion: (suggestion: Suggestion) =>
       updateLimits((limits) => dismissSuggestion(limits, suggestion)),
   };

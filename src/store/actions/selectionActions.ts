@@ -1,35 +1,15 @@
-import { discardAttemptItems } from '../../domain/billing/purchaseAttempts';
 import {
-  applySelectionChange,
   exceedsTierLimit,
   validatePickedItems,
-  type SelectionChange,
   type SelectionValidity,
 } from '../../domain/lock/selection';
 import type { PickedItems } from '../../domain/records';
 import type { ActionContext } from '../actionContext';
 import { selectTranslator } from '../selectors';
+import { applySelectionChangeNow, changeSelection } from './changeSelection';
 
 /** Every result other than `valid` leaves the saved selection unchanged. */
-export type PickResult = SelectionValidity | 'cancelled';
-
-/**
- * Every change that the user makes to the selection passes through this function. It resolves once
- * the lock's status is known. Clearing ends an open window first, with its refund.
- */
-export async function changeSelection(
-  { runTransaction, setSessionState, lock }: ActionContext,
-  change: SelectionChange,
-): Promise<void> {
-  if (change.kind === 'clear') await lock.relockApps();
-  setSessionState({ pendingItems: null });
-  await runTransaction(({ data, now, createId, commit }) => {
-    const lockSelection = applySelectionChange(data.lockSelection, change, createId(), now);
-    const newData = { ...data, lockSelection };
-    commit(change.kind === 'keep' ? newData : discardAttemptItems(newData));
-  });
-  await lock.synchronize();
-}
+export type PickResult = SelectionValidity | 'cancelled' | 'pending';
 
 export function createSelectionActions(context: ActionContext) {
   const { services, getState, setSessionState } = context;
@@ -78,12 +58,22 @@ export function createSelectionActions(context: ActionContext) {
       return validity;
     }
     if (!(await confirmReplacement())) return 'cancelled';
-    await changeSelection(context, { kind: 'replace', items });
-    return 'valid';
+    const status = await changeSelection(context, { kind: 'replace', items });
+    return status === 'applied' ? 'valid' : status;
+  }
+
+  /** Locks the items of the cleared selection again. Resolves to false when none are stored. */
+  async function lockClearedItems(): Promise<boolean> {
+    const items = getState().data.clearedItems;
+    if (items) await applySelectionChangeNow(context, { kind: 'replace', items });
+    return items !== null;
   }
 
   return {
     pickItems,
+    lockClearedItems,
+    discardClearedItems: () =>
+      context.runTransaction(({ data, commit }) => commit({ ...data, clearedItems: null })),
     clearSelection: () => changeSelection(context, { kind: 'clear' }),
     /** Chooses the one item that stays locked after Pro has lapsed. */
     keepItem: (itemIndex: number) => changeSelection(context, { kind: 'keep', itemIndex }),

@@ -1,3 +1,6 @@
+import { followClock } from '../../domain/limits/clockTracking';
+import { setLimits } from '../../domain/limits/limits';
+import { findWindowCut } from '../../domain/limits/windowCut';
 import { importLockJournal } from '../../domain/lock/lockJournal';
 import { getLockedItemIndexes } from '../../domain/lock/selection';
 import type { AppData } from '../../domain/records';
@@ -48,34 +51,48 @@ export function createLockSync(
   const snapshotSender = createChangeSender(screenTime.setShieldSnapshot);
 
   async function importJournal(): Promise<void> {
-    const isImported = await tryOperation(services, 'reconcileLock', async () => {
-      const journal = await screenTime.reconcileLock();
-      if (!journal.hasLockedItems) lockSender.invalidate();
-      if (!journal.hasSnapshot) snapshotSender.invalidate();
-      await database.runTransaction(({ data, now, createId, commit }) =>
-        commit(importLockJournal(data, journal, createId(), now)),
-      );
-      const isWindowUnpaid = journal.window && getState().data.wallet.unlockState === 'locked';
-      if (isWindowUnpaid) await screenTime.relock();
+    const [journal, clockReading] = await Promise.all([
+      screenTime.reconcileLock(),
+      screenTime.readClock(),
+    ]);
+    if (!journal.hasLockedItems) lockSender.invalidate();
+    if (!journal.hasSnapshot) snapshotSender.invalidate();
+    await database.runTransaction(({ data, now, createId, commit }) => {
+      const adjustedData = setLimits(data, followClock(data.limits, clockReading));
+      commit(importLockJournal(adjustedData, journal, createId(), now));
     });
-    setState({ hasJournalError: !isImported });
+    const isWindowUnpaid = journal.window && getState().data.wallet.unlockState === 'locked';
+    if (isWindowUnpaid) await screenTime.relock();
+  }
+
+  /** Shortens or ends a window that the limits no longer allow, and imports its refund. */
+  async function enforceLimits(): Promise<void> {
+    const endsAt = findWindowCut(getState().data, clock.getCurrentTime());
+    if (!endsAt) return;
+    await screenTime.shortenWindow(endsAt);
+    await importJournal();
   }
 
   async function sendChanges(): Promise<void> {
     const isSent = await tryOperation(services, 'applyLock', async () => {
       await lockSender.sendIfChanged(describeLock(getState().data));
       // The snapshot deletes the imported events, which a restart needs until they are saved.
-      const { savedData } = getState();
+      const { data, savedData } = getState();
       if (!savedData) return;
+      // A limit applies from memory, so it reaches the Shield even when it cannot be saved.
+      const shieldData = { ...savedData, limits: data.limits };
       await snapshotSender.sendIfChanged(
-        createShieldSnapshot(savedData, selectTranslator(getState())),
+        createShieldSnapshot(shieldData, selectTranslator(getState())),
       );
     });
     setState({ hasLockError: !isSent });
   }
 
   async function synchronize(): Promise<void> {
-    await importJournal();
+    const isImported = await tryOperation(services, 'reconcileLock', () =>
+      importJournal().then(enforceLimits),
+    );
+    setState({ hasJournalError: !isImported });
     await sendChanges();
   }
 
@@ -112,6 +129,7 @@ export function createLockSync(
     ({ data, savedData, deviceLocale }) => [
       data.lockSelection,
       data.entitlement.tier,
+      data.limits.rules,
       data.settings.language,
       savedData,
       deviceLocale,
@@ -119,9 +137,13 @@ export function createLockSync(
     coalesceTask(enqueueOperation, sendChanges),
   );
 
+  const requestSynchronization = coalesceTask(enqueueOperation, synchronize);
+
   return {
     /** Imports the journal and sends what the native layer lacks. A failure sets an error flag. */
-    synchronize: coalesceTask(enqueueOperation, synchronize),
+    synchronize: requestSynchronization,
+    /** Resolves to whether the limits now follow the device's clock, which a wait depends on. */
+    synchronizeClock: () => requestSynchronization().then(() => !getState().hasJournalError),
     spendMinutes: (choice: SpendChoice) => enqueueOperation(() => spendMinutes(choice)),
     /** Ends the unlock window and refunds its unused whole minutes. */
     relockApps: () => enqueueOperation(relockApps),

@@ -1,11 +1,12 @@
+import { hasSpendLimit } from '../../domain/limits/limits';
 import type { AppData } from '../../domain/records';
+import { describeSpendLimits } from '../../i18n/limitTexts';
 import type { Translator } from '../../i18n/translator';
 import type { ShieldSnapshot, ShieldTexts } from '../../services/screenTime';
 
-export function createShieldSnapshot(
-  data: AppData,
-  { getText, localeTag }: Translator,
-): ShieldSnapshot {
+export function createShieldSnapshot(data: AppData, translator: Translator): ShieldSnapshot {
+  const { getText, localeTag } = translator;
+  const hasLimit = hasSpendLimit(data.limits.rules);
   // The placeholder stays in the text, because the balance changes while the app is closed.
   const getShieldText = (name: keyof ShieldTexts) =>
     getText(`shield.${name}`, { minutes: '%{minutes}' });
@@ -13,12 +14,14 @@ export function createShieldSnapshot(
   return {
     form: data.creature.form,
     balanceMinutes: data.wallet.balanceMinutes,
-    isQuickSpendEnabled: true,
+    isQuickSpendEnabled: !hasLimit,
     importedEventIds: data.importedEventIds,
     localeTag,
     texts: {
       balanceTitle: getShieldText('balanceTitle'),
-      balanceSubtitle: getShieldText('balanceSubtitle'),
+      balanceSubtitle: hasLimit
+        ? describeSpendLimits(translator, data.limits.rules)
+        : getShieldText('balanceSubtitle'),
       spendButton: getShieldText('spendButton'),
       quickSpendButton: getShieldText('quickSpendButton'),
       confirmationSubtitle: getShieldText('confirmationSubtitle'),
