@@ -33,7 +33,9 @@ export async function visitEveryScreen({ device, store }, inspectScreen) {
   await skipTime(device, RESET_DURATION_MS);
   await pressButtons('common.done', 'titles.dailyReset', 'common.close');
 
-  await pressButtons('titles.activity', 'titles.forms');
+  await pressButtons('titles.activity', 'titles.ledger');
+  await swipeBack();
+  await pressButtons('titles.forms');
   await swipeBack();
   await swipeBack();
 

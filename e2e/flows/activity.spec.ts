@@ -1,47 +1,72 @@
+import type { AppDriver } from '../support/AppDriver';
 import { expect, test } from '../support/fixtures';
 import { scrollUntilVisible } from '../support/scrollUntilVisible';
 
-test('shows claimed steps in the chart and the ledger', async ({ app }) => {
+async function openActivity(app: AppDriver, historyDayCount: number) {
+  await app.loadSetup({ historyDayCount });
+  await app.pressButton('Activity');
+}
+
+test('charts steps on the day of the walk', async ({ app }) => {
   await app.loadSetup({ todayStepCount: 2_400 });
+  await app.runScript(({ device }) => device.clock.advanceTime(2 * 86_400_000));
   await app.pressButton('Claim steps');
 
   await app.pressButton('Activity');
 
-  await expect(app.phone.getByLabel('Saturday: 10 min. Steps: 10 min')).toBeVisible();
-  await expect(app.findText('2,000 steps')).toBeVisible();
+  await expect(app.findButton('Saturday, Jan 9: 10 min earned, apps open 0 min')).toBeVisible();
 });
 
-test('scrolls through archived months to the first day', async ({ app }) => {
-  await app.loadSetup({ historyDayCount: 14 });
-  await app.pressButton('Activity');
-  const firstDay = app.findText('Sunday, December 27, 2026');
-  await expect(app.findText('Today')).toBeVisible();
-  await expect(firstDay).toHaveCount(0);
+test('compares the average with the week before', async ({ app }) => {
+  await openActivity(app, 24);
 
-  await scrollUntilVisible(app, firstDay);
+  await expect(app.findText(/^\d+ min (less|more) than the week before$/)).toBeVisible();
 });
 
-test('loads the archive without scrolling when no entry is recent', async ({ app }) => {
-  await app.loadSetup({ historyDayCount: 1 });
-  await app.pressPanelButton('Clock', '+30 days');
-  await app.runScript(({ store }) => store.actions.archiveHistory());
+test('steps back through the months to the first', async ({ app }) => {
+  await openActivity(app, 90);
+  await app.phone.getByRole('radio', { name: 'Month' }).click();
 
-  await app.pressButton('Activity');
+  for (const title of ['December 2026', 'November 2026', 'October 2026']) {
+    await app.pressButton('Previous month');
+    await app.findText(title).waitFor();
+  }
 
-  await expect(app.findText('20 push-ups')).toBeVisible();
+  await expect(app.findButton('Previous month')).toBeDisabled();
+});
+
+test('goes from a year to one of its days', async ({ app }) => {
+  await openActivity(app, 90);
+  await app.phone.getByRole('radio', { name: 'Year' }).click();
+  await app.pressButton('Previous year');
+  await app.pressButton(/^November 2026:/);
+  await app.pressButton('See its days');
+  await app.pressButton(/^Monday, Nov 9:/);
+
+  await app.pressButton('Next day');
+
+  await expect(app.findText('Tuesday, Nov 10')).toBeVisible();
+});
+
+test('scrolls History through archived months to the first day', async ({ app }) => {
+  await openActivity(app, 35);
+
+  await app.pressButton('History');
+
+  await scrollUntilVisible(app, app.findText('Sunday, December 6, 2026'));
 });
 
 test('retries a failed archive read', async ({ app }) => {
-  await app.loadSetup({ historyDayCount: 14 });
-  await app.pressButton('Activity');
+  await app.loadSetup({ historyDayCount: 40 });
   await app.runScript(({ device }) => device.storage.store.setState({ isUnreadable: true }));
-  await scrollUntilVisible(app, app.findButton('Retry'));
+  await app.pressButton('Activity');
+  await app.pressButton('Previous week');
+  await app.findButton('Retry').waitFor();
   await app.runScript(({ device }) => device.storage.store.setState({ isUnreadable: false }));
 
   await app.pressButton('Retry');
 
-  await scrollUntilVisible(app, app.findText('Thursday, December 31, 2026'));
-  await expect(app.findButton('Retry')).toHaveCount(0);
+  await expect(app.findText(/did not load/)).toHaveCount(0);
 });
 
 test('opens the forms gallery', async ({ app }) => {

@@ -2,10 +2,10 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withSpring } from 'react-native-reanimated';
 
 import { useServices } from '../services/ServicesContext';
-import { fixedColors, nightPalette } from '../theme/colors';
 import { corners, sizes, spacing } from '../theme/layout';
 import { springs } from '../theme/motion';
 import { BAR_MAX_FONT_SCALE } from '../theme/typography';
+import { usePalette } from '../theme/usePalette';
 import { AppText } from './AppText';
 
 interface SegmentedControlProps<Option> {
@@ -13,18 +13,24 @@ interface SegmentedControlProps<Option> {
   options: readonly Option[];
   getTitle: (option: Option) => string;
   value: Option;
+  isCompact?: boolean;
   onChange: (option: Option) => void;
 }
 
-/** A choice on a night screen. Its thumb slides to the selected option. */
+/** With its track, a compact segment is as high as a touch target. */
+const COMPACT_HEIGHT = sizes.touchTarget - 2 * spacing.xs;
+
+/** A choice between a few options. Its thumb slides to the selected option. */
 export function SegmentedControl<Option extends string>({
   label,
   options,
   getTitle,
   value,
+  isCompact,
   onChange,
 }: SegmentedControlProps<Option>) {
   const { haptics } = useServices();
+  const palette = usePalette();
   const selectedIndex = options.indexOf(value);
   const thumbIndex = useDerivedValue(() => withSpring(selectedIndex, springs.press));
   const thumbStyle = useAnimatedStyle(() => ({
@@ -37,20 +43,31 @@ export function SegmentedControl<Option extends string>({
   }
 
   return (
-    <View style={styles.track}>
+    <View style={[styles.track, { backgroundColor: palette.segmentTrack }]}>
       <View role="radiogroup" aria-label={label} style={styles.row}>
-        <Animated.View style={[styles.thumb, { width: `${100 / options.length}%` }, thumbStyle]} />
+        <Animated.View
+          style={[
+            styles.thumb,
+            { width: `${100 / options.length}%`, backgroundColor: palette.segmentThumb },
+            thumbStyle,
+          ]}
+        />
         {options.map((option) => (
           <Pressable
             key={option}
             role="radio"
             aria-checked={option === value}
             onPress={() => selectOption(option)}
-            style={({ pressed }) => [styles.segment, pressed && styles.pressed]}
+            hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
+            style={({ pressed }) => [
+              styles.segment,
+              isCompact && styles.compact,
+              pressed && styles.pressed,
+            ]}
           >
             <AppText
-              variant="headline"
-              style={option === value && styles.selectedTitle}
+              variant={isCompact ? 'subheadStrong' : 'headline'}
+              color={option === value ? 'segmentThumbText' : 'text'}
               isCentered
               maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
             >
@@ -64,16 +81,10 @@ export function SegmentedControl<Option extends string>({
 }
 
 const styles = StyleSheet.create({
-  track: { ...corners.pill, padding: spacing.xs, backgroundColor: nightPalette.card },
+  track: { ...corners.pill, padding: spacing.xs },
   row: { flexDirection: 'row' },
-  thumb: {
-    ...corners.pill,
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    backgroundColor: fixedColors.white,
-  },
-  selectedTitle: { color: fixedColors.ink },
+  thumb: { ...corners.pill, position: 'absolute', top: 0, bottom: 0 },
   segment: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  compact: { minHeight: COMPACT_HEIGHT },
   pressed: { opacity: 0.6 },
 });

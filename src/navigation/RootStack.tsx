@@ -6,6 +6,7 @@ import {
 import { useTranslator } from '../hooks/useTranslator';
 import { ActivityScreen } from '../screens/activity/ActivityScreen';
 import { FormsScreen } from '../screens/activity/FormsScreen';
+import { LedgerScreen } from '../screens/activity/ledger/LedgerScreen';
 import { AppPickerScreen } from '../screens/appPicker/AppPickerScreen';
 import { DailyResetScreen } from '../screens/dailyReset/DailyResetScreen';
 import { ResetRunScreen } from '../screens/dailyReset/ResetRunScreen';
@@ -133,6 +134,11 @@ export function RootStack() {
           name="Activity"
           component={ActivityScreen}
           options={{ title: getText('titles.activity'), headerLargeTitleEnabled: true }}
+        />
+        <Stack.Screen
+          name="Ledger"
+          component={LedgerScreen}
+          options={{ title: getText('titles.ledger') }}
         />
         <Stack.Screen
           name="Forms"

@@ -23,6 +23,7 @@ export type RouteParameters = {
   /** `isForPendingItems` is true when an over-limit choice opened the screen. */
   PaidTier: { isForPendingItems: boolean } | undefined;
   Activity: undefined;
+  Ledger: undefined;
   Forms: undefined;
   Settings: undefined;
   Limits: undefined;

@@ -9,6 +9,7 @@ import {
   type StoredDocument,
 } from './documents';
 import { parseWithRepair } from './repair';
+import { invalidateMonthSummary } from './summaryStorage';
 
 export interface Archive extends StoredDocument<History> {
   /** True when invalid records were dropped from `data`. */
@@ -52,6 +53,7 @@ export async function appendToArchive(
   const key = getArchiveKey(index, month);
   const { data, revision, isIncomplete } = await readArchive(storage, index, month);
   if (isIncomplete) await copyRawDocument(storage, key, `invalid.${revision}`);
+  await invalidateMonthSummary(storage, index, month);
   await writeDocument(storage, key, {
     revision: revision + 1,
     data: mergeHistories(data, records),

@@ -16,6 +16,10 @@ export interface Palette {
   dangerFill: string;
   workoutSeries: string;
   resetSeries: string;
+  openSeries: string;
+  segmentTrack: string;
+  segmentThumb: string;
+  segmentThumbText: string;
 }
 
 export const lightPalette: Palette = {
@@ -35,6 +39,10 @@ export const lightPalette: Palette = {
   dangerFill: '#FCEAE8',
   workoutSeries: '#E5553A',
   resetSeries: '#6554E0',
+  openSeries: '#FFB638',
+  segmentTrack: '#E3E3E9',
+  segmentThumb: '#FFFFFF',
+  segmentThumbText: '#000000',
 };
 
 export const darkPalette: Palette = {
@@ -54,6 +62,10 @@ export const darkPalette: Palette = {
   dangerFill: '#3B1F1E',
   workoutSeries: '#FF7A5C',
   resetSeries: '#A99FFF',
+  openSeries: '#FFC24D',
+  segmentTrack: '#1C1C1E',
+  segmentThumb: '#545458',
+  segmentThumbText: '#FFFFFF',
 };
 
 /** The lighter surfaces of a sheet in dark mode, which separate it from the screen beneath. */
@@ -76,6 +88,9 @@ export const nightPalette: Palette = {
   highlightFill: 'rgba(255, 210, 122, 0.14)',
   danger: '#FFB4AD',
   dangerFill: 'rgba(255, 122, 112, 0.16)',
+  segmentTrack: 'rgba(255, 255, 255, 0.09)',
+  segmentThumb: '#FFFFFF',
+  segmentThumbText: '#1A1240',
 };
 
 /** Colors that are the same on every surface. */

@@ -1,7 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
 import { getMonthKey } from '../calendar';
-import type { AppData, History, IsoTimestamp, MonthKey } from '../records';
+import type { AppData, History, IsoTimestamp, MonthKey, StepDay } from '../records';
 import { carryUnclaimedThousands } from '../steps/stepCredits';
 import { addHistoryTotals } from './historyTotals';
 
@@ -77,7 +77,7 @@ export function mergeHistories(older: History, newer: History): History {
     ledger: mergeRecords(older.ledger, newer.ledger, 'id'),
     workoutSessions: mergeRecords(older.workoutSessions, newer.workoutSessions, 'id'),
     resetRuns: mergeRecords(older.resetRuns, newer.resetRuns, 'id'),
-    stepDays: mergeRecords(older.stepDays, newer.stepDays, 'startsAt'),
+    stepDays: mergeStepDays(older.stepDays, newer.stepDays),
     keepEvents: mergeRecords(older.keepEvents, newer.keepEvents, 'id'),
   };
 }
@@ -95,6 +95,13 @@ function filterHistory(
     stepDays: history.stepDays.filter(createFilter('stepDays')),
     keepEvents: history.keepEvents.filter(createFilter('keepEvents')),
   };
+}
+
+/** A date that is set back records an archived day again, and must not lower its count. */
+function mergeStepDays(older: StepDay[], newer: StepDay[]): StepDay[] {
+  const isCountKept = (day: StepDay) =>
+    !older.some(({ startsAt, steps }) => startsAt === day.startsAt && steps > day.steps);
+  return mergeRecords(older, newer.filter(isCountKept), 'startsAt');
 }
 
 function mergeRecords<Item>(older: Item[], newer: Item[], key: keyof Item): Item[] {

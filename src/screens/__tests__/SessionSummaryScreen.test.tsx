@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { DeviceSetup } from '../../../dev/deviceSetup';
-import { pressButton, renderApp, runInBackground } from '../../../test/renderApp';
+import { pressButton, renderApp, runInBackground, simulateEvent } from '../../../test/renderApp';
 import { performPushups, startWorkout } from '../../../test/workoutSteps';
 
 /** Finishes a workout of two full push-ups and one partial. */
@@ -25,6 +25,23 @@ it('shows the new balance', async () => {
   await openSummary({ balanceMinutes: 4 });
 
   expect(screen.getByText('You have 6.5 min to spend.')).toBeOnTheScreen();
+});
+
+it('says when the workout is a new best', async () => {
+  const { device, store } = await startWorkout();
+  await simulateEvent(() => store.actions.recordRep('pushup', 'full'));
+  await simulateEvent(() => store.actions.finishWorkout());
+  await performPushups(device, 2);
+
+  await pressButton('Finish');
+
+  expect(screen.getByText('A new personal best: 2 push-ups!')).toBeOnTheScreen();
+});
+
+it('names no best after a smaller workout', async () => {
+  await openSummary({ historyDayCount: 1 });
+
+  expect(screen.queryByText(/personal best/)).toBeNull();
 });
 
 it('does not offer Spend after a workout that began on Home', async () => {

@@ -1,33 +1,58 @@
-import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { calculateLifetimeTotals } from '../../domain/history/historyTotals';
-import { summarizeWeek } from '../../domain/history/weekSummary';
-import { useAppState } from '../../store/StoreContext';
-import { spacing } from '../../theme/layout';
-import { EmptyActivityCard } from './EmptyActivityCard';
-import { FormsCard } from './FormsCard';
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { ListSection } from '../../components/ListSection';
+import { getLocalDayNumber } from '../../domain/history/dayNumbers';
+import { createTimeline } from '../../domain/history/timeline';
+import type { HistoryTotals } from '../../domain/records';
+import { useTranslator } from '../../hooks/useTranslator';
+import { useStackNavigation } from '../../navigation/routes';
+import { PeriodBrowser } from './PeriodBrowser';
+import { PersonalBests } from './PersonalBests';
 import { TotalsCard } from './TotalsCard';
-import { WeekCard } from './WeekCard';
+import { useHistorySummary } from './useHistorySummary';
+import { useToday } from './useToday';
 
 interface ActivityOverviewProps {
-  today: Date;
+  totals: HistoryTotals;
 }
 
-/** The cards above the ledger. They need only the recent records and the archive's totals. */
-export const ActivityOverview = memo(function ActivityOverview({ today }: ActivityOverviewProps) {
-  const data = useAppState((state) => state.data);
-  const totals = calculateLifetimeTotals(data);
-  const hasEarnings = totals.earnedMinutes > 0;
+/** About the height of the chart's section, so that the first screenful does not jump. */
+const LOADING_HEIGHT = 640;
+
+/** The sections of Activity for a user who has earned minutes. */
+export function ActivityOverview({ totals }: ActivityOverviewProps) {
+  const { getText } = useTranslator();
+  const navigation = useStackNavigation();
+  const today = getLocalDayNumber(useToday());
+  const { summary, retryLoad, isRetrying } = useHistorySummary();
+  const timeline = useMemo(() => summary && createTimeline(summary, today), [summary, today]);
+
   return (
-    <View style={styles.cards}>
-      {hasEarnings ? <WeekCard {...summarizeWeek(data.ledger, today)} /> : <EmptyActivityCard />}
-      <FormsCard />
-      {hasEarnings && <TotalsCard totals={totals} />}
-    </View>
+    <>
+      {timeline ? (
+        <PeriodBrowser timeline={timeline} isRetrying={isRetrying} onRetry={retryLoad} />
+      ) : (
+        <Card style={styles.loading}>
+          <ActivityIndicator accessible aria-label={getText('activity.loading')} />
+        </Card>
+      )}
+      {summary && <PersonalBests summary={summary} />}
+      <TotalsCard totals={totals} />
+      <ListSection footer={getText('activity.explanation')}>
+        <ListRow
+          icon={{ name: 'list', color: 'gray' }}
+          title={getText('titles.ledger')}
+          hasChevron
+          onPress={() => navigation.navigate('Ledger')}
+        />
+      </ListSection>
+    </>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  cards: { gap: spacing.md },
+  loading: { height: LOADING_HEIGHT, justifyContent: 'center' },
 });

@@ -1,51 +1,31 @@
 import { useMemo } from 'react';
-import { SectionList, StyleSheet, type SectionListRenderItemInfo } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { groupLedgerByDay, type LedgerItem } from '../../domain/history/ledgerDays';
+import { calculateLifetimeTotals } from '../../domain/history/historyTotals';
+import { useAppState } from '../../store/StoreContext';
 import { spacing } from '../../theme/layout';
 import { ActivityOverview } from './ActivityOverview';
-import { LedgerDayHeader } from './LedgerDayHeader';
-import { LedgerFooter } from './LedgerFooter';
-import { LedgerRow } from './LedgerRow';
-import { usePagedHistory } from './usePagedHistory';
-import { useToday } from './useToday';
-
-/** Distance from the end of the list, in screen heights, at which older entries start to load. */
-const LOAD_THRESHOLD = 1;
+import { EmptyActivityCard } from './EmptyActivityCard';
+import { FormsCard } from './FormsCard';
 
 export function ActivityScreen() {
-  const today = useToday();
-  const { history, isLoading, failedMonths, loadOlderEntries, retryRead } = usePagedHistory();
-  const sections = useMemo(
-    () =>
-      groupLedgerByDay(history, today).map((day) => ({ key: day.startsAt, data: day.items, day })),
-    [history, today],
-  );
+  const data = useAppState((state) => state.data);
+  const totals = useMemo(() => calculateLifetimeTotals(data), [data]);
 
-  // The large title collapses only when the list is the screen's first native view.
+  // The large title collapses only when the scroll view is the screen's first native view.
   return (
-    <SectionList
-      contentInsetAdjustmentBehavior="automatic"
-      contentContainerStyle={styles.content}
-      sections={sections}
-      keyExtractor={({ entry }) => entry.id}
-      renderItem={renderLedgerRow}
-      renderSectionHeader={({ section }) => <LedgerDayHeader day={section.day} today={today} />}
-      stickySectionHeadersEnabled={false}
-      ListHeaderComponent={<ActivityOverview today={today} />}
-      ListFooterComponent={
-        <LedgerFooter isLoading={isLoading} failedMonths={failedMonths} onRetry={retryRead} />
-      }
-      onEndReached={loadOlderEntries}
-      onEndReachedThreshold={LOAD_THRESHOLD}
-    />
+    <ScrollView contentInsetAdjustmentBehavior="automatic" contentContainerStyle={styles.content}>
+      {totals.earnedMinutes > 0 ? <ActivityOverview totals={totals} /> : <EmptyActivityCard />}
+      <FormsCard />
+    </ScrollView>
   );
-}
-
-function renderLedgerRow({ item, index, section }: SectionListRenderItemInfo<LedgerItem>) {
-  return <LedgerRow {...item} isFirst={index === 0} isLast={index === section.data.length - 1} />;
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xl },
+  content: {
+    gap: spacing.xl,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.xxxl,
+  },
 });

@@ -1,10 +1,13 @@
 import { groupArchivableRecords, removeArchivedRecords } from '../../domain/history/archiving';
-import type { MonthKey } from '../../domain/records';
+import type { FullSummary } from '../../domain/history/timeline';
+import type { MonthKey, WorkoutSession } from '../../domain/records';
+import { countReps } from '../../domain/workout/workout';
 import type { StoreServices } from '../../services/services';
 import { appendToArchive, readArchive, type Archive } from '../../storage/archiveStorage';
 import type { StateStore } from '../appState';
 import { coalesceTask, createTaskQueue } from '../taskQueue';
 import { tryOperation } from '../tryOperation';
+import { loadFullSummary } from './summaryLoader';
 import type { RunTransaction } from './transaction';
 
 export function createArchiver(
@@ -13,6 +16,8 @@ export function createArchiver(
   runTransaction: RunTransaction,
 ) {
   const { clock, storage } = services;
+  // Summaries load in the same queue, so that each sees one state of the archives.
+  const enqueueTask = createTaskQueue();
 
   /** Only saved records are archived, and each is removed only after its copy is written. */
   async function archiveSavedRecords(): Promise<void> {
@@ -28,9 +33,27 @@ export function createArchiver(
     }
   }
 
+  function summarizeCurrentData(): Promise<FullSummary> {
+    const { data, savedData } = stateStore.getState();
+    return loadFullSummary(services, data, savedData);
+  }
+
+  async function isNewBest(session: WorkoutSession): Promise<boolean> {
+    const { data, savedData } = stateStore.getState();
+    const workoutSessions = data.workoutSessions.filter(({ id }) => id !== session.id);
+    const summary = await loadFullSummary(services, { ...data, workoutSessions }, savedData);
+    return countReps(session) > (summary.bestRepCounts[session.exercise] ?? Infinity);
+  }
+
   return {
     /** Moves old records to their monthly archives. */
-    archiveHistory: coalesceTask(createTaskQueue(), archiveSavedRecords),
+    archiveHistory: coalesceTask(enqueueTask, archiveSavedRecords),
+
+    /** Summarizes the whole history by local day. A damaged month is listed in `failedMonths`. */
+    loadHistorySummary: coalesceTask(enqueueTask, summarizeCurrentData),
+
+    /** Whether the recent `session` beats every other workout of its exercise. A first one does not. */
+    checkNewBest: (session: WorkoutSession) => enqueueTask(() => isNewBest(session)),
 
     /** Rejects when the month's archive is damaged or missing. */
     readArchivedMonth: (month: MonthKey): Promise<Archive> =>

@@ -53,6 +53,7 @@ describe.each([
     ...listPairs(TEXT_TOKENS, ['background', 'card']),
     ...listPairs(['text', 'secondaryText'], ['fill', 'highlightFill', 'dangerFill']),
     ['steps', 'stepsFill'],
+    ['segmentThumbText', 'segmentThumb'],
     ['highlight', 'highlightFill'],
   ])('has readable %s on %s', (textToken, surfaceToken) => {
     expect(calculateContrast(palette[textToken], [palette[surfaceToken]])).toBeGreaterThanOrEqual(

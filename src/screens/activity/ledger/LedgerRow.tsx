@@ -1,17 +1,17 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import type { IconTileProps } from '../../components/IconTile';
-import { ListRow } from '../../components/ListRow';
-import { countCreditedSteps, type LedgerItem } from '../../domain/history/ledgerDays';
-import type { LedgerKind } from '../../domain/records';
-import { countReps } from '../../domain/workout/workout';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { useTranslator } from '../../hooks/useTranslator';
-import type { Translator } from '../../i18n/translator';
-import { corners } from '../../theme/layout';
-import { usePalette } from '../../theme/usePalette';
+import { AppText } from '../../../components/AppText';
+import type { IconTileProps } from '../../../components/IconTile';
+import { ListRow } from '../../../components/ListRow';
+import { countCreditedSteps, type LedgerItem } from '../../../domain/history/ledgerDays';
+import type { LedgerKind } from '../../../domain/records';
+import { countReps } from '../../../domain/workout/workout';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useTranslator } from '../../../hooks/useTranslator';
+import type { Translator } from '../../../i18n/translator';
+import { corners } from '../../../theme/layout';
+import { usePalette } from '../../../theme/usePalette';
 
 const KIND_ICONS: Record<LedgerKind, IconTileProps> = {
   reps: { name: 'barbell', color: 'coral' },
@@ -66,7 +66,7 @@ export const LedgerRow = memo(function LedgerRow({ isFirst, isLast, ...item }: L
       ]}
     >
       <ListRow
-        icon={KIND_ICONS[kind]}
+        icon={{ ...KIND_ICONS[kind], ...(item.session && { name: item.session.exercise }) }}
         title={title}
         subtitle={time}
         value={isLargeText ? amount : undefined}

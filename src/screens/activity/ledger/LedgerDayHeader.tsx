@@ -2,10 +2,10 @@ import { isSameYear } from 'date-fns/isSameYear';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ListHeader } from '../../components/ListSection';
-import type { LedgerDay } from '../../domain/history/ledgerDays';
-import { useTranslator } from '../../hooks/useTranslator';
-import { spacing } from '../../theme/layout';
+import { ListHeader } from '../../../components/ListSection';
+import type { LedgerDay } from '../../../domain/history/ledgerDays';
+import { useTranslator } from '../../../hooks/useTranslator';
+import { spacing } from '../../../theme/layout';
 
 interface LedgerDayHeaderProps {
   day: LedgerDay;
