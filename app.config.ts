@@ -54,6 +54,7 @@ const config: ExpoConfig = {
     infoPlist: {
       ...getPermissionTexts(en),
       ...(APP_STORE_ID && { LumovaAppStoreId: APP_STORE_ID }),
+      NSSupportsLiveActivities: true,
       // The iOS 27 SDK ignores the UIApplication calls that expo-status-bar makes.
       UIViewControllerBasedStatusBarAppearance: true,
       UIStatusBarStyle: 'UIStatusBarStyleLightContent',
@@ -81,6 +82,7 @@ const config: ExpoConfig = {
     './scripts/configPlugins/withBackgroundLaunch.ts',
     './scripts/configPlugins/withoutBackgroundFetch.ts',
     './scripts/configPlugins/withStoreKitConfiguration.ts',
+    ['./scripts/configPlugins/withWidgetTexts.ts', { en: en.widgets, es: es.widgets }],
     ['@bacons/apple-targets', { root: './modules/screen-time/ios/targets' }],
   ],
 };

@@ -31,6 +31,8 @@ export function createFakeOperatingSystem(languageTags: string[]) {
     openedUrls: [],
   }));
   const loggedErrors: { operationName: string; error: unknown }[] = [];
+  const urlListeners = new Set<(url: string) => void>();
+  let launchUrl: string | null = null;
 
   async function openUrl(url: string): Promise<void> {
     store.setState(({ openedUrls }) => ({ openedUrls: [...openedUrls, url] }));
@@ -47,6 +49,17 @@ export function createFakeOperatingSystem(languageTags: string[]) {
     },
     openUrl,
     openSettings: () => openUrl('app-settings:'),
+    addUrlListener(listener: (url: string) => void) {
+      urlListeners.add(listener);
+      if (launchUrl) listener(launchUrl);
+      launchUrl = null;
+      return () => void urlListeners.delete(listener);
+    },
+    /** Opens a link to the app. While the app is not running, its next launch receives it. */
+    receiveUrl(url: string) {
+      if (urlListeners.size === 0) launchUrl = url;
+      urlListeners.forEach((listener) => listener(url));
+    },
     hideSplashScreen: () => store.setState({ isSplashVisible: false }),
     setKeepAwake: async (isKeptAwake: boolean) => store.setState({ isKeptAwake }),
     logError(operationName: string, error: unknown) {

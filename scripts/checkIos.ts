@@ -18,8 +18,9 @@ import {
   checkAppTarget,
   checkExtensionTargets,
   checkSharedSources,
-  checkShieldImages,
+  checkCreatureImages,
 } from './iosChecks/targets';
+import { checkWidgets } from './iosChecks/widgets';
 
 const REPOSITORY_DIRECTORY = path.join(__dirname, '..');
 
@@ -41,7 +42,8 @@ try {
   reportCheck('App Store id and product ids', checkAppStoreIdentifiers(projectDirectory));
   reportCheck('JavaScript starts without a scene', checkBackgroundLaunch(projectDirectory));
   reportCheck('Codegen', checkCodegen(projectDirectory));
-  reportCheck('Shield images', checkShieldImages(projectDirectory));
+  reportCheck('Widgets and Live Activity', checkWidgets(projectDirectory));
+  reportCheck('Creature images', checkCreatureImages(projectDirectory));
   reportCheck('Local modules are autolinked', checkAutolinking(projectDirectory));
   reportCheck('Permission texts in each language', checkPermissionTexts(projectDirectory));
   reportCheck('No unused permission or background mode', checkUnusedCapabilities(projectDirectory));

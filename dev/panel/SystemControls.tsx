@@ -5,6 +5,7 @@ import { simulator } from '../simulator';
 import { ChoiceRow, PanelButton, PanelRow, PanelSection, type DeviceProps } from './controls';
 
 const PERMISSION_STATUSES = ['notDetermined', 'granted', 'denied', 'unavailable'] as const;
+const LINK_PATHS = ['home', 'workout', 'spend', 'daily-reset'];
 
 export function SystemControls({ device }: DeviceProps) {
   const { camera, notifications, screenTime, steps, operatingSystem } = device;
@@ -53,6 +54,17 @@ export function SystemControls({ device }: DeviceProps) {
         value={handOff}
         onChange={(option) => screenTime.store.setState({ handOff: option })}
       />
+      <PanelRow label="Open link">
+        {LINK_PATHS.map((linkPath) => (
+          <PanelButton
+            key={linkPath}
+            title={linkPath}
+            onPress={() =>
+              changeSystemSetting(() => operatingSystem.receiveUrl(`lumova://${linkPath}`))
+            }
+          />
+        ))}
+      </PanelRow>
     </PanelSection>
   );
 }

@@ -41,6 +41,13 @@ const EXTENSIONS = [
     className: 'ShieldConfigurationExtension',
     extensionPoint: 'com.apple.ManagedSettingsUI.shield-configuration-service',
   },
+  {
+    targetName: 'LumovaWidgets',
+    directoryName: 'widgets',
+    // The entry point is the type that is marked `@main`.
+    className: null,
+    extensionPoint: 'com.apple.widgetkit-extension',
+  },
 ];
 
 function checkCommonSettings(projectDirectory: string, target: XcodeTarget): string[] {
@@ -75,7 +82,7 @@ export function checkExtensionTargets(projectDirectory: string): string[] {
     const { NSExtension } = readTargetPlist(projectDirectory, target, 'INFOPLIST_FILE');
     const expectedExtension = {
       NSExtensionPointIdentifier: extensionPoint,
-      NSExtensionPrincipalClass: `$(PRODUCT_MODULE_NAME).${className}`,
+      ...(className && { NSExtensionPrincipalClass: `$(PRODUCT_MODULE_NAME).${className}` }),
     };
     const sourceDirectory = `${TARGETS_DIRECTORY}/${directoryName}`;
     return [
@@ -89,7 +96,9 @@ export function checkExtensionTargets(projectDirectory: string): string[] {
       ...checkEqual('Embedded in the app', target.isEmbeddedInApp, true),
       ...checkEqual('NSExtension', { ...NSExtension }, expectedExtension),
       ...checkEqual('Source directories', target.sourceDirectoryNames, [directoryName, '_shared']),
-      ...checkFileExists(projectDirectory, `${sourceDirectory}/${className}.swift`),
+      ...(className
+        ? checkFileExists(projectDirectory, `${sourceDirectory}/${className}.swift`)
+        : []),
       ...checkFileExists(projectDirectory, `${sourceDirectory}/PrivacyInfo.xcprivacy`),
     ].map((failure) => `${targetName}: ${failure}`);
   });
@@ -104,9 +113,11 @@ export function checkSharedSources(projectDirectory: string): string[] {
 }
 
 /** Prebuild only warns about an image that it cannot find. */
-export function checkShieldImages(projectDirectory: string): string[] {
-  const catalogDirectory = `${TARGETS_DIRECTORY}/shield-configuration/Assets.xcassets`;
-  return CREATURE_FORMS.flatMap((form) =>
-    checkFileExists(projectDirectory, `${catalogDirectory}/form-${form}.imageset/3x.png`),
-  );
+export function checkCreatureImages(projectDirectory: string): string[] {
+  return ['shield-configuration', 'widgets'].flatMap((directoryName) => {
+    const catalogDirectory = `${TARGETS_DIRECTORY}/${directoryName}/Assets.xcassets`;
+    return CREATURE_FORMS.flatMap((form) =>
+      checkFileExists(projectDirectory, `${catalogDirectory}/form-${form}.imageset/3x.png`),
+    );
+  });
 }

@@ -44,6 +44,8 @@ export interface OperatingSystem {
   getLocale(): DeviceLocale;
   openSettings(): Promise<void>;
   openUrl(url: string): Promise<void>;
+  /** Calls `listener` once for each link that opens the app, including one that launched it. */
+  addUrlListener(listener: (url: string) => void): Unsubscribe;
   hideSplashScreen(): void;
   setKeepAwake(isEnabled: boolean): Promise<void>;
   /** Writes a handled error to the device's own log. */

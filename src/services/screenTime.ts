@@ -49,6 +49,14 @@ export interface ShieldSnapshot {
   /** BCP 47 tag for number formatting. */
   localeTag: string;
   texts: ShieldTexts;
+  widget: WidgetSnapshot;
+}
+
+/** What the widgets show beside the form and the balance. */
+export interface WidgetSnapshot {
+  /** From 0 to 1, toward the next form. */
+  progress: number;
+  caption: string;
 }
 
 export interface ScreenTime {

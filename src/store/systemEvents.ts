@@ -2,6 +2,7 @@ import type { LifecycleState, Unsubscribe } from '../services/operatingSystem';
 import type { StoreServices } from '../services/services';
 import type { AppActions } from './actions/createActions';
 import type { StateStore } from './appState';
+import { parseLink } from './links';
 import { startMidnightTimer, startReconcileTimer } from './timers';
 
 /** Loads the app's state and connects the system's events to actions. */
@@ -10,7 +11,7 @@ export function connectSystemEvents(
   services: StoreServices,
   actions: AppActions,
 ): Unsubscribe {
-  const { lifecycle, billing, notifications } = services;
+  const { lifecycle, billing, notifications, operatingSystem } = services;
 
   function handleLifecycleChange(state: LifecycleState): void {
     if (state === 'active') actions.refreshApp().catch(actions.reportError);
@@ -21,10 +22,16 @@ export function connectSystemEvents(
     if (stateStore.getState().loadStatus === 'ready') void actions.refreshEntitlement();
   }
 
+  function handleUrl(url: string): void {
+    const routeRequest = parseLink(url);
+    if (routeRequest) actions.requestRoute(routeRequest);
+  }
+
   const subscriptions = [
     lifecycle.addStateListener(handleLifecycleChange),
     billing.addUpdateListener(handleBillingUpdate),
     notifications.addReminderPressListener(() => actions.requestRoute('reminder')),
+    operatingSystem.addUrlListener(handleUrl),
     startReconcileTimer(stateStore, services, actions),
     startMidnightTimer(services, actions),
   ];

@@ -46,10 +46,11 @@ it('has no unused key', () => {
   const usedKeys = listUsedKeys();
   const keys = Object.keys(flattenTexts(en)).map((key) => key.replace(/\.(one|other)$/, ''));
 
-  // app.config.ts reads the permission texts directly.
+  // app.config.ts reads the permission and widget texts directly.
   expect(keys.filter((key) => !usedKeys.has(key))).toEqual([
     'permissions.camera',
     'permissions.motion',
+    ...Object.keys(en.widgets).map((name) => `widgets.${name}`),
   ]);
 });
 

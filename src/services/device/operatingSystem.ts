@@ -6,6 +6,7 @@ import { getCalendars, getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 
 import type { OperatingSystem } from '../operatingSystem';
+import { addUrlListener } from './addUrlListener';
 import { logError } from './logError';
 
 export const deviceOperatingSystem: OperatingSystem = {
@@ -19,6 +20,7 @@ export const deviceOperatingSystem: OperatingSystem = {
   async openUrl(url) {
     await Linking.openURL(url);
   },
+  addUrlListener,
   hideSplashScreen: SplashScreen.hide,
   setKeepAwake: (isEnabled) => (isEnabled ? activateKeepAwakeAsync() : deactivateKeepAwake()),
   logError,

@@ -3,6 +3,7 @@ import type { AppData } from '../../domain/records';
 import { describeSpendLimits } from '../../i18n/limitTexts';
 import type { Translator } from '../../i18n/translator';
 import type { ShieldSnapshot, ShieldTexts } from '../../services/screenTime';
+import { createWidgetSnapshot } from './widgetSnapshot';
 
 export function createShieldSnapshot(data: AppData, translator: Translator): ShieldSnapshot {
   const { getText, localeTag } = translator;
@@ -36,5 +37,6 @@ export function createShieldSnapshot(data: AppData, translator: Translator): Shi
       endingNoticeTitle: getShieldText('endingNoticeTitle'),
       endingNoticeBody: getShieldText('endingNoticeBody'),
     },
+    widget: createWidgetSnapshot(data.creature, translator),
   };
 }
