@@ -12,6 +12,7 @@ export const SCRIPTED_OUTCOMES = [
   'offline',
   'declined',
   'badCode',
+  'noCodeApplied',
   'cancelled',
   'pending',
   'unverified',
@@ -25,14 +26,16 @@ interface FakeBillingState {
   plans: Plan[];
   /** The purchase that the App Store has on record. */
   purchase: Entitlement | null;
+  /** True for a subscription that continues beside a one-time `purchase`. */
+  hasOutrankedSubscription: boolean;
   redeemedCodes: string[];
   hasShownSubscriptionSheet: boolean;
 }
 
 const SAMPLE_PLANS: Plan[] = [
-  { id: 'monthly', displayPrice: '$3.99', price: 3.99, currencyCode: 'USD' },
-  { id: 'yearly', displayPrice: '$24.99', price: 24.99, currencyCode: 'USD' },
-  { id: 'lifetime', displayPrice: '$59.99', price: 59.99, currencyCode: 'USD' },
+  { id: 'monthly', displayPrice: '$3.99', displayPricePerMonth: null, price: 3.99 },
+  { id: 'yearly', displayPrice: '$24.99', displayPricePerMonth: '$2.08', price: 24.99 },
+  { id: 'lifetime', displayPrice: '$59.99', displayPricePerMonth: null, price: 59.99 },
 ];
 const DURATION_MONTHS = { monthly: 1, yearly: 12, code: 1, lifetime: null };
 /** A `slow` request succeeds, but after the app's timeout. */
@@ -56,6 +59,7 @@ export function createFakeBilling(clock: Clock, initialOutcome: ScriptedOutcome)
     outcome: initialOutcome,
     plans: SAMPLE_PLANS,
     purchase: null,
+    hasOutrankedSubscription: false,
     redeemedCodes: [],
     hasShownSubscriptionSheet: false,
   }));
@@ -105,6 +109,11 @@ export function createFakeBilling(clock: Clock, initialOutcome: ScriptedOutcome)
       (await waitForResponse()) === 'cancelled' ? { status: 'cancelled' } : readEntitlement(),
     currentEntitlement: async () => readEntitlement(),
     addUpdateListener: (listener) => updateCount.subscribe(listener),
+    async hasActiveSubscription() {
+      const { purchase, hasOutrankedSubscription } = store.getState();
+      const nowTimestamp = clock.getCurrentTime().toISOString();
+      return hasOutrankedSubscription || (purchase?.validUntil ?? '') > nowTimestamp;
+    },
     showManageSubscriptions: async () => store.setState({ hasShownSubscriptionSheet: true }),
   };
 

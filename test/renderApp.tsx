@@ -7,6 +7,7 @@ import { createFakeDevice } from '../dev/createFakeDevice';
 import type { FakeDevice } from '../dev/createFakes';
 import { createFakeServices } from '../dev/createFakeServices';
 import type { DeviceSetup } from '../dev/deviceSetup';
+import { deviceSheetOptions } from '../src/services/device/sheetOptions';
 import { createAppStore } from '../src/store/createAppStore';
 import { createFakeScreenTime } from './screenTime.fake';
 
@@ -24,12 +25,16 @@ export async function renderApp(setup: Partial<DeviceSetup> = {}) {
 }
 
 /** Launches a new process on `device`. Call `killApp` first to end the previous one. */
-export async function renderAppOnDevice(device: FakeDevice, options?: RenderOptions) {
+export async function renderAppOnDevice(device: FakeDevice, options?: RenderOptions, Root = App) {
   const { services: processDevice, killProcess } = startProcess(device);
   const screenTime = createFakeScreenTime(processDevice.screenTime);
-  const services = { ...createFakeServices(processDevice), screenTime };
+  const services = {
+    ...createFakeServices(processDevice),
+    screenTime,
+    sheetOptions: deviceSheetOptions,
+  };
   const store = createAppStore(services);
-  const { unmount } = render(<App services={services} store={store} />, options);
+  const { unmount } = render(<Root services={services} store={store} />, options);
   await runTimers(0);
   return {
     device,

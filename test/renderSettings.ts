@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import type { ScriptedOutcome } from '../dev/billing.fake';
 import type { DeviceSetup } from '../dev/deviceSetup';
 import { pressButton, renderApp, simulateEvent } from './renderApp';
 
@@ -9,17 +8,6 @@ export async function renderSettings(setup: Partial<DeviceSetup> = {}) {
   const app = await renderApp(setup);
   await pressButton('Settings');
   return app;
-}
-
-/** Launches the app and opens Paid Tier from Settings. */
-export async function renderPaidTier(setup: Partial<DeviceSetup> = {}) {
-  const app = await renderSettings(setup);
-  await pressButton(/Lumova Pro/);
-  return {
-    ...app,
-    setOutcome: (outcome: ScriptedOutcome) =>
-      simulateEvent(() => app.device.billing.store.setState({ outcome })),
-  };
 }
 
 export async function enterReminderTime(timeText: string) {

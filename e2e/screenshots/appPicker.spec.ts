@@ -21,6 +21,11 @@ async function pickItems(app: AppDriver, itemIds: string[]) {
   await app.pressLocalizedButton('common.chooseApps');
 }
 
+async function changeSelection(app: AppDriver, itemIds: string[]) {
+  await app.runScript(({ device }, ids) => device.screenTime.setNextPickerResult(ids), itemIds);
+  await app.pressLocalizedButton('appPicker.change');
+}
+
 test('app-picker-empty', async ({ app }) => {
   await openEmptyPicker(app);
   await captureState(app, 'app-picker-empty', 'appPicker.empty.title');
@@ -57,6 +62,10 @@ test('app-picker-lapse', async ({ app }) => {
   await captureState(app, 'app-picker-lapse', 'appPicker.lapse.title');
   await app.pressLocalizedButton('appPicker.lapse.confirm');
   await captureState(app, 'app-picker-paused', 'appPicker.paused.footer');
+  await changeSelection(app, []);
+  await captureState(app, 'app-picker-emptied', 'appPicker.results.emptied');
+  await changeSelection(app, ['tiles']);
+  await captureState(app, 'app-picker-confirm-replacing', 'appPicker.replacePaused.title');
 });
 
 test('app-picker-repair', async ({ app }) => {

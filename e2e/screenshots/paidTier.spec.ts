@@ -71,6 +71,28 @@ test('paid-tier-code', async ({ app }) => {
   await captureState(app, 'paid-tier-code-unknown', 'paidTier.outcomes.badCode');
 });
 
+test('paid-tier-code-not-applied', async ({ app }) => {
+  await openPaidTier(app, { plan: 'monthly', billingOutcome: 'noCodeApplied' });
+  await enterCode(app);
+  await app.pressLocalizedButton('paidTier.code.submit');
+  await captureState(app, 'paid-tier-code-not-applied', 'paidTier.outcomes.noCodeApplied');
+});
+
+test('paid-tier-lapsed', async ({ app }) => {
+  await openPaidTier(app, { plan: 'monthly' });
+  await app.pressPanelButton('Subscription', 'Expire');
+  await captureState(app, 'paid-tier-lapsed', 'paidTier.outcomes.lapsed');
+});
+
+test('paid-tier-pro-extra-subscription', async ({ app }) => {
+  await app.loadSetup({ light: 742, plan: 'lifetime' });
+  await app.runScript(({ device }) =>
+    device.billing.store.setState({ hasOutrankedSubscription: true }),
+  );
+  await openSettingsPage(app, 'titles.paidTier');
+  await captureState(app, 'paid-tier-pro-extra-subscription', 'paidTier.status.extraSubscription');
+});
+
 test('paid-tier-purchased', async ({ app }) => {
   await openPaidTier(app);
   // An inactive app stays on the confirmation.

@@ -4,7 +4,6 @@ export interface Formatters {
   /** Hour and minute in the current time zone. */
   formatTime(time: Date): string;
   formatDate(time: Date, options: Intl.DateTimeFormatOptions): string;
-  formatCurrency(amount: number, currencyCode: string): string;
 }
 
 export function createFormatters(localeTag: string, uses24HourClock: boolean): Formatters {
@@ -16,8 +15,6 @@ export function createFormatters(localeTag: string, uses24HourClock: boolean): F
     formatTime: (time) =>
       time.toLocaleTimeString(localeTag, { hour: 'numeric', minute: '2-digit', hourCycle }),
     formatDate: (time, options) => new Intl.DateTimeFormat(localeTag, options).format(time),
-    formatCurrency: (amount, currency) =>
-      amount.toLocaleString(localeTag, { style: 'currency', currency }),
   };
 }
 

@@ -5,9 +5,9 @@ export interface Plan {
   id: PlanId;
   /** The App Store's localized price text. */
   displayPrice: string;
+  /** A twelfth of the yearly plan's price, in the same format. Null for the other plans. */
+  displayPricePerMonth: string | null;
   price: number;
-  /** ISO 4217 code. */
-  currencyCode: string;
 }
 
 export type PurchaseFailure =
@@ -31,5 +31,7 @@ export interface Billing {
   currentEntitlement(): Promise<BillingResult<'offline'>>;
   /** Calls `listener` after each renewal, refund, redeemed code and late purchase. */
   addUpdateListener(listener: () => void): Unsubscribe;
+  /** Also true for a subscription that a one-time purchase outranks. Needs no network. */
+  hasActiveSubscription(): Promise<boolean>;
   showManageSubscriptions(): Promise<void>;
 }

@@ -24,6 +24,7 @@ export interface StoreServices {
   clock: Clock;
   files: Files;
   lifecycle: Lifecycle;
+  network: Network;
   notifications: Notifications;
   screenTime: ScreenTime;
   steps: Steps;
@@ -35,7 +36,6 @@ export interface StoreServices {
 export interface Services extends StoreServices {
   camera: Camera;
   haptics: Haptics;
-  network: Network;
   /** Presents a screen as a sheet that fits its content. */
   sheetOptions: NativeStackNavigationOptions;
   speech: Speech;

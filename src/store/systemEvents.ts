@@ -11,7 +11,7 @@ export function connectSystemEvents(
   services: StoreServices,
   actions: AppActions,
 ): Unsubscribe {
-  const { lifecycle, billing, notifications, operatingSystem } = services;
+  const { lifecycle, billing, network, notifications, operatingSystem } = services;
 
   function handleLifecycleChange(state: LifecycleState): void {
     if (state === 'active') actions.refreshApp().catch(actions.reportError);
@@ -30,6 +30,7 @@ export function connectSystemEvents(
   const subscriptions = [
     lifecycle.addStateListener(handleLifecycleChange),
     billing.addUpdateListener(handleBillingUpdate),
+    network.addOnlineListener((isOnline) => isOnline && handleBillingUpdate()),
     notifications.addReminderPressListener(() => actions.requestRoute('reminder')),
     operatingSystem.addUrlListener(handleUrl),
     startReconcileTimer(stateStore, services, actions),

@@ -1,10 +1,6 @@
 import { monthsInYear } from 'date-fns/constants';
 import { Decimal } from 'decimal.js';
 
-export function calculatePricePerMonth(yearlyPrice: number): number {
-  return yearlyPrice / monthsInYear;
-}
-
 /**
  * Returns the saving of `yearlyPrice` against twelve payments of `monthlyPrice`; 0 without one.
  * The percentage is rounded down, so that it never overstates the saving.

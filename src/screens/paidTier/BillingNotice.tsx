@@ -3,12 +3,13 @@ import { useTranslator } from '../../hooks/useTranslator';
 import type { BillingOutcome } from '../../store/actions/billingActions';
 
 interface BillingNoticeProps {
-  outcome: BillingOutcome | 'timeout' | null;
+  outcome: BillingOutcome | 'timeout' | 'lapsed' | null;
   isOnline: boolean;
 }
 
 const OUTCOME_TONES = {
   timeout: 'info',
+  lapsed: 'info',
   pending: 'info',
   noPurchase: 'info',
   noCodeApplied: 'info',
@@ -18,10 +19,12 @@ const OUTCOME_TONES = {
   badCode: 'error',
 } as const;
 
-/** Explains why the user does not have Pro yet. A cancellation needs no explanation. */
+/** Explains why a request has not led to Pro. A cancellation needs no explanation. */
 export function BillingNotice({ outcome, isOnline }: BillingNoticeProps) {
   const { getText } = useTranslator();
-  if (!isOnline) return <InlineNotice tone="info" message={getText('paidTier.offlineNote')} />;
+  // A Restore that fails offline has its own message, so that the tap has a visible result.
+  if (!isOnline && outcome !== 'offline')
+    return <InlineNotice tone="info" message={getText('paidTier.offlineNote')} />;
   if (outcome === null || outcome === 'pro' || outcome === 'cancelled') return null;
   return (
     <InlineNotice tone={OUTCOME_TONES[outcome]} message={getText(`paidTier.outcomes.${outcome}`)} />

@@ -10,27 +10,36 @@ import { spacing } from '../../theme/layout';
 import { BillingNotice } from './BillingNotice';
 import { CodeField } from './CodeField';
 import { PaidTierLayout } from './PaidTierLayout';
+import { PurchaseConfirmation } from './PurchaseConfirmation';
 import { useAppStoreRequest } from './useAppStoreRequest';
 import { useIsOnline } from './useIsOnline';
 import { useOverLimitItems } from './useOverLimitItems';
 
 interface CodeEntryProps {
-  onShowPlans: () => void;
+  onBack: () => void;
 }
 
-export function CodeEntry({ onShowPlans }: CodeEntryProps) {
+export function CodeEntry({ onBack }: CodeEntryProps) {
   const { getText } = useTranslator();
   const { redeemCode } = useActions();
   const isOnline = useIsOnline();
   const items = useOverLimitItems();
-  const { startRequest, isInProgress, result } = useAppStoreRequest<BillingOutcome>();
+  const { startRequest, isInProgress, result, clearResult } = useAppStoreRequest<BillingOutcome>();
   const [code, setCode] = useState('');
   const canSubmit = isOnline && normalizeOfferCode(code) !== '';
   const idleTitle = getText(result === 'timeout' ? 'common.tryAgain' : 'paidTier.code.submit');
 
+  function changeCode(newCode: string): void {
+    setCode(newCode);
+    clearResult();
+  }
+
   function submitCode(): void {
     if (canSubmit) startRequest(() => redeemCode(code, items));
   }
+
+  // The tier of a Pro user does not change, so `PaidTierScreen` cannot detect this result.
+  if (result === 'pro') return <PurchaseConfirmation />;
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -46,10 +55,10 @@ export function CodeEntry({ onShowPlans }: CodeEntryProps) {
               onPress={submitCode}
             />
             <PillButton
-              title={getText('paidTier.code.showPlans')}
+              title={getText('paidTier.code.back')}
               variant="plain"
               isCompact
-              onPress={onShowPlans}
+              onPress={onBack}
             />
           </>
         }
@@ -58,7 +67,7 @@ export function CodeEntry({ onShowPlans }: CodeEntryProps) {
           <CodeField
             code={code}
             hasError={result === 'badCode'}
-            onChange={setCode}
+            onChange={changeCode}
             onSubmit={submitCode}
           />
           <BillingNotice outcome={result} isOnline={isOnline} />

@@ -6,21 +6,19 @@ import { PlanOffer } from './PlanOffer';
 import { ProStatus } from './ProStatus';
 import { PurchaseConfirmation } from './PurchaseConfirmation';
 
-/** The stored tier selects the view, so a purchase is confirmed whenever it completes. */
+/** The stored tier selects the view, so a purchase or a lapse is shown whenever it happens. */
 export function PaidTierScreen() {
-  const isPro = useAppState((state) => state.data.entitlement.tier === 'pro');
-  const [hasShownOffer, setHasShownOffer] = useState(!isPro);
-  if (!isPro && !hasShownOffer) setHasShownOffer(true);
-
-  if (!isPro) return <UpgradeFlow />;
-  return hasShownOffer ? <PurchaseConfirmation /> : <ProStatus />;
-}
-
-function UpgradeFlow() {
+  const tier = useAppState((state) => state.data.entitlement.tier);
+  const [initialTier] = useState(tier);
+  const [hasTierChanged, setHasTierChanged] = useState(false);
   const [isEnteringCode, setIsEnteringCode] = useState(false);
-  return isEnteringCode ? (
-    <CodeEntry onShowPlans={() => setIsEnteringCode(false)} />
-  ) : (
-    <PlanOffer onEnterCode={() => setIsEnteringCode(true)} />
-  );
+  if (tier !== initialTier && !hasTierChanged) setHasTierChanged(true);
+
+  const isPro = tier === 'pro';
+  const showCodeEntry = () => setIsEnteringCode(true);
+
+  if (isPro && hasTierChanged) return <PurchaseConfirmation />;
+  if (isEnteringCode) return <CodeEntry onBack={() => setIsEnteringCode(false)} />;
+  if (isPro) return <ProStatus onEnterCode={showCodeEntry} />;
+  return <PlanOffer hasLapsed={hasTierChanged} onEnterCode={showCodeEntry} />;
 }

@@ -8,11 +8,12 @@ import { usePalette } from '../../theme/usePalette';
 
 interface PlanCardProps {
   isSelected?: boolean;
+  isDimmed?: boolean;
   children: ReactNode;
 }
 
 /** The card of one plan, or of its skeleton. */
-export function PlanCard({ isSelected, children }: PlanCardProps) {
+export function PlanCard({ isSelected, isDimmed, children }: PlanCardProps) {
   const palette = usePalette();
   const isLargeText = useIsLargeText();
   const selectedStyle = {
@@ -20,7 +21,14 @@ export function PlanCard({ isSelected, children }: PlanCardProps) {
     borderColor: palette.highlightBorder,
   };
   return (
-    <Card style={[styles.card, !isLargeText && styles.row, isSelected && selectedStyle]}>
+    <Card
+      style={[
+        styles.card,
+        !isLargeText && styles.row,
+        isSelected && selectedStyle,
+        isDimmed && styles.dimmed,
+      ]}
+    >
       {children}
     </Card>
   );
@@ -36,5 +44,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: 'transparent',
   },
+  dimmed: { opacity: 0.5 },
   row: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -14,16 +14,18 @@ import { usePlans } from './usePlans';
 import { usePurchase } from './usePurchase';
 
 interface PlanOfferProps {
+  hasLapsed: boolean;
   onEnterCode: () => void;
 }
 
-export function PlanOffer({ onEnterCode }: PlanOfferProps) {
+export function PlanOffer({ hasLapsed, onEnterCode }: PlanOfferProps) {
   const { getText } = useTranslator();
   const isOnline = useIsOnline();
   const purchase = usePurchase();
   const { plans, hasFailed, loadPlans } = usePlans(isOnline);
   const [selectedPlanId, setSelectedPlanId] = useState<PlanId | null>(null);
-  const selectedPlan = plans.find(({ id }) => id === selectedPlanId) ?? plans[0];
+  const planId = purchase.requestedPlanId ?? selectedPlanId;
+  const selectedPlan = plans.find(({ id }) => id === planId) ?? plans[0];
 
   const renewalTerms = selectedPlan
     ? getText(`paidTier.plans.${selectedPlan.id}.terms`, { price: selectedPlan.displayPrice })
@@ -38,6 +40,7 @@ export function PlanOffer({ onEnterCode }: PlanOfferProps) {
             plan={selectedPlan}
             purchase={purchase}
             isOnline={isOnline}
+            hasLapsed={hasLapsed}
             onReloadPlans={hasFailed && isOnline ? loadPlans : undefined}
             onEnterCode={onEnterCode}
           />
@@ -50,7 +53,7 @@ export function PlanOffer({ onEnterCode }: PlanOfferProps) {
         <PlanList
           plans={plans}
           selectedPlanId={selectedPlan.id}
-          isDisabled={purchase.activeRequest !== null}
+          isDisabled={purchase.activeRequest !== null || purchase.requestedPlanId !== null}
           onSelect={setSelectedPlanId}
         />
       ) : (

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { PressableScale } from '../../components/PressableScale';
-import { calculatePricePerMonth } from '../../domain/billing/pricing';
 import { useTranslator } from '../../hooks/useTranslator';
 import type { Plan } from '../../services/billing';
 import { fixedColors } from '../../theme/colors';
@@ -27,18 +26,15 @@ export function PlanOption({
   isDisabled,
   onPress,
 }: PlanOptionProps) {
-  const { getText, formatCurrency } = useTranslator();
+  const { getText } = useTranslator();
   const palette = usePalette();
-  const detail =
-    plan.id === 'yearly'
-      ? getText('paidTier.plans.yearly.detail', {
-          price: formatCurrency(calculatePricePerMonth(plan.price), plan.currencyCode),
-        })
-      : getText(`paidTier.plans.${plan.id}.detail`);
+  const detail = getText(`paidTier.plans.${plan.id}.detail`, {
+    price: plan.displayPricePerMonth ?? '',
+  });
 
   return (
     <PressableScale role="radio" aria-checked={isSelected} disabled={isDisabled} onPress={onPress}>
-      <PlanCard isSelected={isSelected}>
+      <PlanCard isSelected={isSelected} isDimmed={isDisabled && !isSelected}>
         <Icon
           name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
           size={26}

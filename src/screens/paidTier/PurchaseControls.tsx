@@ -5,6 +5,7 @@ import { useTranslator } from '../../hooks/useTranslator';
 import type { Plan } from '../../services/billing';
 import { spacing } from '../../theme/layout';
 import { BillingNotice } from './BillingNotice';
+import { SecondaryActions } from './SecondaryActions';
 import type { PurchaseState } from './usePurchase';
 
 interface PurchaseControlsProps {
@@ -12,6 +13,8 @@ interface PurchaseControlsProps {
   plan: Plan | undefined;
   purchase: PurchaseState;
   isOnline: boolean;
+  /** True when Pro has ended during this visit. */
+  hasLapsed: boolean;
   /** Replaces Buy with a button that loads the plans again. */
   onReloadPlans?: () => void;
   onEnterCode: () => void;
@@ -21,23 +24,26 @@ export function PurchaseControls({
   plan,
   purchase,
   isOnline,
+  hasLapsed,
   onReloadPlans,
   onEnterCode,
 }: PurchaseControlsProps) {
   const { getText } = useTranslator();
-  const { outcome, activeRequest, timedOutRequest, buyPlan, restorePurchases } = purchase;
-  const canBuy = plan !== undefined && isOnline && activeRequest !== 'restore';
+  const { outcome, activeRequest, requestedPlanId, isAwaitingApproval, buyPlan } = purchase;
+  const canBuy =
+    plan !== undefined && isOnline && activeRequest !== 'restore' && !isAwaitingApproval;
 
   function getBuyTitle(): string {
+    if (isAwaitingApproval) return getText('paidTier.awaitingApproval');
     if (!plan) return getText('paidTier.buy');
     if (activeRequest === 'buy') return getText('paidTier.inProgress');
-    if (timedOutRequest === 'buy') return getText('common.tryAgain');
+    if (plan.id === requestedPlanId) return getText('common.tryAgain');
     return getText(`paidTier.plans.${plan.id}.buy`, { price: plan.displayPrice });
   }
 
   return (
     <View style={styles.controls}>
-      <BillingNotice outcome={outcome} isOnline={isOnline} />
+      <BillingNotice outcome={outcome ?? (hasLapsed ? 'lapsed' : null)} isOnline={isOnline} />
       <View>
         {onReloadPlans ? (
           <PillButton title={getText('common.tryAgain')} icon="refresh" onPress={onReloadPlans} />
@@ -49,23 +55,7 @@ export function PurchaseControls({
             onPress={() => plan && buyPlan(plan.id)}
           />
         )}
-        <View style={styles.secondaryButtons}>
-          <PillButton
-            title={getText(timedOutRequest === 'restore' ? 'common.tryAgain' : 'paidTier.restore')}
-            variant="plain"
-            isCompact
-            isLoading={activeRequest === 'restore'}
-            isDisabled={activeRequest === 'buy'}
-            onPress={restorePurchases}
-          />
-          <PillButton
-            title={getText('paidTier.redeemCode')}
-            variant="plain"
-            isCompact
-            isDisabled={!isOnline || activeRequest !== null}
-            onPress={onEnterCode}
-          />
-        </View>
+        <SecondaryActions purchase={purchase} isOnline={isOnline} onEnterCode={onEnterCode} />
       </View>
     </View>
   );
@@ -73,10 +63,4 @@ export function PurchaseControls({
 
 const styles = StyleSheet.create({
   controls: { gap: spacing.md },
-  secondaryButtons: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-around',
-    marginTop: spacing.xs,
-  },
 });

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
+import type { Clock } from '../../services/operatingSystem';
 import { useServices } from '../../services/ServicesContext';
 import { useActions } from '../../store/StoreContext';
 
@@ -12,6 +13,15 @@ interface AppStoreRequest<Result> {
   isInProgress: boolean;
   /** The result of the latest request; null until it has one. */
   result: Result | 'timeout' | null;
+  clearResult: () => void;
+}
+
+/** Resolves to whether `request` resolved before the timeout. */
+function waitForResponse(request: Promise<unknown>, clock: Clock): Promise<boolean> {
+  return new Promise((resolve) => {
+    const cancelTimeout = clock.startTimer(() => resolve(false), REQUEST_TIMEOUT_MS);
+    void request.then(cancelTimeout).then(() => resolve(true));
+  });
 }
 
 /**
@@ -22,32 +32,25 @@ export function useAppStoreRequest<Result>(): AppStoreRequest<Result> {
   const { clock } = useServices();
   const { reportError } = useActions();
   const [result, setResult] = useState<Result | 'timeout' | null>(null);
-  const latestRequestId = useRef(0);
+  const latestRequest = useRef<Promise<unknown>>(null);
 
-  function waitForResult(sendRequest: () => Promise<Result>): Promise<void> {
-    latestRequestId.current += 1;
-    const requestId = latestRequestId.current;
-    setResult(null);
-
-    return new Promise((endProgress) => {
-      const cancelTimeout = clock.startTimer(() => {
-        setResult('timeout');
-        endProgress();
-      }, REQUEST_TIMEOUT_MS);
-
-      function finishRequest(response: Result | null): void {
-        cancelTimeout();
-        if (requestId === latestRequestId.current) setResult(response);
-        endProgress();
-      }
-
-      sendRequest().then(finishRequest, (error: unknown) => {
-        finishRequest(null);
-        reportError(error);
-      });
+  async function runRequest(sendRequest: () => Promise<Result>): Promise<void> {
+    const request = sendRequest().catch((error: unknown) => {
+      reportError(error);
+      return null;
     });
+    latestRequest.current = request;
+    const response = await request;
+    if (latestRequest.current === request) setResult(response);
   }
 
-  const [startRequest, isInProgress] = useAsyncHandler(waitForResult);
-  return { startRequest, isInProgress, result };
+  const [startRequest, isInProgress] = useAsyncHandler(
+    async (sendRequest: () => Promise<Result>) => {
+      setResult(null);
+      const hasResponse = await waitForResponse(runRequest(sendRequest), clock);
+      if (!hasResponse) setResult('timeout');
+    },
+  );
+
+  return { startRequest, isInProgress, result, clearResult: () => setResult(null) };
 }

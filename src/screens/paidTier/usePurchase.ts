@@ -4,6 +4,7 @@ import type { PlanId } from '../../domain/records';
 import type { BillingOutcome } from '../../store/actions/billingActions';
 import { useActions } from '../../store/StoreContext';
 import { useAppStoreRequest } from './useAppStoreRequest';
+import { useBlockingAttempt } from './useBlockingAttempt';
 import { useOverLimitItems } from './useOverLimitItems';
 
 type RequestKind = 'buy' | 'restore';
@@ -14,8 +15,10 @@ export type PurchaseState = ReturnType<typeof usePurchase>;
 export function usePurchase() {
   const actions = useActions();
   const items = useOverLimitItems();
+  const blockingAttempt = useBlockingAttempt();
   const { startRequest, isInProgress, result } = useAppStoreRequest<BillingOutcome>();
   const [requestKind, setRequestKind] = useState<RequestKind>('buy');
+  const isAwaitingApproval = blockingAttempt?.status === 'awaitingApproval';
 
   function startBillingRequest(
     kind: RequestKind,
@@ -27,10 +30,19 @@ export function usePurchase() {
     });
   }
 
+  /** A purchase from an earlier visit is reported until a newer request has an outcome. */
+  function getOutcome(): BillingOutcome | 'timeout' | null {
+    if (result !== null || isInProgress || !blockingAttempt) return result;
+    return isAwaitingApproval ? 'pending' : 'timeout';
+  }
+
   return {
-    outcome: result,
+    outcome: getOutcome(),
     activeRequest: isInProgress ? requestKind : null,
-    timedOutRequest: result === 'timeout' ? requestKind : null,
+    hasRestoreTimedOut: result === 'timeout' && requestKind === 'restore',
+    /** The plan whose purchase is expected to complete. No other plan can be bought meanwhile. */
+    requestedPlanId: blockingAttempt?.kind ?? null,
+    isAwaitingApproval,
     buyPlan: (planId: PlanId) => startBillingRequest('buy', () => actions.buyPlan(planId, items)),
     restorePurchases: () => startBillingRequest('restore', () => actions.restorePurchases(items)),
   };

@@ -55,10 +55,11 @@ export function createDeviceBilling(
     async redeem(code) {
       if (!(await network.isOnline())) return { status: 'offline' };
       const hasTransaction = await redeemOfferCode(code, appStore, services);
-      if (!hasTransaction) return { status: 'badCode' };
+      // Apple reports neither a cancellation nor an invalid code, so the cause is unknown.
+      if (!hasTransaction) return { status: 'noCodeApplied' };
       const result = await loadEntitlement();
       const isFree = result.status === 'ok' && result.entitlement.tier === 'free';
-      return isFree ? { status: 'badCode' } : result;
+      return isFree ? { status: 'noCodeApplied' } : result;
     },
 
     currentEntitlement: loadEntitlement,
@@ -67,6 +68,8 @@ export function createDeviceBilling(
       const subscription = appStore.addListener('onTransactionUpdate', listener);
       return () => subscription.remove();
     },
+
+    hasActiveSubscription: () => appStore.hasActiveSubscription(),
 
     showManageSubscriptions: () => appStore.showManageSubscriptions(),
   };

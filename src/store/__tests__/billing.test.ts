@@ -75,6 +75,7 @@ describe('restoring', () => {
     let resolveRestore;
     device.billing.restore = () => new Promise((resolve) => (resolveRestore = resolve));
     const restore = actions.restorePurchases();
+    await jest.advanceTimersByTimeAsync(0);
     await actions.buyPlan('yearly');
 
     resolveRestore({ status: 'ok', entitlement: FREE_ENTITLEMENT });
@@ -159,11 +160,27 @@ describe('the entitlement check', () => {
     });
   });
 
+  it('applies the newer of two overlapping checks', async () => {
+    const { actions, device, getData } = await launchStore({ plan: 'monthly' });
+    const staleResult = { status: 'ok', entitlement: { ...getData().entitlement } };
+    jest
+      .spyOn(device.billing, 'currentEntitlement')
+      .mockReturnValueOnce(new Promise((resolve) => setTimeout(() => resolve(staleResult), 1_000)));
+    void actions.refreshEntitlement();
+    await jest.advanceTimersByTimeAsync(0);
+
+    device.billing.sendUpdate(null);
+    await jest.advanceTimersByTimeAsync(1_000);
+
+    expect(getData().entitlement.tier).toBe('free');
+  });
+
   it('discards a response that was requested before a purchase', async () => {
     const { actions, device, getData } = await launchStore();
     let resolveCheck;
     device.billing.currentEntitlement = () => new Promise((resolve) => (resolveCheck = resolve));
     const check = actions.refreshEntitlement();
+    await jest.advanceTimersByTimeAsync(0);
     await actions.buyPlan('yearly');
 
     resolveCheck({ status: 'ok', entitlement: FREE_ENTITLEMENT });

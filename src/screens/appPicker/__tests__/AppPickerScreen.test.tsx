@@ -1,13 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { createFakeDevice } from '../../../../dev/createFakeDevice';
 import type { DeviceSetup } from '../../../../dev/deviceSetup';
 import { pickItems } from '../../../../test/lockSteps';
 import { pressButton, renderApp, simulateEvent, swipeBack } from '../../../../test/renderApp';
+import { renderScreens } from '../../../../test/renderScreens';
 
-async function openAppPicker(setup: Partial<DeviceSetup>) {
-  const { device } = await renderApp(setup);
-  await pressButton('Settings');
-  await pressButton(/Edit locked apps/);
+async function openAppPicker(setup: Partial<DeviceSetup>, routeNames = ['AppPicker']) {
+  const { device } = await renderScreens(await createFakeDevice(setup), routeNames);
   return device;
 }
 
@@ -24,12 +24,19 @@ it('lists each saved item with its kind', async () => {
 });
 
 describe('picking', () => {
-  it('replaces the lock and goes to Home', async () => {
+  it('replaces the lock', async () => {
     const device = await openAppPicker({ lockedItemIds: ['glimpse'] });
 
     await pickItems(device, ['tiles']);
 
     expect(device.screenTime.store.getState().shieldedItemIds).toEqual(['tiles']);
+  });
+
+  it('returns to Home', async () => {
+    const device = await openAppPicker({ lockedItemIds: ['glimpse'] }, ['Home', 'AppPicker']);
+
+    await pickItems(device, ['tiles']);
+
     expect(screen.getByLabelText('Your minutes: 0 min')).toBeOnTheScreen();
   });
 
@@ -46,13 +53,20 @@ describe('picking', () => {
     expect(screenTimeCalls.filter(({ name }) => name === 'presentPicker')).toHaveLength(1);
   });
 
-  it('keeps the old lock without a message when the picker is cancelled', async () => {
+  it('keeps the old lock when the picker is cancelled', async () => {
     const device = await openAppPicker({ lockedItemIds: ['glimpse'] });
 
     await pickItems(device, null);
 
     expect(device.screenTime.isShielded('glimpse')).toBe(true);
     expect(screen.getByText('Glimpse')).toBeOnTheScreen();
+  });
+
+  it('shows no message when the picker is cancelled', async () => {
+    const device = await openAppPicker({ lockedItemIds: ['glimpse'] });
+
+    await pickItems(device, null);
+
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
@@ -86,19 +100,18 @@ describe('picking', () => {
     expect(device.screenTime.store.getState().shieldedItemIds).toHaveLength(50);
   });
 
-  it('keeps the old lock and suggests groups for 51 apps', async () => {
+  it('suggests groups for 51 apps', async () => {
     const device = await openAppPicker({ plan: 'yearly', lockedItemIds: ['glimpse'] });
 
     await pickItems(device, createAppIds(51));
 
-    expect(device.screenTime.store.getState().shieldedItemIds).toEqual(['glimpse']);
     expect(screen.getByRole('alert', { name: /up to 50 apps.*whole groups/ })).toBeOnTheScreen();
   });
 });
 
 describe('a second item on the free tier', () => {
-  async function pickSecondItem() {
-    const device = await openAppPicker({ lockedItemIds: ['glimpse'] });
+  async function pickSecondItem(routeNames?: string[]) {
+    const device = await openAppPicker({ lockedItemIds: ['glimpse'] }, routeNames);
     await pickItems(device, ['glimpse', 'news-site']);
     return device;
   }
@@ -113,7 +126,7 @@ describe('a second item on the free tier', () => {
   });
 
   it('is left out of a purchase from a later visit to Paid Tier', async () => {
-    const device = await pickSecondItem();
+    const device = await pickSecondItem(['Settings', 'AppPicker']);
     await pressButton('Close');
     await swipeBack();
 

@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, pressControl, renderApp, simulateEvent } from '../../../../test/renderApp';
+import { createFakeDevice } from '../../../../dev/createFakeDevice';
+import { pressButton, pressControl, simulateEvent } from '../../../../test/renderApp';
+import { renderScreens } from '../../../../test/renderScreens';
 
 async function openKeptItemChoice() {
-  const { device } = await renderApp({ plan: null, lockedItemIds: ['chirp', 'games', 'loop'] });
-  await pressButton('Choose');
+  const device = await createFakeDevice({ plan: null, lockedItemIds: ['chirp', 'games', 'loop'] });
+  await renderScreens(device, ['AppPicker']);
   return device;
 }
 

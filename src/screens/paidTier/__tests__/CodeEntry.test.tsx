@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton, simulateEvent, skipTime } from '../../../../test/renderApp';
-import { renderPaidTier } from '../../../../test/renderSettings';
+import { renderPaidTier } from '../../../../test/renderPaidTier';
 
-async function enterCode(code, outcome = 'ok') {
-  const app = await renderPaidTier();
+async function enterCode(code, outcome = 'ok', plan = null) {
+  const app = await renderPaidTier({ plan });
   await pressButton('Redeem code');
   fireEvent.changeText(screen.getByLabelText('Offer code'), code);
   await app.setOutcome(outcome);
@@ -43,13 +43,40 @@ it.each([
   expect(device.billing.store.getState().redeemedCodes).toEqual([]);
 });
 
-it('explains an unknown code and keeps the typed text', async () => {
+it('shows a Pro user the redeemed offer', async () => {
+  await enterCode('SPRING27', 'ok', 'monthly');
+
+  await pressButton('Redeem');
+
+  expect(screen.getByText(/^Thank you/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['badCode', /That code was not redeemed/],
+  ['noCodeApplied', /No code has been applied/],
+])('explains the outcome %s', async (outcome, expectedMessage) => {
+  await enterCode('SPRING72', outcome);
+
+  await pressButton('Redeem');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+});
+
+it('keeps the typed text after an error', async () => {
   await enterCode('SPRING72', 'badCode');
 
   await pressButton('Redeem');
 
-  expect(screen.getByRole('alert')).toHaveTextContent(/That code was not redeemed/);
   expect(screen.getByLabelText('Offer code')).toHaveDisplayValue('SPRING72');
+});
+
+it('removes the error when the field is cleared', async () => {
+  await enterCode('SPRING72', 'badCode');
+  await pressButton('Redeem');
+
+  fireEvent.changeText(screen.getByLabelText('Offer code'), '');
+
+  expect(screen.queryByRole('alert')).toBeNull();
 });
 
 it('sends the same code again after the timeout', async () => {
@@ -65,7 +92,7 @@ it('sends the same code again after the timeout', async () => {
 it('leads back to the plans', async () => {
   await enterCode('');
 
-  await pressButton('Back to plans');
+  await pressButton('Back');
 
   expect(screen.getAllByRole('radio')).toHaveLength(3);
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { pressButton, simulateEvent, skipTime } from '../../../../test/renderApp';
-import { renderPaidTier, renderSettings } from '../../../../test/renderSettings';
+import { renderPaidTier } from '../../../../test/renderPaidTier';
 
 it('shows the plan and its date until the user closes the screen', async () => {
   const { device } = await renderPaidTier({ plan: 'yearly' });
@@ -28,6 +28,28 @@ it('offers nothing to manage for a one-time purchase', async () => {
   expect(screen.queryByRole('button', { name: 'Manage subscription' })).toBeNull();
 });
 
+describe('a one-time owner who still has a subscription', () => {
+  function renderWithSubscription() {
+    return renderPaidTier({ plan: 'lifetime' }, ({ billing }) =>
+      billing.store.setState({ hasOutrankedSubscription: true }),
+    );
+  }
+
+  it('is told about it', async () => {
+    await renderWithSubscription();
+
+    expect(screen.getByText(/You also have a subscription/)).toBeOnTheScreen();
+  });
+
+  it('can manage it', async () => {
+    const { device } = await renderWithSubscription();
+
+    await pressButton('Manage subscription');
+
+    expect(device.billing.store.getState().hasShownSubscriptionSheet).toBe(true);
+  });
+});
+
 it.each([
   ['ok', /up to date/],
   ['offline', /You still have Pro/],
@@ -40,10 +62,9 @@ it.each([
 });
 
 it('explains the grace period', async () => {
-  const { device } = await renderSettings({ plan: 'monthly', billingOutcome: 'offline' });
-  await skipTime(device, 33 * millisecondsInDay);
-
-  await pressButton(/Lumova Pro/);
+  await renderPaidTier({ plan: 'monthly', billingOutcome: 'offline' }, ({ clock }) =>
+    clock.advanceTime(33 * millisecondsInDay),
+  );
 
   expect(screen.getByText(/Your renewal is not confirmed yet/)).toBeOnTheScreen();
 });

@@ -1,23 +1,38 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton, pressControl, skipTime } from '../../../../test/renderApp';
-import { renderPaidTier, renderSettings } from '../../../../test/renderSettings';
+import { renderPaidTier } from '../../../../test/renderPaidTier';
 
-const MONTHLY_PLAN = { id: 'monthly', displayPrice: '€2.00', price: 2, currencyCode: 'EUR' };
-const YEARLY_PLAN = { id: 'yearly', displayPrice: '€24.00', price: 24, currencyCode: 'EUR' };
+const MONTHLY_PLAN = { id: 'monthly', displayPrice: '€2.00', displayPricePerMonth: null, price: 2 };
+const YEARLY_PLAN = {
+  id: 'yearly',
+  displayPrice: '€24.00',
+  displayPricePerMonth: '€2.00',
+  price: 24,
+};
 
-async function renderPlans(plans) {
-  const { device } = await renderSettings();
-  device.billing.store.setState({ plans });
-  await pressButton(/Lumova Pro/);
+function renderPlans(plans) {
+  return renderPaidTier({}, ({ billing }) => billing.store.setState({ plans }));
 }
 
-it('preselects the yearly plan, with its saving and monthly equivalent', async () => {
+it('preselects the yearly plan', async () => {
   await renderPaidTier();
 
-  expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(
-    /Yearly.*Save 47%.*\$2\.08 a month.*\$24\.99/,
+  expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(/Yearly/);
+});
+
+it("shows the yearly plan's saving and monthly equivalent", async () => {
+  await renderPaidTier();
+
+  expect(screen.getByRole('radio', { name: /Yearly/ })).toHaveTextContent(
+    /Save 47%.*\$2\.08 a month.*\$24\.99/,
   );
+});
+
+it("keeps the App Store's format for the monthly equivalent in Spanish", async () => {
+  await renderPaidTier({ languageTags: ['es-ES'] });
+
+  expect(screen.getByText('$2.08 al mes')).toBeOnTheScreen();
 });
 
 it('shows no saving when the yearly plan has none', async () => {
@@ -64,10 +79,15 @@ it('links to the privacy page', async () => {
 });
 
 describe('while the plans load', () => {
-  it('shows a skeleton and disables Buy', async () => {
+  it('shows a skeleton', async () => {
     await renderPaidTier({ billingOutcome: 'slow' });
 
     expect(screen.getByRole('progressbar', { name: 'Loading plans' })).toBeOnTheScreen();
+  });
+
+  it('disables Buy', async () => {
+    await renderPaidTier({ billingOutcome: 'slow' });
+
     expect(screen.getByRole('button', { name: 'Buy' })).toBeDisabled();
   });
 
@@ -82,9 +102,9 @@ describe('while the plans load', () => {
   });
 
   it('offers a retry after a failure', async () => {
-    const { device } = await renderSettings();
-    jest.spyOn(device.billing, 'getPlans').mockRejectedValueOnce(new Error('Simulated outage'));
-    await pressButton(/Lumova Pro/);
+    await renderPaidTier({}, ({ billing }) =>
+      jest.spyOn(billing, 'getPlans').mockRejectedValueOnce(new Error('Simulated outage')),
+    );
 
     await pressButton('Try again');
 
