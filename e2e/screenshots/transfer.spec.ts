@@ -56,4 +56,11 @@ test('transfer', async ({ app }) => {
   await captureState(app, 'import-progress', 'transfer.import.progress');
   await setCallDelay(app, 0);
   await captureState(app, 'import-done', 'transfer.import.done.message');
+
+  await app.pressPanelButton('App', 'New iPhone');
+  await app.runScript(({ store }) => store.actions.changeLimit({ kind: 'waitHours', value: 24 }));
+  await app.pressLocalizedButton('transfer.welcomeAction');
+  await chooseFile(app);
+  await app.pressLocalizedButton('transfer.import.startWait');
+  await captureState(app, 'import-waiting', 'common.done');
 });

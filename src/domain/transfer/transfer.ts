@@ -13,6 +13,8 @@ function selectPortableData(data: AppData) {
     installDay,
     settings,
     wallet: { ...data.wallet, ...NO_UNLOCK_WINDOW },
+    // A pending change can hold lock tokens, and a clock reading is valid on one phone only.
+    limits: { ...data.limits, pendingChanges: [], isExceptionRequested: false, clockReference: null },
     creature,
     archive,
     transfer,

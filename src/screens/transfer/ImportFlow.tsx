@@ -15,6 +15,7 @@ import type { FileCheck, ImportRefusal } from '../../store/actions/transferActio
 import type { ImportSource } from '../../store/database/importer';
 import { useActions } from '../../store/StoreContext';
 import { ImportPreview } from './ImportPreview';
+import { ImportWait } from './ImportWait';
 import { TransferProgress } from './TransferProgress';
 
 interface ImportFlowProps {
@@ -29,6 +30,7 @@ const ICON_NAMES: Record<ImportRefusal | 'start', IconName> = {
   tooLarge: 'barbell',
   sameHistory: 'checkmark-done',
   readFailed: 'document',
+  mustWait: 'hourglass',
 };
 
 /** Picks, previews and imports a file. A finished import restarts the navigator, which ends it. */
@@ -57,6 +59,7 @@ export function ImportFlow({ onClose }: ImportFlowProps) {
       const label = getText(isImporting ? 'transfer.import.progress' : 'transfer.import.checking');
       return <TransferProgress label={label} fraction={fraction} />;
     }
+    if (check?.status === 'refused' && check.refusal === 'mustWait') return <ImportWait onClose={onClose} />;
     const chooseTitle = getText(check ? 'transfer.import.chooseAnother' : 'transfer.import.choose');
     if (check?.status !== 'valid') return <PillButton title={chooseTitle} onPress={chooseFile} />;
     return (

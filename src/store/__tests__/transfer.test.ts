@@ -143,6 +143,39 @@ describe('import', () => {
   });
 });
 
+describe('with limits', () => {
+  async function launchWithWait() {
+    const app = await launchNewPhone();
+    await app.actions.changeLimit({ kind: 'waitHours', value: 1 });
+    return app;
+  }
+
+  it('moves the rules without their pending changes', async () => {
+    const oldPhone = await launchWithWait();
+    await oldPhone.actions.changeLimit({ kind: 'waitHours', value: null });
+    const app = await launchNewPhone();
+
+    await importText(app, await exportText(oldPhone));
+
+    expect(app.getData().limits).toMatchObject({ rules: { waitHours: 1 }, pendingChanges: [] });
+  });
+
+  it('refuses an import before the wait is over', async () => {
+    const app = await launchWithWait();
+    await app.actions.requestImport();
+
+    expect((await checkFile(app, await createExportText())).refusal).toBe('mustWait');
+  });
+
+  it('imports after the wait', async () => {
+    const app = await launchWithWait();
+    await app.actions.requestImport();
+    app.device.clock.advanceTime(3_600_000);
+
+    expect(await importText(app, await createExportText())).toBe(true);
+  });
+});
+
 describe('refusals', () => {
   it('refuses the history that is on the phone', async () => {
     const app = await launchStore({ balanceMinutes: 100 });

@@ -16,17 +16,18 @@ import { createWorkoutActions } from './workoutActions';
 export type AppActions = ReturnType<typeof createActions>;
 
 export function createActions(context: ActionContext) {
+  const limitActions = createLimitActions(context);
   const actions = {
     ...createAuthorizationActions(context),
     ...createBillingActions(context),
     ...createCreatureActions(context),
-    ...createLimitActions(context),
+    ...limitActions,
     ...createResetActions(context),
     ...createSelectionActions(context),
     ...createSettingsActions(context),
     ...createStepActions(context),
     ...createStorageActions(context),
-    ...createTransferActions(context),
+    ...createTransferActions(context, limitActions.checkImportAllowed),
     ...createWalletActions(context),
     ...createWorkoutActions(context),
   };

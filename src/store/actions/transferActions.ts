@@ -20,14 +20,14 @@ export interface PreparedExport {
   incompleteMonths: MonthKey[];
 }
 
-export type ImportRefusal = FileDefect | 'sameHistory' | 'readFailed';
+export type ImportRefusal = FileDefect | 'sameHistory' | 'readFailed' | 'mustWait';
 
 export type FileCheck =
   | { status: 'valid'; source: ImportSource }
   | { status: 'refused'; refusal: ImportRefusal }
   | { status: 'cancelled' };
 
-export function createTransferActions(context: ActionContext) {
+export function createTransferActions(context: ActionContext, checkImportAllowed: () => Promise<boolean>) {
   const { services, getState, setSessionState, runTransaction, database, lock } = context;
   const { clock, files, operatingSystem } = services;
 
@@ -76,15 +76,19 @@ export function createTransferActions(context: ActionContext) {
     return { exportedAt, data, archives };
   }
 
+  async function findRefusal({ data }: ImportSource): Promise<ImportRefusal | null> {
+    if (isSameHistory(getState().data, data)) return 'sameHistory';
+    return (await checkImportAllowed()) ? null : 'mustWait';
+  }
+
   /** Opens the file picker and validates the whole file. It changes nothing. */
   async function checkImportFile(onProgress: ProgressListener): Promise<FileCheck> {
     const file = await files.pickFile();
     if (!file) return { status: 'cancelled' };
     try {
       const source = await readSource(file, onProgress);
-      return isSameHistory(getState().data, source.data)
-        ? { status: 'refused', refusal: 'sameHistory' }
-        : { status: 'valid', source };
+      const refusal = await findRefusal(source);
+      return refusal ? { status: 'refused', refusal } : { status: 'valid', source };
     } catch (error) {
       operatingSystem.logError('readImportFile', error);
       const refusal = error instanceof FileDefectError ? error.defect : 'readFailed';
@@ -96,7 +100,8 @@ export function createTransferActions(context: ActionContext) {
 
   /** Resolves to false, with nothing changed, when storage cannot take the data. */
   async function importFile(source: ImportSource, onProgress: ProgressListener): Promise<boolean> {
-    if (isSameHistory(getState().data, source.data)) return false;
+    const refusal = await findRefusal(source);
+    if (refusal) throw new Error(`importFile received a source with the refusal "${refusal}"`);
     setSessionState({ hasImportResult: true });
     const isImported = await tryOperation(services, 'importData', () =>
       database.importData(source, onProgress),
