@@ -12,7 +12,7 @@ test('moves a creature to a new iPhone and locks an app there', async ({ app }) 
   await app.pressButton('Export your creature');
   await app.pressButton('Export');
   await app.pressButton('Save to Files');
-  await expect(app.findText('Ready to move')).toBeVisible();
+  await expect(app.findText('Your file is ready')).toBeVisible();
 
   await app.pressPanelButton('App', 'New iPhone');
   await app.pressButton('I already have a creature');

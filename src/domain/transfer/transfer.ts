@@ -14,7 +14,12 @@ function selectPortableData(data: AppData) {
     settings,
     wallet: { ...data.wallet, ...NO_UNLOCK_WINDOW },
     // A pending change can hold lock tokens, and a clock reading is valid on one phone only.
-    limits: { ...data.limits, pendingChanges: [], isExceptionRequested: false, clockReference: null },
+    limits: {
+      ...data.limits,
+      pendingChanges: [],
+      isExceptionRequested: false,
+      clockReference: null,
+    },
     creature,
     archive,
     transfer,

@@ -59,7 +59,8 @@ export function ImportFlow({ onClose }: ImportFlowProps) {
       const label = getText(isImporting ? 'transfer.import.progress' : 'transfer.import.checking');
       return <TransferProgress label={label} fraction={fraction} />;
     }
-    if (check?.status === 'refused' && check.refusal === 'mustWait') return <ImportWait onClose={onClose} />;
+    if (check?.status === 'refused' && check.refusal === 'mustWait')
+      return <ImportWait onClose={onClose} />;
     const chooseTitle = getText(check ? 'transfer.import.chooseAnother' : 'transfer.import.choose');
     if (check?.status !== 'valid') return <PillButton title={chooseTitle} onPress={chooseFile} />;
     return (
@@ -75,7 +76,7 @@ export function ImportFlow({ onClose }: ImportFlowProps) {
   }
 
   return (
-    <NightScreen topBar={<TopBar onClose={onClose} />} actions={renderActions()}>
+    <NightScreen topBar={!isImporting && <TopBar onClose={onClose} />} actions={renderActions()}>
       {check?.status === 'valid' ? (
         <ImportPreview source={check.source} />
       ) : (

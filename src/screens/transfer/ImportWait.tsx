@@ -22,10 +22,19 @@ export function ImportWait({ onClose }: ImportWaitProps) {
   });
 
   if (!pendingChange) {
-    return <PillButton title={getText('transfer.import.startWait')} isLoading={isStarting} onPress={startWait} />;
+    return (
+      <PillButton
+        title={getText('transfer.import.startWait')}
+        isLoading={isStarting}
+        onPress={startWait}
+      />
+    );
   }
   const readyTime = getReadyTime(limits, pendingChange);
-  const parameters = { day: formatDate(readyTime, { weekday: 'long' }), time: formatTime(readyTime) };
+  const parameters = {
+    day: formatDate(readyTime, { weekday: 'long' }),
+    time: formatTime(readyTime),
+  };
   return (
     <>
       <InlineNotice tone="info" message={getText('transfer.import.readyAt', parameters)} />

@@ -27,7 +27,10 @@ export type FileCheck =
   | { status: 'refused'; refusal: ImportRefusal }
   | { status: 'cancelled' };
 
-export function createTransferActions(context: ActionContext, checkImportAllowed: () => Promise<boolean>) {
+export function createTransferActions(
+  context: ActionContext,
+  checkImportAllowed: () => Promise<boolean>,
+) {
   const { services, getState, setSessionState, runTransaction, database, lock } = context;
   const { clock, files, operatingSystem } = services;
 
