@@ -13,6 +13,7 @@ export interface DeviceSetup {
   /** Added to what the sample history earns, like `light`. */
   balanceMinutes: number;
   light: number;
+  creatureName: string | null;
   historyDayCount: number;
   isOnboarded: boolean;
   hasAcceptedWorkoutDisclaimer: boolean;
@@ -36,6 +37,7 @@ export const DEFAULT_SETUP: DeviceSetup = {
   lockedItemIds: ['glimpse'],
   balanceMinutes: 0,
   light: 0,
+  creatureName: null,
   historyDayCount: 0,
   isOnboarded: true,
   hasAcceptedWorkoutDisclaimer: true,

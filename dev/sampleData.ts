@@ -4,6 +4,7 @@ import { addLight } from '../src/domain/creature/creature';
 import { createInitialData } from '../src/domain/initialData';
 import { createLockSelection } from '../src/domain/lock/selection';
 import type { AppData } from '../src/domain/records';
+import { countFinishedConstellations } from '../src/domain/sky/sky';
 import { appendLedgerEntry } from '../src/domain/wallet/ledger';
 import { createProEntitlement } from './billing.fake';
 import type { DeviceSetup } from './deviceSetup';
@@ -37,7 +38,12 @@ export function createSampleData(setup: DeviceSetup, now: Date): AppData {
     lockSelection: hasLockedItems
       ? createLockSelection(createPickedItems(setup.lockedItemIds), 'sample', now)
       : null,
-    creature: { ...creature, lastShownForm: creature.form },
+    creature: {
+      ...creature,
+      name: setup.creatureName,
+      lastShownForm: creature.form,
+      shownConstellationCount: countFinishedConstellations(creature.light),
+    },
     limits: { ...data.limits, rules: { ...data.limits.rules, ...setup.limitRules } },
     entitlement: setup.plan ? createProEntitlement(setup.plan, now) : data.entitlement,
   };

@@ -6,6 +6,7 @@ export const SCENARIOS: Record<string, Partial<DeviceSetup>> = {
   'Locked, no minutes': {},
   'Minutes to spend': { balanceMinutes: 23.5, light: 742, todayStepCount: 2_400 },
   'About to hatch': { light: 48, todayStepCount: 1_200 },
+  'About to finish a constellation': { light: 2_195, creatureName: 'Pip', todayStepCount: 1_200 },
   'Pro, three months in': {
     plan: 'yearly',
     lockedItemIds: ['social', 'tiles', 'news-site'],

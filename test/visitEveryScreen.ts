@@ -1,5 +1,6 @@
 import { RESET_DURATION_MS } from '../src/domain/dailyReset/resetTimeline';
 import { selectTranslator } from '../src/store/selectors';
+import { waitForReveal } from './celebrationSteps';
 import { pressButton, pressControl, simulateEvent, skipTime, swipeBack } from './renderApp';
 import { performPushups } from './workoutSteps';
 
@@ -24,7 +25,9 @@ export async function visitEveryScreen({ device, store }, inspectScreen) {
   await pressButtons('workout.finish', 'common.done');
 
   device.steps.addSteps(10_000);
-  await pressButtons('home.steps.allow', 'home.steps.claim', 'common.continue');
+  await pressButtons('home.steps.allow', 'home.steps.claim');
+  await waitForReveal();
+  await pressButtons('common.continue');
   await pressButtons('common.openLockedApps', 'common.close');
 
   await pressButtons('titles.dailyReset', 'dailyReset.introduction.beginFree', 'common.close');
@@ -32,6 +35,9 @@ export async function visitEveryScreen({ device, store }, inspectScreen) {
   await pressButtons('titles.dailyReset', 'dailyReset.introduction.beginFree');
   await skipTime(device, RESET_DURATION_MS);
   await pressButtons('common.done', 'titles.dailyReset', 'common.close');
+
+  await pressButtons('sky.open', 'naming.title', 'common.close', 'constellations.Ari.name');
+  await pressButtons('common.back', 'sky.credits.title', 'common.back', 'common.back');
 
   await pressButtons('titles.activity', 'titles.ledger');
   await swipeBack();

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { getFormProgress } from '../domain/creature/creature';
 import { useTranslator } from '../hooks/useTranslator';
 import { describeRemainingLight, getFormName } from '../i18n/creatureTexts';
+import { useAppState } from '../store/StoreContext';
 import { spacing } from '../theme/layout';
 import { AppText } from './AppText';
 import { ProgressBar } from './ProgressBar';
@@ -14,14 +15,20 @@ interface FormSummaryProps {
 export function FormSummary({ light }: FormSummaryProps) {
   const translator = useTranslator();
   const progress = getFormProgress(light);
+  const name = useAppState((state) => state.data.creature.name);
+  const { form } = progress;
+  const formName = getFormName(translator, form);
   return (
     <>
       <View style={styles.labels}>
-        <AppText role="heading" variant="title">
-          {getFormName(translator, progress.form)}
+        <AppText role="heading" variant="title" style={styles.name}>
+          {name ?? formName}
         </AppText>
         <AppText variant="subhead" color="secondaryText" style={styles.formIndex}>
-          {translator.getText('creature.formIndex', { form: progress.form })}
+          {translator.getText(name === null ? 'creature.formIndex' : 'creature.namedFormIndex', {
+            form,
+            formName,
+          })}
         </AppText>
         <AppText variant="subhead" color="secondaryText">
           {describeRemainingLight(translator, progress)}
@@ -40,5 +47,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     marginBottom: spacing.sm,
   },
+  name: { flexShrink: 1 },
   formIndex: { flexGrow: 1 },
 });

@@ -1,12 +1,11 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsLargeText } from '../hooks/useIsLargeText';
-import { gradients, type Gradient } from '../theme/colors';
+import type { Gradient } from '../theme/colors';
 import { spacing } from '../theme/layout';
-import { NightSky } from './NightSky';
+import { NightBackground } from './NightBackground';
 
 interface NightScreenProps {
   gradient?: Gradient;
@@ -21,7 +20,7 @@ interface NightScreenProps {
 
 /** A full screen under the night sky. Its content is centered, and scrolls when it overflows. */
 export function NightScreen({
-  gradient = gradients.night,
+  gradient,
   topBar,
   actions,
   hasNarrowMargins,
@@ -39,25 +38,22 @@ export function NightScreen({
   };
   const actionsView = actions && <View style={[styles.actions, marginStyle]}>{actions}</View>;
   return (
-    <NightSky>
-      <LinearGradient {...gradient} style={[styles.screen, safeAreaStyle]}>
-        {topBar}
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.scrollContent}
-        >
-          <View style={[styles.content, marginStyle, contentStyle]}>{children}</View>
-          {isLargeText && actionsView}
-        </ScrollView>
-        {!isLargeText && actionsView}
-      </LinearGradient>
-    </NightSky>
+    <NightBackground gradient={gradient} style={safeAreaStyle}>
+      {topBar}
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.scrollContent}
+      >
+        <View style={[styles.content, marginStyle, contentStyle]}>{children}</View>
+        {isLargeText && actionsView}
+      </ScrollView>
+      {!isLargeText && actionsView}
+    </NightBackground>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
   scrollContent: { flexGrow: 1 },
   content: {
     flexGrow: 1,

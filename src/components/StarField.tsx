@@ -1,26 +1,36 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Circle, Svg } from 'react-native-svg';
+import { Path, Svg } from 'react-native-svg';
 
 import { fixedColors } from '../theme/colors';
 import { spacing } from '../theme/layout';
+import { createStarsPath } from './sky/figureLayout';
 
-const STAR_COUNT = 76;
+const STARS_PER_LEVEL = 28;
+const FIELD_WIDTH = 440;
 const FIELD_HEIGHT = 420;
+const BRIGHTNESS_LEVELS = [
+  { radius: 0.6, opacity: 0.28 },
+  { radius: 0.9, opacity: 0.45 },
+  { radius: 1.2, opacity: 0.62 },
+];
 
 /** Returns a fixed pseudorandom number in [0, 1) for `seed`. */
 function hashToUnitInterval(seed: number): number {
   return Math.abs(Math.sin(seed) * 10_000) % 1;
 }
 
-const STARS = Array.from({ length: STAR_COUNT }, (_, index) => {
-  const brightness = hashToUnitInterval(index + 200);
-  return {
-    cx: `${hashToUnitInterval(index + 1) * 100}%`,
-    cy: `${hashToUnitInterval(index + 100) * 100}%`,
-    r: 0.5 + brightness * 0.8,
-    opacity: 0.2 + brightness * 0.5,
-  };
+/** One path for each brightness, which is three native nodes in all. */
+const LAYERS = BRIGHTNESS_LEVELS.map(({ radius, opacity }, level) => {
+  const stars = Array.from({ length: STARS_PER_LEVEL }, (_, index) => {
+    const seed = level * STARS_PER_LEVEL + index;
+    return {
+      x: hashToUnitInterval(seed + 1) * FIELD_WIDTH,
+      y: hashToUnitInterval(seed + 100) * FIELD_HEIGHT,
+      radius,
+    };
+  });
+  return { d: createStarsPath(stars), fillOpacity: opacity };
 });
 
 /**
@@ -30,9 +40,14 @@ const STARS = Array.from({ length: STAR_COUNT }, (_, index) => {
 export const StarField = memo(function StarField() {
   return (
     <View aria-hidden style={styles.field}>
-      <Svg width="100%" height="100%">
-        {STARS.map((star) => (
-          <Circle key={star.cx} fill={fixedColors.white} {...star} />
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={`0 0 ${FIELD_WIDTH} ${FIELD_HEIGHT}`}
+        preserveAspectRatio="xMidYMax slice"
+      >
+        {LAYERS.map((layer) => (
+          <Path key={layer.fillOpacity} fill={fixedColors.white} {...layer} />
         ))}
       </Svg>
     </View>

@@ -9,16 +9,22 @@ import { IconButton } from './IconButton';
 
 interface TopBarProps {
   title?: string;
+  /** True for a screen that slides in from the side, which has Back in place of Close. */
+  isPushed?: boolean;
   onClose: () => void;
   accessory?: ReactNode;
 }
 
 /** The close button and title of a full-screen scene, which has no native header. */
-export function TopBar({ title, onClose, accessory }: TopBarProps) {
+export function TopBar({ title, isPushed, onClose, accessory }: TopBarProps) {
   const { getText } = useTranslator();
   return (
     <View style={styles.bar}>
-      <IconButton icon="close" label={getText('common.close')} onPress={onClose} />
+      <IconButton
+        icon={isPushed ? 'chevron-back' : 'close'}
+        label={getText(isPushed ? 'common.back' : 'common.close')}
+        onPress={onClose}
+      />
       <View style={styles.title}>
         {title && (
           <AppText

@@ -29,6 +29,7 @@ export function createInitialData(archiveId: string, now: Date): AppData {
       form: 1,
       lastEvolvedAt: null,
       lastShownForm: 1,
+      shownConstellationCount: 0,
     },
     limits: INITIAL_LIMITS,
     clearedItems: null,

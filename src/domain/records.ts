@@ -90,6 +90,8 @@ const creatureSchema = v.object({
   lastEvolvedAt: v.nullable(timestampSchema),
   /** The highest form whose evolution was shown. */
   lastShownForm: v.picklist(CREATURE_FORMS),
+  /** How many constellations were finished when the last one was shown. */
+  shownConstellationCount: countSchema,
 });
 export type CreatureRecord = v.InferOutput<typeof creatureSchema>;
 

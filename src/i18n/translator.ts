@@ -1,4 +1,4 @@
-import { I18n } from 'i18n-js';
+import { I18n, type TranslateOptions } from 'i18n-js';
 
 import type { LanguageSetting } from '../domain/records';
 import { resolveLocale, type ResolvedLocale } from '../domain/settings/language';
@@ -25,9 +25,18 @@ export interface Translator extends ResolvedLocale, Formatters {
   getText(key: TextKey, parameters?: TextParameters): string;
 }
 
+/** One pass, so that a value stays text. The library's own would also fill placeholders in values. */
+function fillPlaceholders(catalog: I18n, text: string, values: TranslateOptions): string {
+  return text.replace(/%\{(\w+)\}/g, (placeholder, name: string) =>
+    String(values[name] ?? catalog.missingPlaceholder(catalog, placeholder, text, values)),
+  );
+}
+
 /** Returns a catalog in which a missing key falls back to English, never to another language. */
 export function createCatalog(translations: { en: object; es: object }): I18n {
-  return new I18n(translations, { defaultLocale: 'en', enableFallback: true });
+  const catalog = new I18n(translations, { defaultLocale: 'en', enableFallback: true });
+  catalog.interpolate = fillPlaceholders;
+  return catalog;
 }
 
 const catalog = createCatalog({ en, es });

@@ -8,10 +8,10 @@ import { ActivityScreen } from '../screens/activity/ActivityScreen';
 import { FormsScreen } from '../screens/activity/FormsScreen';
 import { LedgerScreen } from '../screens/activity/ledger/LedgerScreen';
 import { AppPickerScreen } from '../screens/appPicker/AppPickerScreen';
+import { CelebrationScreen } from '../screens/CelebrationScreen';
 import { DailyResetScreen } from '../screens/dailyReset/DailyResetScreen';
 import { ResetRunScreen } from '../screens/dailyReset/ResetRunScreen';
 import { ResetSummaryScreen } from '../screens/dailyReset/ResetSummaryScreen';
-import { EvolutionScreen } from '../screens/EvolutionScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { LimitSettingScreen } from '../screens/limits/LimitSettingScreen';
 import { LimitsScreen } from '../screens/limits/LimitsScreen';
@@ -25,6 +25,10 @@ import { HealthNoticeScreen } from '../screens/settings/HealthNoticeScreen';
 import { LanguageScreen } from '../screens/settings/LanguageScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { ConstellationScreen } from '../screens/sky/ConstellationScreen';
+import { CreatureNameScreen } from '../screens/sky/CreatureNameScreen';
+import { SkyCreditsScreen } from '../screens/sky/SkyCreditsScreen';
+import { SkyScreen } from '../screens/sky/SkyScreen';
 import { SpendScreen } from '../screens/spend/SpendScreen';
 import { ExportScreen } from '../screens/transfer/ExportScreen';
 import { ImportResultScreen } from '../screens/transfer/ImportResultScreen';
@@ -122,7 +126,11 @@ export function RootStack() {
           component={SessionSummaryScreen}
           options={FADE_OPTIONS}
         />
-        <Stack.Screen name="Evolution" component={EvolutionScreen} options={FADE_OPTIONS} />
+        <Stack.Screen name="Celebration" component={CelebrationScreen} options={FADE_OPTIONS} />
+        <Stack.Screen name="Sky" component={SkyScreen} />
+        <Stack.Screen name="Constellation" component={ConstellationScreen} />
+        <Stack.Screen name="SkyCredits" component={SkyCreditsScreen} />
+        <Stack.Screen name="CreatureName" component={CreatureNameScreen} options={SCENE_OPTIONS} />
       </Stack.Group>
       <Stack.Group screenOptions={headerOptions}>
         <Stack.Screen

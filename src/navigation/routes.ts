@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { Celebration } from '../domain/creature/celebration';
 import type { QuietRange, SettingName } from '../domain/limits/limits';
 import type { ResetRun, WorkoutSession } from '../domain/records';
 
@@ -19,7 +20,12 @@ export type RouteParameters = {
   DailyReset: undefined;
   ResetRun: { run: ResetRun };
   ResetSummary: undefined;
-  Evolution: undefined;
+  Celebration: { celebration: Celebration };
+  Sky: undefined;
+  /** `index` is into `CONSTELLATION_IDS`. */
+  Constellation: { index: number };
+  SkyCredits: undefined;
+  CreatureName: undefined;
   /** `isForPendingItems` is true when an over-limit choice opened the screen. */
   PaidTier: { isForPendingItems: boolean } | undefined;
   Activity: undefined;

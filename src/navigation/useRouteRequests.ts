@@ -8,7 +8,7 @@ import { useActions, useAppState } from '../store/StoreContext';
 import type { RouteParameters } from './routes';
 
 /** A request opens above these routes, whose content is in progress, and closes all others. */
-const RETAINED_ROUTES = ['Workout', 'ResetRun', 'Evolution'];
+const RETAINED_ROUTES = ['Workout', 'ResetRun', 'Celebration'];
 
 /** Opens the screen that the Shield, the reminder or a link asked for. */
 export function useRouteRequests(

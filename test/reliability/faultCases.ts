@@ -91,7 +91,7 @@ export const FAULT_CASES = [
     name: 'marking an evolution as shown',
     setup: { light: 49 },
     prepareState: (app) => recordPushup(app).then(app.actions.finishWorkout),
-    runAction: ({ actions }) => actions.markEvolutionShown(),
+    runAction: ({ actions }) => actions.markEvolutionShown(2),
     before: { balance: 16, light: 50, entryCount: 2 },
     after: { balance: 16, light: 50, entryCount: 2, lastShownForm: 2 },
   },

@@ -10,6 +10,7 @@ import { AnimatedCanvas } from './rendering/AnimatedCanvas';
 import type { StaticCreatureProps } from './StaticCreature';
 
 const LIGHT_FILL_DURATION_MS = 500;
+const DOZE_TRANSITION_MS = 600;
 
 interface AnimatedCreatureProps extends StaticCreatureProps {
   reactionCount: number;
@@ -29,11 +30,15 @@ export function AnimatedCreature({
   const expressionHappiness = useDerivedValue<number>(() =>
     withTiming(expression === 'happy' ? 1 : 0, FADE_TIMING),
   );
+  const drowsiness = useDerivedValue<number>(() =>
+    withTiming(expression === 'dozing' ? 1 : 0, { duration: DOZE_TRANSITION_MS }),
+  );
   const pose = useDerivedValue(() =>
     getCreaturePose(appearance, {
       idlePhase: idlePhase.get(),
       hopPhase: hopPhase.get(),
       happiness: Math.max(expressionHappiness.get(), reactionHappiness.get()),
+      drowsiness: drowsiness.get(),
     }),
   );
 

@@ -16,7 +16,7 @@ interface CreatureEvolutionProps extends CreatureImageProps {
   toForm: CreatureForm;
   /** Level of the light fill of `toForm`, 0 to 1. */
   progress?: number;
-  /** Called once, when `toForm` appears. */
+  /** Called once, when `toForm` has replaced `fromForm`. */
   onReveal?: () => void;
 }
 
@@ -30,7 +30,7 @@ export function CreatureEvolution({
   onReveal,
 }: CreatureEvolutionProps) {
   const stage = useEvolutionStage(onReveal);
-  const isRevealed = stage === 'celebrating' || stage === 'idle';
+  const isRevealed = stage !== 'waiting' && stage !== 'brightening';
   const { oldFormStyle, whiteOverlayStyle, newFormStyle, flashStyle } = useEvolutionStyles(
     stage !== 'waiting',
     isRevealed,

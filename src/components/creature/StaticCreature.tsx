@@ -23,7 +23,11 @@ export const StaticCreature = memo(function StaticCreature({
   return (
     <StaticCanvas
       size={size}
-      pose={getFacePose(appearance, expression === 'happy' ? 1 : 0, 0)}
+      pose={getFacePose(
+        appearance,
+        expression === 'happy' ? 1 : 0,
+        expression === 'dozing' ? 1 : 0,
+      )}
       lightSurfaceY={getLightSurfaceY(appearance, progress)}
     >
       <CreatureFigure appearance={appearance} />

@@ -61,7 +61,3 @@ export function addLight(
     lastEvolvedAt: form > creature.form ? at : creature.lastEvolvedAt,
   };
 }
-
-export function hasPendingEvolution(creature: CreatureRecord): boolean {
-  return creature.form > creature.lastShownForm;
-}

@@ -22,6 +22,15 @@ it.each([
   expect(getSystemTranslator('es-ES').getText('home.steps.count', { count })).toBe(expected);
 });
 
+it.each(['%{minutes}', '%{formName}', '{{name}}', '$&', "$'", '_#$#_'])(
+  'inserts the value %s as text',
+  (name) => {
+    const { getText } = getSystemTranslator('en-US');
+
+    expect(getText('celebration.becomes', { name, formName: 'Nova' })).toBe(`${name} is now Nova`);
+  },
+);
+
 it("follows the phone's 24-hour clock setting", () => {
   expect(getSystemTranslator('en-US', true).formatTime(new Date('2027-01-09T21:56:00Z'))).toBe(
     '21:56',

@@ -23,7 +23,7 @@ it('returns to an evolution that a Shield request covered', async () => {
   await pressShieldButton(device, 'primary');
   await pressButton('Close');
 
-  expect(screen.getByText('Meet Spark')).toBeOnTheScreen();
+  expect(screen.getByText('Hatching…')).toBeOnTheScreen();
 });
 
 it('closes the Spend sheet above a workout before it opens Daily Reset', async () => {

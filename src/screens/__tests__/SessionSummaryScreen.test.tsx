@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { DeviceSetup } from '../../../dev/deviceSetup';
+import { waitForReveal } from '../../../test/celebrationSteps';
 import { pressButton, renderApp, runInBackground, simulateEvent } from '../../../test/renderApp';
 import { performPushups, startWorkout } from '../../../test/workoutSteps';
 
@@ -51,7 +52,10 @@ it('does not offer Spend after a workout that began on Home', async () => {
 });
 
 describe('with a new form', () => {
-  beforeEach(() => openSummary({ light: 48 }));
+  beforeEach(async () => {
+    await openSummary({ light: 48 });
+    await waitForReveal();
+  });
 
   it('plays the evolution', () => {
     expect(screen.getByRole('heading', { name: 'Meet Spark' })).toBeOnTheScreen();

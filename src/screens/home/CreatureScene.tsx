@@ -1,18 +1,20 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CurrentCreature } from '../../components/CurrentCreature';
 import { FormSummary } from '../../components/FormSummary';
 import { StarField } from '../../components/StarField';
-import { useServices } from '../../services/ServicesContext';
 import { useAppState } from '../../store/StoreContext';
 import { gradients, nightPalette } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import { PaletteContext } from '../../theme/usePalette';
+import { CreatureCaption } from './CreatureCaption';
+import { DozeMarks } from './DozeMarks';
 import { GLOW_ELEVATION, Hills } from './Hills';
 import { HomeBar } from './HomeBar';
+import { SkyPreview } from './SkyPreview';
+import { useCreatureBehavior } from './useCreatureBehavior';
 
 const CREATURE_TO_SCREEN_HEIGHT_RATIO = 0.345;
 /** The empty part of the drawing below the creature's feet. */
@@ -20,16 +22,10 @@ const FOOT_MARGIN_RATIO = 0.15;
 const SCENE_CORNER_RADIUS = 32;
 
 export function CreatureScene() {
-  const { haptics } = useServices();
   const insets = useSafeAreaInsets();
   const creatureSize = Math.round(useSafeAreaFrame().height * CREATURE_TO_SCREEN_HEIGHT_RATIO);
   const light = useAppState((state) => state.data.creature.light);
-  const [tapCount, setTapCount] = useState(0);
-
-  function handleCreatureTap(): void {
-    haptics.playHaptic('press');
-    setTapCount(tapCount + 1);
-  }
+  const { utterance, isDozing, tapCount, handleTap } = useCreatureBehavior();
 
   return (
     <PaletteContext value={nightPalette}>
@@ -40,17 +36,26 @@ export function CreatureScene() {
           </View>
           <Hills />
           <HomeBar />
-          <Pressable
-            accessible={false}
-            onPress={handleCreatureTap}
-            style={[
-              styles.creature,
-              { marginBottom: GLOW_ELEVATION - creatureSize * FOOT_MARGIN_RATIO },
-            ]}
-          >
-            {/* The creature reacts to a tap and to each gain of light. */}
-            <CurrentCreature size={creatureSize} reactionCount={tapCount + light} />
-          </Pressable>
+          <View>
+            <Pressable
+              accessible={false}
+              onPress={handleTap}
+              style={[
+                styles.creature,
+                { marginBottom: GLOW_ELEVATION - creatureSize * FOOT_MARGIN_RATIO },
+              ]}
+            >
+              {/* The creature reacts to a tap and to each gain of light. */}
+              <CurrentCreature
+                size={creatureSize}
+                expression={isDozing ? 'dozing' : 'calm'}
+                reactionCount={tapCount + light}
+              />
+              {isDozing && <DozeMarks />}
+            </Pressable>
+            <SkyPreview />
+            {utterance && <CreatureCaption {...utterance} />}
+          </View>
         </LinearGradient>
         <LinearGradient {...gradients.homeGround} style={styles.ground}>
           <FormSummary light={light} />

@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
+import { PressableScale } from '../../components/PressableScale';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useStackNavigation } from '../../navigation/routes';
 import { useAppState } from '../../store/StoreContext';
 import { fixedColors, nightPalette } from '../../theme/colors';
-import { corners, spacing } from '../../theme/layout';
+import { corners, sizes, spacing } from '../../theme/layout';
 import { BAR_MAX_FONT_SCALE } from '../../theme/typography';
 
 export function HomeBar() {
@@ -21,12 +22,16 @@ export function HomeBar() {
         label={getText('titles.activity')}
         onPress={() => navigation.navigate('Activity')}
       />
-      <View style={styles.lightBadge}>
+      <PressableScale
+        accessibilityHint={getText('sky.open')}
+        onPress={() => navigation.navigate('Sky')}
+        style={styles.lightBadge}
+      >
         <Icon name="sparkles" size={17} color={nightPalette.highlight} />
         <AppText variant="subheadStrong" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
           {getText('creature.light', { light })}
         </AppText>
-      </View>
+      </PressableScale>
       <IconButton
         icon="settings-sharp"
         label={getText('titles.settings')}
@@ -50,8 +55,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.lg,
     backgroundColor: fixedColors.opaqueNightFill,
   },
 });

@@ -1,11 +1,7 @@
-import { useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { hasPendingEvolution } from '../../domain/creature/creature';
 import { isKeptItemChoicePending } from '../../domain/lock/selection';
-import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
-import type { ScreenProps } from '../../navigation/routes';
 import { selectLockStatus } from '../../store/selectors';
 import { useAppState } from '../../store/StoreContext';
 import { nightPalette } from '../../theme/colors';
@@ -19,20 +15,16 @@ import { CreatureScene } from './CreatureScene';
 import { EarningCards } from './EarningCards';
 import { LapseCard } from './LapseCard';
 import { StepsCard } from './StepsCard';
+import { usePendingCelebration } from './usePendingCelebration';
 
-export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
+export function HomeScreen() {
   const insets = useSafeAreaInsets();
-  const isVisible = useIsScreenVisible();
   const lockStatus = useAppState(selectLockStatus);
-  const isEvolutionPending = useAppState(({ data }) => hasPendingEvolution(data.creature));
   const hasLapsed = useAppState(({ data }) =>
     isKeptItemChoicePending(data.lockSelection, data.entitlement.tier),
   );
   useNotificationOffer();
-
-  useEffect(() => {
-    if (isVisible && isEvolutionPending) navigation.navigate('Evolution');
-  }, [isEvolutionPending, isVisible, navigation]);
+  usePendingCelebration();
 
   return (
     <>

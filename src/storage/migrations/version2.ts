@@ -45,7 +45,7 @@ function migrateAppData(input: unknown, { storedKeys }: MigrationContext) {
       resetStance: 'standing',
     },
     archive: migrateArchiveIndex(data.archive, storedKeys),
-    creature: { ...data.creature, name: null },
+    creature: { ...data.creature, name: null, shownConstellationCount: 0 },
     purchaseAttempts: [],
     limits: {
       rules: { dailyLimitMinutes: null, pauseSeconds: null, waitHours: null, quietRanges: [] },

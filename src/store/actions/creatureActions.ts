@@ -1,13 +1,28 @@
-import { hasPendingEvolution } from '../../domain/creature/creature';
+import * as v from 'valibot';
+
+import { creatureNameSchema } from '../../domain/creature/creatureName';
+import type { CreatureForm, CreatureRecord } from '../../domain/records';
 import type { ActionContext } from '../actionContext';
 
 export function createCreatureActions({ runTransaction }: ActionContext) {
-  function markEvolutionShown(): Promise<void> {
-    return runTransaction(({ data, commit }) => {
-      if (!hasPendingEvolution(data.creature)) return;
-      commit({ ...data, creature: { ...data.creature, lastShownForm: data.creature.form } });
-    });
+  function updateCreature(fields: Partial<CreatureRecord>): Promise<void> {
+    return runTransaction(({ data, commit }) =>
+      commit({ ...data, creature: { ...data.creature, ...fields } }),
+    );
   }
 
-  return { markEvolutionShown };
+  function markEvolutionShown(form: CreatureForm): Promise<void> {
+    return updateCreature({ lastShownForm: form });
+  }
+
+  function markConstellationsShown(finishedCount: number): Promise<void> {
+    return updateCreature({ shownConstellationCount: finishedCount });
+  }
+
+  /** Null removes the name. Rejects when `name` violates `creatureNameSchema`. */
+  async function setCreatureName(name: string | null): Promise<void> {
+    await updateCreature({ name: v.parse(v.nullable(creatureNameSchema), name) });
+  }
+
+  return { markEvolutionShown, markConstellationsShown, setCreatureName };
 }

@@ -18,6 +18,8 @@ interface MotionState {
   hopPhase: number;
   /** 0 for the calm face, 1 for the happy face. */
   happiness: number;
+  /** 0 awake; 1 with closed eyes, a tilted head and resting ears and wings. */
+  drowsiness?: number;
 }
 
 function getSparklePose(sparkleCount: number, idlePhase: number, burst: number): FigurePose {
@@ -37,11 +39,11 @@ function getSparklePose(sparkleCount: number, idlePhase: number, burst: number):
 /** Returns the idle motion and the reaction to a rep, combined. */
 export function getCreaturePose(
   appearance: Appearance,
-  { idlePhase, hopPhase, happiness }: MotionState,
+  { idlePhase, hopPhase, happiness, drowsiness = 0 }: MotionState,
 ): FigurePose {
   'worklet';
   const breath = getSine(idlePhase * 6);
-  const flap = getSine(idlePhase * 8);
+  const flap = (1 - 0.7 * drowsiness) * getSine(idlePhase * 8);
   const blink = getPulse((idlePhase * 5) % 1, 0.6, 0.65);
   const earTwitch = getPulse((idlePhase * 2) % 1, 0.4, 0.44);
 
@@ -51,7 +53,7 @@ export function getCreaturePose(
   const burst = getRamp(hopPhase, 0, 0.3) - getRamp(hopPhase, 0.3, 1);
 
   return {
-    ...getFacePose(appearance, happiness, blink),
+    ...getFacePose(appearance, happiness, Math.max(blink, drowsiness)),
     ...getSparklePose(appearance.sparkleCount, idlePhase, burst),
     aura: scaleUniformly(1 + 0.035 * breath + 0.28 * burst),
     // The rays look the same every 60 degrees.
@@ -62,11 +64,11 @@ export function getCreaturePose(
       scaleX: 1 - 0.6 * stretch,
       scaleY: 1 + stretch,
     },
-    head: { rotation: 1.6 * getSine(idlePhase * 3) },
+    head: { rotation: 1.6 * getSine(idlePhase * 3) + 7 * drowsiness },
     crown: { y: -2.5 * flap },
-    ears: { rotation: 1.5 * breath - 7 * earTwitch - 6 * squash },
+    ears: { rotation: 1.5 * breath - 7 * earTwitch - 6 * squash - 8 * drowsiness },
     arms: { rotation: 3 * breath + 42 * lift },
-    wings: { rotation: 3.5 * flap + 9 * lift, scaleX: 1 - 0.04 * flap },
+    wings: { rotation: 3.5 * flap + 9 * lift - 10 * drowsiness, scaleX: 1 - 0.04 * flap },
     tail: { rotation: 6 * getSine(idlePhase * 7) + 10 * lift },
   };
 }

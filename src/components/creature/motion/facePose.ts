@@ -1,7 +1,7 @@
 import type { Appearance } from '../drawing/appearance';
 import type { FigurePose } from '../rendering/figurePose';
 
-export type CreatureExpression = 'calm' | 'happy';
+export type CreatureExpression = 'calm' | 'happy' | 'dozing';
 
 /** The `eyeClosure` above which the closed eyes replace the flattened open eyes. */
 const CLOSED_EYES_THRESHOLD = 0.7;

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { addHours } from 'date-fns/addHours';
 
+import { waitForReveal } from '../../../../test/celebrationSteps';
 import {
   pressButton,
   runInBackground,
@@ -215,6 +216,7 @@ describe('completion', () => {
   it('plays an evolution once', async () => {
     const { device } = await renderRunningReset({ light: 45 });
     await skipTime(device, 540_000);
+    await waitForReveal();
     expect(screen.getByText('Meet Spark')).toBeOnTheScreen();
 
     await pressButton('Done');

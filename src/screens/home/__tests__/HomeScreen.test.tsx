@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { waitForReveal } from '../../../../test/celebrationSteps';
 import {
   pressButton,
   renderApp,
@@ -130,6 +131,7 @@ describe('steps', () => {
     await renderApp({ light: 45, todayStepCount: 1_000 });
 
     await pressButton('Claim steps');
+    await waitForReveal();
 
     expect(screen.getByText('Meet Spark')).toBeOnTheScreen();
   });
@@ -137,10 +139,11 @@ describe('steps', () => {
   it('plays an evolution only once', async () => {
     const { device } = await renderApp({ light: 45, todayStepCount: 1_000 });
     await pressButton('Claim steps');
+    await waitForReveal();
     screen.unmount();
 
     await renderAppOnDevice(device);
 
-    expect(screen.queryByText('Meet Spark')).toBeNull();
+    expect(screen.queryByText('Hatching…')).toBeNull();
   });
 });
