@@ -3,6 +3,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
+import { StandaloneScreen } from './src/components/StandaloneScreen';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import { CrashScreen } from './src/screens/CrashScreen';
 import { RecoveryScreen } from './src/screens/RecoveryScreen';
@@ -42,7 +43,9 @@ export function App({ services: givenServices, store }: AppProps) {
             >
               {loadStatus === 'ready' && <AppNavigator key={archiveId} />}
               {loadStatus !== 'ready' && loadStatus !== 'loading' && (
-                <RecoveryScreen reason={loadStatus} />
+                <StandaloneScreen>
+                  <RecoveryScreen reason={loadStatus} />
+                </StandaloneScreen>
               )}
             </ErrorBoundary>
           </SafeAreaProvider>

@@ -1,6 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { ScreenStack, ScreenStackItem } from 'react-native-screens';
 
 import { HaloIcon } from './HaloIcon';
 import { HeroMessage } from './HeroMessage';
@@ -14,20 +12,11 @@ interface ErrorScreenProps {
   actions: ReactNode;
 }
 
-/** A failure that replaces the navigator, so it needs its own native screen for the status bar. */
+/** A failure that replaces the navigator. */
 export function ErrorScreen({ icon, title, message, actions }: ErrorScreenProps) {
   return (
-    <ScreenStack style={StyleSheet.absoluteFill}>
-      <ScreenStackItem
-        screenId="error"
-        statusBarStyle="light"
-        headerConfig={{ hidden: true }}
-        style={StyleSheet.absoluteFill}
-      >
-        <NightScreen actions={actions}>
-          <HeroMessage illustration={<HaloIcon name={icon} />} title={title} message={message} />
-        </NightScreen>
-      </ScreenStackItem>
-    </ScreenStack>
+    <NightScreen actions={actions}>
+      <HeroMessage illustration={<HaloIcon name={icon} />} title={title} message={message} />
+    </NightScreen>
   );
 }
