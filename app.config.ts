@@ -49,6 +49,7 @@ const config: ExpoConfig = {
     config: { usesNonExemptEncryption: false },
     entitlements: {
       'com.apple.developer.family-controls': true,
+      'com.apple.developer.usernotifications.time-sensitive': true,
       'com.apple.security.application-groups': [`group.${BUNDLE_ID}`],
     },
     infoPlist: {

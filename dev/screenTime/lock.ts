@@ -97,6 +97,13 @@ export function recordRelock(store: SimulatedScreenTimeStore, clock: FakeClock):
   reconcileLock(store, clock);
 }
 
+export function recordRevocation(store: SimulatedScreenTimeStore, clock: FakeClock): void {
+  endWindow(store, clock);
+  const atSeconds = getNowSeconds(clock);
+  const event = { kind: 'revoke', id: createEventId(store, atSeconds), atSeconds } as const;
+  store.setState(({ events }) => ({ events: [...events, event], grantStatus: 'revoked' }));
+}
+
 /** Records a press of "Not now", unless it repeats the last one or the journal is full. */
 export function recordKeep(store: SimulatedScreenTimeStore, clock: FakeClock): void {
   const { events } = store.getState();

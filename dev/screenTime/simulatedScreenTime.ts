@@ -4,7 +4,12 @@ import { createStore } from 'zustand/vanilla';
 import type { ScreenTime } from '../../src/services/screenTime';
 import type { FakeClock } from '../clock.fake';
 import { decodeItemIds, findSampleItem } from '../sampleItems';
-import { getAuthorizationStatus, requestAuthorization, revokeAuthorization } from './authorization';
+import {
+  getAuthorizationStatus,
+  requestAuthorization,
+  revokeAuthorization,
+  verifyGrant,
+} from './authorization';
 import { reconcileLock, recordRelock, recordShortening, recordSpend, startMonitor } from './lock';
 import { createFakePicker, setLockedItems } from './selection';
 import {
@@ -60,6 +65,7 @@ export function createSimulatedScreenTime(clock: FakeClock): SimulatedScreenTime
     containsItems: async (token, otherToken) =>
       decodeItemIds(otherToken).every((itemId) => decodeItemIds(token).includes(itemId)),
     async reconcileLock() {
+      verifyGrant(store, clock);
       reconcileLock(store, clock);
       const { unlockWindow, events, snapshot, hasLockedItems } = store.getState();
       const journal = { events, hasSnapshot: snapshot !== null, hasLockedItems };
@@ -86,7 +92,14 @@ export function createSimulatedScreenTime(clock: FakeClock): SimulatedScreenTime
     pressShieldButton: (button) => pressShieldButton(store, clock, button),
     revokeAuthorization: () => revokeAuthorization(store),
     loseState: () =>
-      store.setState({ unlockWindow: null, events: [], snapshot: null, routeRequest: null }),
-    restartProcess: () => store.setState({ isAuthorizationLoaded: false, pickerRequest: null }),
+      store.setState({
+        unlockWindow: null,
+        events: [],
+        snapshot: null,
+        quickSpendConfirmation: null,
+        grantStatus: null,
+        routeRequest: null,
+      }),
+    restartProcess: () => store.setState({ staleStatus: 'notDetermined', pickerRequest: null }),
   };
 }

@@ -16,8 +16,12 @@ export interface SimulatedScreenTimeState {
   authorizationStatus: AuthorizationStatus;
   /** The answer to the next authorization prompts; null approves. */
   authorizationRefusal: AuthorizationRefusal | null;
-  /** False from `restartProcess` until `requestAuthorization`. */
-  isAuthorizationLoaded: boolean;
+  /** Reported in place of `authorizationStatus` until a request is answered. */
+  staleStatus: AuthorizationStatus | null;
+  /** A managed setting without effect, which a revocation deletes. */
+  hasMarker: boolean;
+  /** The result of the last `verifyGrant`. */
+  grantStatus: 'marked' | 'revoked' | null;
   /**
    * How the Shield reaches the app: `direct` from iOS 26.5; before that through a `notification`,
    * or `manual` when notifications are off.
@@ -53,7 +57,9 @@ export type SimulatedScreenTimeStore = StoreApi<SimulatedScreenTimeState>;
 export const INITIAL_STATE: SimulatedScreenTimeState = {
   authorizationStatus: 'notDetermined',
   authorizationRefusal: null,
-  isAuthorizationLoaded: true,
+  staleStatus: null,
+  hasMarker: false,
+  grantStatus: null,
   handOff: 'direct',
   handOffNotification: null,
   isSchedulingBroken: false,

@@ -20,6 +20,10 @@ const ENTITLEMENTS = {
   'com.apple.developer.family-controls': true,
   'com.apple.security.application-groups': [`group.${BUNDLE_ID}`],
 };
+const APP_ENTITLEMENTS = {
+  ...ENTITLEMENTS,
+  'com.apple.developer.usernotifications.time-sensitive': true,
+};
 
 /** iOS reports no error for a wrong extension point or class. It does not load the extension. */
 const EXTENSIONS = [
@@ -50,12 +54,16 @@ const EXTENSIONS = [
   },
 ];
 
-function checkCommonSettings(projectDirectory: string, target: XcodeTarget): string[] {
+function checkCommonSettings(
+  projectDirectory: string,
+  target: XcodeTarget,
+  expectedEntitlements: object = ENTITLEMENTS,
+): string[] {
   const { IPHONEOS_DEPLOYMENT_TARGET } = target.buildSettings;
   const entitlements = readTargetPlist(projectDirectory, target, 'CODE_SIGN_ENTITLEMENTS');
   return [
     ...checkEqual('Deployment target', IPHONEOS_DEPLOYMENT_TARGET, DEPLOYMENT_TARGET),
-    ...checkEqual('Entitlements', { ...entitlements }, ENTITLEMENTS),
+    ...checkEqual('Entitlements', { ...entitlements }, expectedEntitlements),
   ];
 }
 
@@ -64,7 +72,7 @@ export function checkAppTarget(projectDirectory: string): string[] {
   const { TARGETED_DEVICE_FAMILY, PRODUCT_BUNDLE_IDENTIFIER } = target.buildSettings;
   const infoPlist = readTargetPlist(projectDirectory, target, 'INFOPLIST_FILE');
   return [
-    ...checkCommonSettings(projectDirectory, target),
+    ...checkCommonSettings(projectDirectory, target, APP_ENTITLEMENTS),
     ...checkEqual('Bundle id', PRODUCT_BUNDLE_IDENTIFIER, BUNDLE_ID),
     ...checkEqual(
       'Status bar set by each screen',

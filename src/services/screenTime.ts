@@ -10,9 +10,7 @@ export type AuthorizationRefusal =
   'declined' | 'noPasscode' | 'invalidAccount' | 'restricted' | 'offline' | 'unavailable';
 
 export type AuthorizationResult =
-  /** `wasPrompted` is true for a new grant. Tokens from an earlier grant are then invalid. */
-  | { status: 'approved'; wasPrompted: boolean }
-  | { status: 'refused'; reason: AuthorizationRefusal };
+  { status: 'approved' } | { status: 'refused'; reason: AuthorizationRefusal };
 
 /** The screen that a Shield button asked the app to open. */
 export type ShieldRoute = 'spend' | 'workout';
@@ -87,7 +85,10 @@ export interface ScreenTime {
   readClock(): Promise<ClockReading>;
   /** Resolves to whether every item of `otherToken` is also in `token`. */
   containsItems(token: string, otherToken: string): Promise<boolean>;
-  /** Compares the stored window with both clocks, updates the shield and returns the journal. */
+  /**
+   * Looks for evidence of a revoked authorization, compares the stored window with both clocks,
+   * updates the shield and returns the journal.
+   */
   reconcileLock(): Promise<LockJournal>;
   setShieldSnapshot(snapshot: ShieldSnapshot): Promise<void>;
   /** Returns and deletes the Shield's route request; null when none was made in the last 2 min. */

@@ -1,3 +1,4 @@
+import authorization from '../fixtures/screen-time/authorization.json';
 import clock from '../fixtures/screen-time/clock.json';
 import endingNotice from '../fixtures/screen-time/ending-notice.json';
 import handOff from '../fixtures/screen-time/hand-off.json';
@@ -8,7 +9,17 @@ import shortening from '../fixtures/screen-time/shortening.json';
 import spending from '../fixtures/screen-time/spending.json';
 import { runScenario, type Scenario } from '../screenTime/scenario';
 
-const FIXTURES = { spending, shortening, clock, endingNotice, selection, shield, notNow, handOff };
+const FIXTURES = {
+  spending,
+  shortening,
+  clock,
+  endingNotice,
+  selection,
+  shield,
+  notNow,
+  handOff,
+  authorization,
+};
 
 describe.each(Object.entries(FIXTURES))('scenarios shared with Swift: %s', (_name, scenarios) => {
   it.each(scenarios as Scenario[])('$title', async (scenario) => {

@@ -21,6 +21,7 @@ type Action =
   | { action: 'shortenWindow' | 'waitUntil' | 'setClock'; seconds: number }
   | { action: 'clearLock' | 'relock' | 'reconcileLock' | 'consumeRouteRequest' }
   | { action: 'getShieldContent' | 'pressPrimaryButton' | 'pressSecondaryButton' }
+  | { action: 'revokeAuthorization' | 'grantAuthorization' }
   | { action: 'stopMonitor' | 'breakScheduling' | 'disableHandOff' | 'postHandOffs' | 'reboot' };
 
 /**
@@ -96,8 +97,11 @@ async function performAction(
     case 'relock':
     case 'reconcileLock':
     case 'consumeRouteRequest':
+    case 'revokeAuthorization':
     case 'getShieldContent':
       return screenTime[step.action]();
+    case 'grantAuthorization':
+      return screenTime.requestAuthorization();
     case 'pressPrimaryButton':
       return screenTime.pressShieldButton('primary');
     case 'pressSecondaryButton':

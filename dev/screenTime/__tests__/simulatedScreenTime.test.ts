@@ -34,10 +34,7 @@ describe('the simulated Screen Time', () => {
     screenTime.restartProcess();
 
     expect(await screenTime.getAuthorizationStatus()).toBe('notDetermined');
-    expect(await screenTime.requestAuthorization()).toEqual({
-      status: 'approved',
-      wasPrompted: false,
-    });
+    expect(await screenTime.requestAuthorization()).toEqual({ status: 'approved' });
   });
 
   it('invalidates a token on revocation until its items are picked again', async () => {

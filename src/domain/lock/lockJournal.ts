@@ -4,10 +4,11 @@ import type { AppData, LedgerEntry } from '../records';
 import { appendLedgerEntry } from '../wallet/ledger';
 import { subtractMinutes } from '../wallet/minutes';
 import { addUnlockWindow, calculateRefundMinutes, NO_UNLOCK_WINDOW } from '../wallet/wallet';
+import { invalidateTokens } from './revocation';
 
 /**
- * A change to the unlock window, or a refusal to open one. The native layer stores the event and
- * the window in one atomic write, in the app and on the Shield alike. Times are whole epoch seconds.
+ * One entry of the journal. The native layer stores the event and the window in one atomic write,
+ * in the app and on the Shield alike. Times are whole epoch seconds.
  */
 export type LockEvent =
   | { kind: 'spend'; id: string; atSeconds: number; minutes: number; endsAtSeconds: number }
@@ -25,7 +26,9 @@ export type LockEvent =
       removedSeconds: number;
     }
   /** A press of "Not now" on the Shield. */
-  | { kind: 'keep'; id: string; atSeconds: number };
+  | { kind: 'keep'; id: string; atSeconds: number }
+  /** The loss of the Screen Time authorization. A `relock` precedes it if a window was open. */
+  | { kind: 'revoke'; id: string; atSeconds: number };
 
 export interface LockJournal {
   /** The open unlock window. Its times move with the device's clock when that is set back. */
@@ -78,6 +81,7 @@ function applyEvent(data: AppData, event: LockEvent): AppData {
   const identity = { id: event.id, at: eventTime.toISOString() };
 
   if (event.kind === 'keep') return { ...data, keepEvents: [...data.keepEvents, identity] };
+  if (event.kind === 'revoke') return invalidateTokens(data);
 
   if (event.kind === 'shorten') {
     const endsAt = fromUnixTime(event.endsAtSeconds);

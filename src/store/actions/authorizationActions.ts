@@ -1,52 +1,61 @@
-import { discardStoredChoices } from '../../domain/limits/selectionWait';
-import type { AuthorizationResult } from '../../services/screenTime';
+import { invalidateTokens } from '../../domain/lock/revocation';
+import type { AuthorizationResult, AuthorizationStatus } from '../../services/screenTime';
 import type { ActionContext } from '../actionContext';
+import { tryOperation } from '../tryOperation';
 
-/** A prompt or a refusal implies that the earlier grant was revoked. A failed request does not. */
-function indicatesRevocation(result: AuthorizationResult): boolean {
-  if (result.status === 'approved') return result.wasPrompted;
-  return result.reason !== 'offline' && result.reason !== 'unavailable';
-}
-
+/**
+ * Most revocations arrive as a journal event. The reported status adds two kinds of evidence:
+ * `denied`, and any change from `approved` within one process. A refused request is none.
+ */
 export function createAuthorizationActions(context: ActionContext) {
-  const { getState, setSessionState, runTransaction } = context;
+  const { getState, setSessionState, runTransaction, lock } = context;
   const { screenTime } = context.services;
   let isRequestInProgress = false;
+  let lastStatus: AuthorizationStatus = 'notDetermined';
 
-  function getSelectionId(): string | undefined {
-    return getState().data.lockSelection?.id;
+  function getValidSelectionId(): string | null {
+    const { lockSelection } = getState().data;
+    return lockSelection && !lockSelection.isRevoked ? lockSelection.id : null;
   }
 
-  /** Does nothing once `selectionId` was replaced, because a newer selection has a newer grant. */
-  function markSelectionRevoked(selectionId: string | undefined): Promise<void> {
-    return runTransaction(({ data, commit }) => {
-      const { lockSelection } = data;
-      if (lockSelection?.id !== selectionId) return;
-      setSessionState({ pendingItems: null });
-      const revokedSelection = lockSelection && { ...lockSelection, isRevoked: true };
-      commit(discardStoredChoices({ ...data, lockSelection: revokedSelection }));
-    });
+  /** Ends an open window first, so that its refund survives the end of the process. */
+  async function recordRevocation(): Promise<void> {
+    setSessionState({ pendingItems: null });
+    await lock
+      .relockApps()
+      .finally(() => runTransaction(({ data, commit }) => commit(invalidateTokens(data))));
+  }
+
+  async function checkStatus(): Promise<AuthorizationStatus> {
+    const selectionId = getValidSelectionId();
+    const wasApproved = lastStatus === 'approved';
+    const status = await screenTime.getAuthorizationStatus();
+    lastStatus = status;
+    const isRevoked = status === 'denied' || (wasApproved && status === 'notDetermined');
+    // A selection that was saved during the call has a newer grant.
+    if (isRevoked && selectionId !== null && selectionId === getValidSelectionId()) {
+      await recordRevocation();
+    }
+    return status;
   }
 
   async function requestAuthorization(): Promise<AuthorizationResult> {
-    const selectionId = getSelectionId();
     isRequestInProgress = true;
-    try {
-      const result = await screenTime.requestAuthorization();
-      if (indicatesRevocation(result)) await markSelectionRevoked(selectionId);
-      return result;
-    } finally {
+    const result = await screenTime.requestAuthorization().finally(() => {
       isRequestInProgress = false;
-    }
+    });
+    // A new grant voids the old tokens, which must be known before the picker opens with them.
+    await lock.synchronize();
+    await tryOperation(context.services, 'getAuthorizationStatus', checkStatus);
+    return result;
   }
 
-  /** Detects a lost authorization. `notDetermined` is the status of every new process, not a loss. */
+  /** Detects a lost authorization, and loads the status of a new process without a prompt. */
   async function verifyAuthorization(): Promise<void> {
-    const { lockSelection } = getState().data;
-    if (!lockSelection || lockSelection.isRevoked) return;
-    const status = await screenTime.getAuthorizationStatus();
-    if (status === 'denied') await markSelectionRevoked(lockSelection.id);
-    if (status === 'notDetermined' && !isRequestInProgress) await requestAuthorization();
+    await lock.synchronize();
+    if (getValidSelectionId() === null) return;
+    const isUnknown = (await checkStatus()) === 'notDetermined' && getValidSelectionId() !== null;
+    if (isUnknown && !isRequestInProgress) await requestAuthorization();
   }
 
   return { requestAuthorization, verifyAuthorization };

@@ -57,6 +57,7 @@ export function createLockSync(
     ]);
     if (!journal.hasLockedItems) lockSender.invalidate();
     if (!journal.hasSnapshot) snapshotSender.invalidate();
+    if (journal.events.some(({ kind }) => kind === 'revoke')) setState({ pendingItems: null });
     await database.runTransaction(({ data, now, createId, commit }) => {
       const adjustedData = setLimits(data, followClock(data.limits, clockReading));
       commit(importLockJournal(adjustedData, journal, createId(), now));

@@ -124,7 +124,7 @@ describe('an unanswered Screen Time request', () => {
     await pressButton('Continue');
     return {
       device,
-      approveRequest: () => resolveRequest({ status: 'approved', wasPrompted: true }),
+      approveRequest: () => resolveRequest({ status: 'approved' }),
     };
   }
 
