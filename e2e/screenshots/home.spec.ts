@@ -33,6 +33,14 @@ test('home-apps-open', async ({ app }) => {
   await captureScreenshot(app, 'home-apps-open');
 });
 
+test('home-apps-open-zero-balance', async ({ app }) => {
+  await app.loadSetup({ balanceMinutes: 15, light: 742 });
+  await app.runScript(({ store }) => store.actions.spendMinutes(15));
+  await captureScreenshot(app, 'home-apps-open-zero-balance');
+  await app.pressLocalizedButton('common.relockNow');
+  await captureScreenshot(app, 'home-relocked');
+});
+
 test('home-authorization-lost', async ({ app }) => {
   await app.loadSetup({ balanceMinutes: 23.5, light: 742 });
   await app.pressPanelButton('Screen Time', 'Revoke');

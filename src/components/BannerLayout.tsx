@@ -16,22 +16,23 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
-type BannerKind = 'unsaved' | 'actionFailed' | 'repaired';
+type BannerKind = 'unsaved' | 'actionFailed' | 'refunded' | 'repaired';
 
 interface BannerLayoutProps {
   isEnabled: boolean;
   children: ReactNode;
 }
 
-const ERROR_DISPLAY_MS = 6_000;
+const DISPLAY_DURATION_MS = 6_000;
 
 function selectBannerKind(state: AppState): BannerKind | null {
   if (state.hasSaveError) return 'unsaved';
   if (state.hasUnexpectedError) return 'actionFailed';
+  if (state.refundedMinutes !== null) return 'refunded';
   return state.data.hasRepairNotice ? 'repaired' : null;
 }
 
-/** Shows app-wide failures in a bar below the screen's content, so that the bar covers nothing. */
+/** Shows app-wide notices in a bar below the screen's content, so that the bar covers nothing. */
 export function BannerLayout({ isEnabled, children }: BannerLayoutProps) {
   const insets = useSafeAreaInsets();
   const kind = useAppState((state) => (isEnabled ? selectBannerKind(state) : null));
@@ -49,15 +50,23 @@ function Banner({ kind }: { kind: BannerKind }) {
   const { clock } = useServices();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const { dismissError, dismissRepairNotice } = useActions();
+  const { dismissError, dismissRefundNotice, dismissRepairNotice } = useActions();
   const [closeRepairNotice] = useAsyncHandler(dismissRepairNotice);
   const hasUnexpectedError = useAppState((state) => state.hasUnexpectedError);
-  const message = getText(`errors.${kind}`);
+  const refundedMinutes = useAppState((state) => state.refundedMinutes);
+  const isRefund = kind === 'refunded';
+  const message = isRefund
+    ? getText(refundedMinutes ? 'refundNotice.returned' : 'refundNotice.none', { count: refundedMinutes ?? 0 })
+    : getText(`errors.${kind}`);
   useAnnouncement(message);
 
   useEffect(() => {
-    if (hasUnexpectedError) return clock.startTimer(dismissError, ERROR_DISPLAY_MS);
+    if (hasUnexpectedError) return clock.startTimer(dismissError, DISPLAY_DURATION_MS);
   }, [clock, dismissError, hasUnexpectedError]);
+
+  useEffect(() => {
+    if (isRefund) return clock.startTimer(dismissRefundNotice, DISPLAY_DURATION_MS);
+  }, [clock, dismissRefundNotice, isRefund]);
 
   const barStyle = {
     backgroundColor: fixedColors.ink,
@@ -66,8 +75,8 @@ function Banner({ kind }: { kind: BannerKind }) {
   };
   return (
     <View style={[styles.bar, barStyle]}>
-      <Icon name="alert-circle" size={24} color={palette.danger} />
-      <View accessible role="alert" style={styles.message}>
+      {isRefund ? <Icon name="arrow-undo-circle" size={24} color={palette.steps} /> : <Icon name="alert-circle" size={24} color={palette.danger} />}
+      <View accessible role={isRefund ? 'status' : 'alert'} style={styles.message}>
         <AppText variant="subhead" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
           {message}
         </AppText>

@@ -48,6 +48,8 @@ export interface SessionState {
   pendingItems: PickedItems | null;
   /** A confirmed spend that Screen Time has not answered yet. */
   pendingSpend: SpendChoice | null;
+  /** The refund of a window that has just ended early, until its notice is dismissed. */
+  refundedMinutes: number | null;
   routeRequest: RouteRequest | null;
   /** Null until the first check has finished. */
   stepsPermission: PermissionStatus | null;
@@ -74,6 +76,7 @@ export function createStateStore({ clock, operatingSystem }: StoreServices): Sta
     hasImportResult: false,
     pendingItems: null,
     pendingSpend: null,
+    refundedMinutes: null,
     routeRequest: null,
     stepsPermission: null,
     notificationPermission: 'notDetermined',

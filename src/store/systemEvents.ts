@@ -3,6 +3,7 @@ import type { StoreServices } from '../services/services';
 import type { AppActions } from './actions/createActions';
 import type { StateStore } from './appState';
 import { parseLink } from './links';
+import { watchEarlyRelocks } from './refundNotice';
 import { startMidnightTimer, startReconcileTimer } from './timers';
 
 /** Loads the app's state and connects the system's events to actions. */
@@ -15,6 +16,10 @@ export function connectSystemEvents(
 
   function handleLifecycleChange(state: LifecycleState): void {
     if (state === 'active') actions.refreshApp().catch(actions.reportError);
+    // `inactive` comes first, before the user can reach the Shield of a locked app.
+    if (state !== 'active' && stateStore.getState().data.activeWorkout) {
+      actions.creditReps().catch(actions.reportError);
+    }
     if (state === 'background') actions.prepareForSuspension().catch(actions.reportError);
   }
 
@@ -34,6 +39,7 @@ export function connectSystemEvents(
     notifications.addReminderPressListener(() => actions.requestRoute('reminder')),
     operatingSystem.addUrlListener(handleUrl),
     startReconcileTimer(stateStore, services, actions),
+    watchEarlyRelocks(stateStore, services),
     startMidnightTimer(services, actions),
   ];
   // iOS also launches the app for the background step task, where no prompt may appear.

@@ -1,3 +1,5 @@
+import { isSameDay } from 'date-fns/isSameDay';
+
 import { addLight } from '../creature/creature';
 import { trackLedgerEntry } from '../limits/ledgerTracking';
 import type { AppData, LedgerEntry } from '../records';
@@ -22,6 +24,21 @@ export function appendLedgerEntry(data: AppData, entry: LedgerEntry): AppData {
     ledger: [...data.ledger, entry],
     limits: trackLedgerEntry(data.limits, entry, balanceMinutes),
   };
+}
+
+/** Adds the last entry to an earlier one of the same day and `refId`, so that they are one row. */
+export function mergeLastLedgerEntry(data: AppData): AppData {
+  const lastEntry = data.ledger.at(-1);
+  if (!lastEntry?.refId) return data;
+  const earlierEntries = data.ledger.slice(0, -1);
+  const firstPart = earlierEntries.find(
+    (entry) => entry.refId === lastEntry.refId && isSameDay(entry.at, lastEntry.at),
+  );
+  if (!firstPart) return data;
+
+  const mergedEntry = { ...firstPart, minutes: sumMinutes([firstPart.minutes, lastEntry.minutes]) };
+  const ledger = earlierEntries.map((entry) => (entry === firstPart ? mergedEntry : entry));
+  return { ...data, ledger };
 }
 
 export function creditReward(

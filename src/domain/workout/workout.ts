@@ -7,8 +7,8 @@ import type {
   RepGrade,
   WorkoutSession,
 } from '../records';
-import { creditReward, type Reward } from '../wallet/ledger';
-import { multiplyMinutes } from '../wallet/minutes';
+import { creditReward, mergeLastLedgerEntry, type Reward } from '../wallet/ledger';
+import { multiplyMinutes, subtractMinutes } from '../wallet/minutes';
 
 /** The value of a partial rep as a fraction of a full one. */
 const PARTIAL_REP_WEIGHT = 0.5;
@@ -49,13 +49,37 @@ export function createWorkoutSession({ lastRepAt, ...workout }: ActiveWorkout): 
   };
 }
 
-/** Credits the workout in progress and moves it to the history. Returns `data` itself without one. */
-export function creditActiveWorkout(data: AppData, entryId: string): AppData {
+/** Returns the part of `workout`'s reward that `creditRecordedReps` has not credited yet. */
+function calculateUncreditedReward(data: AppData, workout: ActiveWorkout): Reward {
+  const { minutes, light } = calculateWorkoutReward(workout.exercise, workout);
+  const session = data.workoutSessions.find(({ id }) => id === workout.id);
+  return {
+    minutes: subtractMinutes(minutes, session?.minutesEarned ?? 0),
+    light: light - (session?.lightEarned ?? 0),
+  };
+}
+
+/**
+ * Credits the new reps of the workout in progress and stores its session, but lets it continue.
+ * Each credit is a difference of totals, so half points of light add up across credits.
+ */
+export function creditRecordedReps(data: AppData, entryId: string): AppData {
   if (!data.activeWorkout) return data;
+  const reward = calculateUncreditedReward(data, data.activeWorkout);
+  if (reward.minutes === 0) return data;
+
   const session = createWorkoutSession(data.activeWorkout);
-  return creditReward(
-    { ...data, activeWorkout: null, workoutSessions: [...data.workoutSessions, session] },
-    { minutes: session.minutesEarned, light: session.lightEarned },
+  const otherSessions = data.workoutSessions.filter(({ id }) => id !== session.id);
+  const creditedData = creditReward(
+    { ...data, workoutSessions: [...otherSessions, session] },
+    reward,
     { id: entryId, at: session.endedAt, kind: 'reps', refId: session.id },
   );
+  return mergeLastLedgerEntry(creditedData);
+}
+
+/** Credits the rest of the workout in progress and ends it. Returns `data` itself without one. */
+export function creditActiveWorkout(data: AppData, entryId: string): AppData {
+  if (!data.activeWorkout) return data;
+  return { ...creditRecordedReps(data, entryId), activeWorkout: null };
 }

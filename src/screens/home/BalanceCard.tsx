@@ -6,6 +6,7 @@ import { InlineNotice } from '../../components/InlineNotice';
 import { MinutesFigure } from '../../components/MinutesFigure';
 import { PillButton } from '../../components/PillButton';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useStackNavigation } from '../../navigation/routes';
 import type { LockStatus } from '../../store/selectors';
@@ -19,6 +20,7 @@ interface BalanceCardProps {
 
 export function BalanceCard({ lockStatus }: BalanceCardProps) {
   const { getText } = useTranslator();
+  const isLargeText = useIsLargeText();
   const navigation = useStackNavigation();
   const [retryLock] = useAsyncHandler(useActions().reconcileLock);
   const balanceMinutes = useAppState((state) => state.data.wallet.balanceMinutes);
@@ -36,11 +38,9 @@ export function BalanceCard({ lockStatus }: BalanceCardProps) {
   } as const;
 
   return (
-    <Card style={styles.card}>
-      <View style={styles.row}>
-        <View style={styles.figure}>
-          <MinutesFigure label={getText('home.balance')} minutes={balanceMinutes} />
-        </View>
+    <Card style={styles.column}>
+      <View style={isLargeText ? styles.column : styles.row}>
+        <MinutesFigure label={getText('home.balance')} minutes={balanceMinutes} />
         <PillButton isCompact {...buttons[status]} style={styles.button} />
       </View>
       {(status === 'empty' || status === 'zero') && (
@@ -57,14 +57,12 @@ export function BalanceCard({ lockStatus }: BalanceCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
+  column: { gap: spacing.sm },
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  // The figure takes a shared line's free width, so the button grows only when it has wrapped.
-  figure: { flexGrow: 1_000, flexShrink: 1 },
-  button: { flexGrow: 1, flexShrink: 1 },
+  button: { flexShrink: 1 },
 });

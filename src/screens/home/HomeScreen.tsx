@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { isKeptItemChoicePending } from '../../domain/lock/selection';
 import { selectLockStatus } from '../../store/selectors';
@@ -17,8 +17,12 @@ import { LapseCard } from './LapseCard';
 import { StepsCard } from './StepsCard';
 import { usePendingCelebration } from './usePendingCelebration';
 
+/** Below this height the last card is off screen, so the steps precede the earning cards. */
+const MIN_TALL_SCREEN_HEIGHT = 750;
+
 export function HomeScreen() {
   const insets = useSafeAreaInsets();
+  const isTallScreen = useSafeAreaFrame().height >= MIN_TALL_SCREEN_HEIGHT;
   const lockStatus = useAppState(selectLockStatus);
   const hasLapsed = useAppState(({ data }) =>
     isKeptItemChoicePending(data.lockSelection, data.entitlement.tier),
@@ -36,8 +40,9 @@ export function HomeScreen() {
           {hasLapsed && lockStatus !== 'revoked' && <LapseCard />}
           <LockAgainCard />
           <SuggestionCard />
-          <EarningCards />
+          {isTallScreen && <EarningCards />}
           <StepsCard />
+          {!isTallScreen && <EarningCards />}
         </View>
       </ScrollView>
       {/* Keeps the light status bar readable while the cards scroll beneath it. */}

@@ -1,6 +1,7 @@
 import { PillButton } from '../../components/PillButton';
 import { STEP_CREDIT_REWARD, STEPS_PER_CREDIT } from '../../domain/steps/stepCredits';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
+import { useStepClaim } from '../../hooks/useStepClaim';
 import { useTranslator } from '../../hooks/useTranslator';
 import type { PermissionStatus } from '../../services/permission';
 import { useServices } from '../../services/ServicesContext';
@@ -17,15 +18,27 @@ export function StepPermissionCard({ permission }: StepPermissionCardProps) {
   const palette = usePalette();
   const { operatingSystem } = useServices();
   const { requestStepsPermission } = useActions();
+  const { claimableMinutes, handleClaim } = useStepClaim();
   const canPrompt = permission === 'notDetermined';
   const [enableSteps] = useAsyncHandler(() =>
     canPrompt ? requestStepsPermission() : operatingSystem.openSettings(),
   );
 
   const rate = { steps: STEPS_PER_CREDIT, minutes: STEP_CREDIT_REWARD.minutes };
+  const ring = { icon: 'footsteps', color: palette.steps, fraction: 0 } as const;
+  if (claimableMinutes > 0) {
+    return (
+      <StatusCard
+        ring={ring}
+        title={getText('home.steps.claimable', { minutes: claimableMinutes })}
+        detail={getText(permission === 'unavailable' ? 'home.steps.unavailable' : 'home.steps.stopped')}
+        button={<PillButton title={getText('home.steps.claim')} variant="steps" isCompact onPress={handleClaim} />}
+      />
+    );
+  }
   return (
     <StatusCard
-      ring={{ icon: 'footsteps', color: palette.steps, fraction: 0 }}
+      ring={ring}
       title={
         canPrompt
           ? getText('home.steps.invitationTitle')

@@ -1,14 +1,13 @@
 import { useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { PillButton } from '../../components/PillButton';
 import {
-  calculateClaimableReward,
   STEP_CREDIT_REWARD,
   STEPS_PER_CREDIT,
 } from '../../domain/steps/stepCredits';
 import { isCurrentStepDay } from '../../domain/steps/stepDays';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
+import { useStepClaim } from '../../hooks/useStepClaim';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useVisibleInterval } from '../../hooks/useVisibleInterval';
 import { useServices } from '../../services/ServicesContext';
@@ -22,20 +21,18 @@ const REFRESH_INTERVAL_MS = 15_000;
 export function StepsCard() {
   // The recorded count shows until the permission check has finished.
   const permission = useAppState((state) => state.stepsPermission) ?? 'granted';
-  const canClaim = useAppState(
-    (state) => calculateClaimableReward(state.data.stepDays).minutes > 0,
-  );
-  if (permission === 'granted' || canClaim) return <StepCountCard />;
+  if (permission === 'granted') return <StepCountCard />;
   return <StepPermissionCard permission={permission} />;
 }
 
 function StepCountCard() {
   const { getText } = useTranslator();
   const palette = usePalette();
-  const { clock, haptics } = useServices();
-  const { refreshTodaySteps, claimSteps, reportError } = useActions();
+  const { clock } = useServices();
+  const { refreshTodaySteps, reportError } = useActions();
   const stepDays = useAppState((state) => state.data.stepDays);
   const hasReadError = useAppState((state) => state.hasStepReadError);
+  const { claimableMinutes: minutes, handleClaim } = useStepClaim();
   const [retryRead, isRetrying] = useAsyncHandler(refreshTodaySteps);
   const [refreshTime, setRefreshTime] = useState(() => clock.getCurrentTime());
 
@@ -46,13 +43,6 @@ function StepCountCard() {
 
   const stepCount = stepDays.find((day) => isCurrentStepDay(day, refreshTime))?.steps ?? 0;
   const remainder = stepCount % STEPS_PER_CREDIT;
-  const { minutes } = calculateClaimableReward(stepDays);
-
-  const [handleClaim] = useAsyncHandler(async () => {
-    await claimSteps();
-    haptics.playHaptic('success');
-    AccessibilityInfo.announceForAccessibility(getText('common.addedMinutes', { minutes }));
-  });
 
   function getDetail(): string {
     if (hasReadError) return getText('home.steps.readFailed');

@@ -35,7 +35,7 @@ export function SpendConfirmation({ endsAt, now }: SpendConfirmationProps) {
       <SheetTitle
         title={title}
         titleVariant="smallTitle"
-        subtitle={getText('home.stillToSpend', { minutes })}
+        subtitle={getText(minutes > 0 ? 'home.stillToSpend' : 'spend.opened.allSpent', { minutes })}
       />
       <NightCard style={styles.card}>
         <View style={styles.creature}>

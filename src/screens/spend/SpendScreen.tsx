@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { getDayUsage } from '../../domain/limits/dayUsage';
+import { StepMinutesOffer } from '../../components/StepMinutesOffer';
 import { findSpendBlock, isExceptionAvailable } from '../../domain/limits/spendBlock';
 import { quoteSpend, type SpendChoice } from '../../domain/wallet/spendQuote';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
@@ -50,6 +51,7 @@ export function SpendScreen({ navigation }: ScreenProps<'Spend'>) {
   }, [hasPaidWindowEnded, navigation]);
 
   const renderBody = (content: ReactNode) => <Body onClose={navigation.goBack}>{content}</Body>;
+  const renderWithSteps = (content: ReactNode) => renderBody(<>{content}<StepMinutesOffer /></>);
 
   if (lockStatus !== 'locked' && lockStatus !== 'unlocked') {
     return renderBody(<SpendUnavailable reason={lockStatus} />);
@@ -69,7 +71,7 @@ export function SpendScreen({ navigation }: ScreenProps<'Spend'>) {
       <SpendRefusal block={block} state={spendState} now={now} onException={chooseException} />
     );
   }
-  if (wallet.balanceMinutes === 0) return renderBody(<SpendUnavailable reason="zero" />);
+  if (wallet.balanceMinutes === 0) return renderWithSteps(<SpendUnavailable reason="zero" />);
   if (!block && quoteSpend(spendState, 'all', now).minutes === 0) {
     return renderBody(<SpendUnavailable reason="windowLimit" />);
   }
@@ -87,7 +89,7 @@ export function SpendScreen({ navigation }: ScreenProps<'Spend'>) {
   }
 
   const hasFailed = spendStatus === 'saveFailed' || spendStatus === 'unlockFailed';
-  return renderBody(
+  return renderWithSteps(
     <SpendForm
       state={spendState}
       now={now}

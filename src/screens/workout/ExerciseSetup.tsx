@@ -7,6 +7,7 @@ import { PillButton } from '../../components/PillButton';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SpokenCuesButton } from '../../components/SpokenCuesButton';
 import { StatGrid } from '../../components/StatGrid';
+import { StepMinutesOffer } from '../../components/StepMinutesOffer';
 import { TopBar } from '../../components/TopBar';
 import { EXERCISES, type Exercise } from '../../domain/records';
 import { calculateWorkoutReward } from '../../domain/workout/workout';
@@ -55,6 +56,7 @@ export function ExerciseSetup({
       hasNarrowMargins
       contentStyle={styles.content}
     >
+      <StepMinutesOffer offersSpend />
       <SegmentedControl
         label={getText('workout.exerciseChoice')}
         options={EXERCISES}

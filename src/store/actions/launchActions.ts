@@ -42,6 +42,7 @@ export function createLaunchActions(
     reportError,
     dismissError: () => setSessionState({ hasUnexpectedError: false }),
     requestRoute: (routeRequest: RouteRequest) => setSessionState({ routeRequest }),
+    dismissRefundNotice: () => setSessionState({ refundedMinutes: null }),
     clearRouteRequest: () => setSessionState({ routeRequest: null }),
   };
 }

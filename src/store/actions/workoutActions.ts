@@ -4,6 +4,7 @@ import {
   createWorkout,
   createWorkoutSession,
   creditActiveWorkout,
+  creditRecordedReps,
 } from '../../domain/workout/workout';
 import type { ActionContext } from '../actionContext';
 
@@ -16,6 +17,13 @@ export function createWorkoutActions({ runTransaction }: ActionContext) {
     });
   }
 
+  /** Makes the minutes of the reps so far spendable. The workout continues with the next rep. */
+  function creditReps(): Promise<void> {
+    return runTransaction(({ data, createId, commit }) =>
+      commit(creditRecordedReps(data, createId())),
+    );
+  }
+
   /** Credits the workout in progress. Resolves to null, and stores nothing, when it has no rep. */
   function finishWorkout(): Promise<WorkoutSession | null> {
     return runTransaction(({ data, createId, commit }) => {
@@ -24,5 +32,5 @@ export function createWorkoutActions({ runTransaction }: ActionContext) {
     });
   }
 
-  return { recordRep, finishWorkout };
+  return { recordRep, creditReps, finishWorkout };
 }

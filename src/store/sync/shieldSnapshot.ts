@@ -1,6 +1,7 @@
 import { hasSpendLimit } from '../../domain/limits/limits';
 import type { AppData } from '../../domain/records';
 import { describeSpendLimits } from '../../i18n/limitTexts';
+import { calculateClaimableReward } from '../../domain/steps/stepCredits';
 import type { Translator } from '../../i18n/translator';
 import type { ShieldSnapshot, ShieldTexts } from '../../services/screenTime';
 import { createWidgetSnapshot } from './widgetSnapshot';
@@ -11,6 +12,7 @@ export function createShieldSnapshot(data: AppData, translator: Translator): Shi
   // The placeholder stays in the text, because the balance changes while the app is closed.
   const getShieldText = (name: keyof ShieldTexts) =>
     getText(`shield.${name}`, { minutes: '%{minutes}' });
+  const stepMinutes = calculateClaimableReward(data.stepDays).minutes;
 
   return {
     form: data.creature.form,
@@ -27,8 +29,8 @@ export function createShieldSnapshot(data: AppData, translator: Translator): Shi
       quickSpendButton: getShieldText('quickSpendButton'),
       confirmationSubtitle: getShieldText('confirmationSubtitle'),
       emptyTitle: getShieldText('emptyTitle'),
-      emptySubtitle: getShieldText('emptySubtitle'),
-      workoutButton: getShieldText('workoutButton'),
+      emptySubtitle: stepMinutes > 0 ? getText('stepOffer.waiting', { minutes: stepMinutes }) : getShieldText('emptySubtitle'),
+      workoutButton: stepMinutes > 0 ? getText('shield.claimButton') : getShieldText('workoutButton'),
       dismissButton: getShieldText('dismissButton'),
       handOffTitle: getShieldText('handOffTitle'),
       handOffSubtitle: getShieldText('handOffSubtitle'),

@@ -55,6 +55,29 @@ it('shows the refund after Relock now', async () => {
   expect(screen.getByLabelText('Your minutes: 10 min')).toBeOnTheScreen();
 });
 
+it('says what came back after Relock now', async () => {
+  await renderWithOpenWindow();
+
+  await pressButton('Relock now');
+
+  expect(screen.getByText('10 unused minutes came back to you.')).toBeOnTheScreen();
+});
+
+it('adds time to the open window', async () => {
+  const { store } = await renderApp({ balanceMinutes: 20 });
+  await simulateEvent(() => store.actions.spendMinutes(15));
+
+  await pressButton('Add time');
+
+  expect(screen.getByRole('button', { name: /Add 5 minutes/ })).toBeOnTheScreen();
+});
+
+it('offers to earn minutes during a window that used the whole balance', async () => {
+  await renderWithOpenWindow();
+
+  expect(screen.getByRole('button', { name: 'Earn minutes' })).toBeOnTheScreen();
+});
+
 it('shows a message when Relock now fails', async () => {
   const { device } = await renderWithOpenWindow();
   jest.spyOn(device.screenTime, 'relock').mockRejectedValue(new Error('Simulated failure'));
@@ -109,6 +132,15 @@ describe('steps', () => {
 
     expect(screen.getByText('0 steps')).toBeOnTheScreen();
     expect(screen.getByText(reason)).toBeOnTheScreen();
+  });
+
+  it('gives the reason beside unclaimed minutes when Motion & Fitness is off', async () => {
+    const { device } = await renderApp({ todayStepCount: 2_400 });
+
+    await runInBackground(device, () => device.steps.permission.setState({ status: 'denied' }));
+
+    expect(screen.getByText('10 min ready to claim')).toBeOnTheScreen();
+    expect(screen.getByText(/new steps are not counted/)).toBeOnTheScreen();
   });
 
   it('refreshes the count on foreground', async () => {
