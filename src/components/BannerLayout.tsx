@@ -56,7 +56,9 @@ function Banner({ kind }: { kind: BannerKind }) {
   const refundedMinutes = useAppState((state) => state.refundedMinutes);
   const isRefund = kind === 'refunded';
   const message = isRefund
-    ? getText(refundedMinutes ? 'refundNotice.returned' : 'refundNotice.none', { count: refundedMinutes ?? 0 })
+    ? getText(refundedMinutes ? 'refundNotice.returned' : 'refundNotice.none', {
+        count: refundedMinutes ?? 0,
+      })
     : getText(`errors.${kind}`);
   useAnnouncement(message);
 
@@ -75,7 +77,11 @@ function Banner({ kind }: { kind: BannerKind }) {
   };
   return (
     <View style={[styles.bar, barStyle]}>
-      {isRefund ? <Icon name="arrow-undo-circle" size={24} color={palette.steps} /> : <Icon name="alert-circle" size={24} color={palette.danger} />}
+      {isRefund ? (
+        <Icon name="arrow-undo-circle" size={24} color={palette.steps} />
+      ) : (
+        <Icon name="alert-circle" size={24} color={palette.danger} />
+      )}
       <View accessible role={isRefund ? 'status' : 'alert'} style={styles.message}>
         <AppText variant="subhead" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
           {message}

@@ -47,10 +47,20 @@ export function StepMinutesOffer({ offersSpend }: StepMinutesOfferProps) {
         </AppText>
       </View>
       {canClaim && (
-        <PillButton title={getText('home.steps.claim')} variant="steps" isCompact onPress={claimMinutes} />
+        <PillButton
+          title={getText('home.steps.claim')}
+          variant="steps"
+          isCompact
+          onPress={claimMinutes}
+        />
       )}
       {!canClaim && offersSpend && isLocked && (
-        <PillButton title={getText('stepOffer.spend')} variant="steps" isCompact onPress={() => navigation.replace('Spend')} />
+        <PillButton
+          title={getText('stepOffer.spend')}
+          variant="steps"
+          isCompact
+          onPress={() => navigation.replace('Spend')}
+        />
       )}
     </Card>
   );

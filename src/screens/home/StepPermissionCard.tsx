@@ -31,8 +31,17 @@ export function StepPermissionCard({ permission }: StepPermissionCardProps) {
       <StatusCard
         ring={ring}
         title={getText('home.steps.claimable', { minutes: claimableMinutes })}
-        detail={getText(permission === 'unavailable' ? 'home.steps.unavailable' : 'home.steps.stopped')}
-        button={<PillButton title={getText('home.steps.claim')} variant="steps" isCompact onPress={handleClaim} />}
+        detail={getText(
+          permission === 'unavailable' ? 'home.steps.unavailable' : 'home.steps.stopped',
+        )}
+        button={
+          <PillButton
+            title={getText('home.steps.claim')}
+            variant="steps"
+            isCompact
+            onPress={handleClaim}
+          />
+        }
       />
     );
   }

@@ -1,10 +1,7 @@
 import { useState } from 'react';
 
 import { PillButton } from '../../components/PillButton';
-import {
-  STEP_CREDIT_REWARD,
-  STEPS_PER_CREDIT,
-} from '../../domain/steps/stepCredits';
+import { STEP_CREDIT_REWARD, STEPS_PER_CREDIT } from '../../domain/steps/stepCredits';
 import { isCurrentStepDay } from '../../domain/steps/stepDays';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useStepClaim } from '../../hooks/useStepClaim';

@@ -51,7 +51,13 @@ export function SpendScreen({ navigation }: ScreenProps<'Spend'>) {
   }, [hasPaidWindowEnded, navigation]);
 
   const renderBody = (content: ReactNode) => <Body onClose={navigation.goBack}>{content}</Body>;
-  const renderWithSteps = (content: ReactNode) => renderBody(<>{content}<StepMinutesOffer /></>);
+  const renderWithSteps = (content: ReactNode) =>
+    renderBody(
+      <>
+        {content}
+        <StepMinutesOffer />
+      </>,
+    );
 
   if (lockStatus !== 'locked' && lockStatus !== 'unlocked') {
     return renderBody(<SpendUnavailable reason={lockStatus} />);

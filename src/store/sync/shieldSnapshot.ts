@@ -29,8 +29,12 @@ export function createShieldSnapshot(data: AppData, translator: Translator): Shi
       quickSpendButton: getShieldText('quickSpendButton'),
       confirmationSubtitle: getShieldText('confirmationSubtitle'),
       emptyTitle: getShieldText('emptyTitle'),
-      emptySubtitle: stepMinutes > 0 ? getText('stepOffer.waiting', { minutes: stepMinutes }) : getShieldText('emptySubtitle'),
-      workoutButton: stepMinutes > 0 ? getText('shield.claimButton') : getShieldText('workoutButton'),
+      emptySubtitle:
+        stepMinutes > 0
+          ? getText('stepOffer.waiting', { minutes: stepMinutes })
+          : getShieldText('emptySubtitle'),
+      workoutButton:
+        stepMinutes > 0 ? getText('shield.claimButton') : getShieldText('workoutButton'),
       dismissButton: getShieldText('dismissButton'),
       handOffTitle: getShieldText('handOffTitle'),
       handOffSubtitle: getShieldText('handOffSubtitle'),
