@@ -10,9 +10,15 @@ export function getNextDayStart(now: Date): Date {
   return new Date(now.getFullYear(), now.getMonth(), now.getDate() + dayOffset, DAY_START_HOUR);
 }
 
+/** Before the day's first spend, returns the empty usage that a spend at `now` would start. */
 export function getDayUsage({ dayUsage }: Limits, now: Date): DayUsage {
   if (dayUsage && now < new Date(dayUsage.endsAt)) return dayUsage;
-  return { endsAt: getNextDayStart(now).toISOString(), spentMinutes: 0, spendCount: 0 };
+  return {
+    firstSpendAt: now.toISOString(),
+    endsAt: getNextDayStart(now).toISOString(),
+    spentMinutes: 0,
+    spendCount: 0,
+  };
 }
 
 /** Negative when more than the limit is spent; Infinity without a daily limit. */
@@ -23,11 +29,11 @@ export function getRemainingDailyMinutes(limits: Limits, now: Date): number {
 }
 
 export function countSpend(limits: Limits, spend: LedgerEntry): DayUsage {
-  const { endsAt, spentMinutes, spendCount } = getDayUsage(limits, new Date(spend.at));
+  const usage = getDayUsage(limits, new Date(spend.at));
   return {
-    endsAt,
-    spentMinutes: subtractMinutes(spentMinutes, spend.minutes),
-    spendCount: spendCount + 1,
+    ...usage,
+    spentMinutes: subtractMinutes(usage.spentMinutes, spend.minutes),
+    spendCount: usage.spendCount + 1,
   };
 }
 

@@ -76,6 +76,7 @@ export type PendingChange = v.InferOutput<typeof pendingChangeSchema>;
 
 /** It is stored, not derived from the ledger, so that a new date or time zone cannot refill it. */
 const dayUsageSchema = v.object({
+  firstSpendAt: timestampSchema,
   endsAt: timestampSchema,
   /** Spent minutes less refunds. */
   spentMinutes: minutesSchema,
@@ -97,6 +98,8 @@ export const limitsSchema = v.object({
   isExceptionRequested: v.boolean(),
   /** The clocks that the timestamps above refer to. */
   clockReference: v.nullable(clockReadingSchema),
+  /** How far the wall clock was set since the boot's first reading, in total. */
+  clockOffsetSeconds: v.number(),
   lateSpendCount: countSchema,
   peakBalanceMinutes: minutesSchema,
   dismissedSuggestions: v.array(suggestionSchema),
@@ -110,6 +113,7 @@ export const INITIAL_LIMITS: Limits = {
   lastException: null,
   isExceptionRequested: false,
   clockReference: null,
+  clockOffsetSeconds: 0,
   lateSpendCount: 0,
   peakBalanceMinutes: 0,
   dismissedSuggestions: [],

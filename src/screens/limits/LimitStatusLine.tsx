@@ -37,7 +37,6 @@ function StatusButton() {
       <AppText variant="footnote" color="secondaryText" style={styles.text}>
         {parts.map((part) => part.text).join(DETAIL_SEPARATOR)}
       </AppText>
-      <Icon name="chevron-forward" size={14} color={palette.secondaryText} />
     </PressableScale>
   );
 }
@@ -51,6 +50,8 @@ const styles = StyleSheet.create({
     // The touch target overlaps the card's spacing, so that the line looks no taller than its text.
     marginTop: -spacing.sm,
     marginBottom: -spacing.md,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
   },
   text: { flex: 1 },
 });

@@ -3,7 +3,7 @@ import { InlineNotice } from '../../components/InlineNotice';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
 import type { SettingName } from '../../domain/limits/limits';
-import { getChangeKey } from '../../domain/limits/pendingChanges';
+import { findPendingChange, getChangeKey } from '../../domain/limits/pendingChanges';
 import { useTranslator } from '../../hooks/useTranslator';
 import { formatSetting } from '../../i18n/limitTexts';
 import { useStackNavigation } from '../../navigation/routes';
@@ -50,10 +50,12 @@ function SettingRow({ name }: { name: SettingName }) {
   const translator = useTranslator();
   const navigation = useStackNavigation();
   const value = useAppState((state) => state.data.limits.rules[name]);
+  const pendingChange = useAppState((state) => findPendingChange(state.data.limits, name));
   return (
     <ListRow
       icon={SETTING_ICONS[name]}
       title={translator.getText(`limits.settings.${name}.title`)}
+      subtitle={pendingChange && translator.getText('limits.pending.exists')}
       value={formatSetting(translator, name, value)}
       hasChevron
       onPress={() => navigation.navigate('LimitSetting', { name })}

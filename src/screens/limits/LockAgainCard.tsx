@@ -9,7 +9,7 @@ export function LockAgainCard() {
   const { getText } = useTranslator();
   const navigation = useStackNavigation();
   const actions = useActions();
-  const itemCount = useAppState((state) => state.data.clearedItems?.itemKinds.length);
+  const hasClearedItems = useAppState((state) => state.data.clearedItems !== null);
   const [discardClearedItems] = useAsyncHandler(actions.discardClearedItems);
   const [lockAgain] = useAsyncHandler(async () => {
     // This discards the items if access was lost since, and App Picker then explains the next step.
@@ -17,13 +17,13 @@ export function LockAgainCard() {
     const isLocked = status === 'approved' && (await actions.lockClearedItems());
     if (!isLocked && navigation.isFocused()) navigation.navigate('AppPicker');
   });
-  if (itemCount === undefined) return null;
+  if (!hasClearedItems) return null;
 
   return (
     <PromptCard
       icon={{ name: 'lock-closed', color: 'violet' }}
       title={getText('limits.lockAgain.title')}
-      message={getText('limits.lockAgain.message', { count: itemCount })}
+      message={getText('limits.lockAgain.message')}
       actionTitle={getText('limits.lockAgain.action')}
       onAccept={lockAgain}
       onDismiss={discardClearedItems}

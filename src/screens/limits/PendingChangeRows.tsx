@@ -25,11 +25,9 @@ function describeChange(translator: Translator, change: LimitChange): string {
   if (change.kind === 'import') return getText('limits.pending.import');
   if (change.kind === 'selection') return getText(`limits.pending.${change.selectionChange.kind}`);
   if ('range' in change) {
-    const range = [
-      formatRangeTimes(translator, change.range),
-      formatWeekdays(translator, change.range),
-    ];
-    return getText(`limits.pending.${change.kind}`, { range: range.join(DETAIL_SEPARATOR) });
+    return getText(`limits.pending.${change.kind}`, {
+      range: formatRangeTimes(translator, change.range),
+    });
   }
   return getText(
     `limits.settings.${change.kind}.${change.value === null ? 'turnOff' : 'changeTo'}`,
@@ -52,6 +50,9 @@ export function PendingChangeRows({ pendingChange }: { pendingChange: PendingCha
   const title = describeChange(translator, change);
   const readyTime = getReadyTime(limits, pendingChange);
   const isReady = now >= readyTime;
+  const waitText = isReady
+    ? getText('limits.pending.ready')
+    : getText('limits.pending.readyAt', { time: formatDayAndTime(translator, readyTime, now) });
   const cancelButton = (
     <PressableScale
       aria-label={getText('limits.pending.cancelLabel', { change: title })}
@@ -68,11 +69,9 @@ export function PendingChangeRows({ pendingChange }: { pendingChange: PendingCha
         icon={{ name: 'time', color: isReady ? 'green' : 'gray' }}
         title={title}
         subtitle={
-          isReady
-            ? getText('limits.pending.ready')
-            : getText('limits.pending.readyAt', {
-                time: formatDayAndTime(translator, readyTime, now),
-              })
+          'range' in change
+            ? [formatWeekdays(translator, change.range), waitText].join(DETAIL_SEPARATOR)
+            : waitText
         }
         control={cancelButton}
       />

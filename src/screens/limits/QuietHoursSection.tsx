@@ -1,7 +1,9 @@
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
 import { MAX_QUIET_RANGE_COUNT, type QuietRange } from '../../domain/limits/limits';
+import { findPendingChange, getChangeKey } from '../../domain/limits/pendingChanges';
 import { useTranslator } from '../../hooks/useTranslator';
+import { DETAIL_SEPARATOR } from '../../i18n/limitTexts';
 import { useStackNavigation } from '../../navigation/routes';
 import { useAppState } from '../../store/StoreContext';
 import { formatRangeTimes, formatWeekdays } from './quietRangeTexts';
@@ -19,7 +21,14 @@ export function QuietHoursSection() {
   const translator = useTranslator();
   const { getText } = translator;
   const navigation = useStackNavigation();
-  const ranges = useAppState((state) => state.data.limits.rules.quietRanges);
+  const limits = useAppState((state) => state.data.limits);
+  const ranges = limits.rules.quietRanges;
+
+  function describeRange(range: QuietRange): string {
+    const weekdays = formatWeekdays(translator, range);
+    if (!findPendingChange(limits, getChangeKey({ kind: 'setQuietRange', range }))) return weekdays;
+    return [weekdays, getText('limits.pending.exists')].join(DETAIL_SEPARATOR);
+  }
 
   return (
     <ListSection header={getText('limits.blocks.quietHours')}>
@@ -28,7 +37,7 @@ export function QuietHoursSection() {
           key={range.id}
           icon={getRangeIcon(range)}
           title={formatRangeTimes(translator, range)}
-          subtitle={formatWeekdays(translator, range)}
+          subtitle={describeRange(range)}
           hasChevron
           onPress={() => navigation.navigate('QuietRange', { range })}
         />

@@ -12,7 +12,7 @@ import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useTranslator } from '../../hooks/useTranslator';
 import { formatDuration } from '../../i18n/timeTexts';
 import { nightPalette } from '../../theme/colors';
-import { corners, spacing } from '../../theme/layout';
+import { corners, sizes, spacing } from '../../theme/layout';
 import { useActiveDuration } from '../dailyReset/useActiveDuration';
 import { BreathingRings } from './BreathingRings';
 import { KeepButton } from './KeepButton';
@@ -45,16 +45,15 @@ export function SpendPause({ durationSeconds, dayUsage, onContinue }: SpendPause
   const actions = (
     <>
       <KeepButton />
-      <PillButton
-        title={
-          isOver
-            ? getText('common.continue')
-            : getText('spend.pause.continueIn', { seconds: remainingSeconds })
-        }
-        variant="plain"
-        isDisabled={!isOver}
-        onPress={onContinue}
-      />
+      {isOver ? (
+        <PillButton title={getText('common.continue')} variant="plain" onPress={onContinue} />
+      ) : (
+        <View style={styles.countdown}>
+          <AppText variant="headline" color="secondaryText" isCentered isTabular>
+            {getText('spend.pause.continueIn', { seconds: remainingSeconds })}
+          </AppText>
+        </View>
+      )}
     </>
   );
 
@@ -96,6 +95,7 @@ function Fact({ text }: { text: string }) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg },
+  countdown: { minHeight: sizes.button, justifyContent: 'center' },
   facts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
   fact: {
     ...corners.pill,

@@ -13,6 +13,7 @@ import { selectHasSpendLimit, selectLockStatus } from '../../store/selectors';
 import { useActions, useAppState } from '../../store/StoreContext';
 import type { SpendResult } from '../../store/sync/lockSync';
 import { SceneBody } from './SceneBody';
+import { SceneCreature } from './SceneCreature';
 import { SheetBody } from './SheetBody';
 import { SpendConfirmation } from './SpendConfirmation';
 import { SpendForm } from './SpendForm';
@@ -27,7 +28,7 @@ export function SpendScreen({ navigation }: ScreenProps<'Spend'>) {
   const limits = useAppState((state) => state.data.limits);
   const lockStatus = useAppState(selectLockStatus);
   const pendingSpend = useAppState((state) => state.pendingSpend);
-  const Body = useAppState(selectHasSpendLimit) ? SceneBody : SheetBody;
+  const isScene = useAppState(selectHasSpendLimit);
   const now = useCurrentTime();
   const lifecycleState = useLifecycleState();
   const [initialEndsAt] = useState(wallet.unlockEndsAt);
@@ -50,6 +51,7 @@ export function SpendScreen({ navigation }: ScreenProps<'Spend'>) {
     if (hasPaidWindowEnded) navigation.goBack();
   }, [hasPaidWindowEnded, navigation]);
 
+  const Body = isScene ? SceneBody : SheetBody;
   const renderBody = (content: ReactNode) => <Body onClose={navigation.goBack}>{content}</Body>;
   const renderWithSteps = (content: ReactNode) =>
     renderBody(
@@ -96,13 +98,16 @@ export function SpendScreen({ navigation }: ScreenProps<'Spend'>) {
 
   const hasFailed = spendStatus === 'saveFailed' || spendStatus === 'unlockFailed';
   return renderWithSteps(
-    <SpendForm
-      state={spendState}
-      now={now}
-      failure={hasFailed ? spendStatus : null}
-      fixedChoice={isException ? 'exception' : pendingSpend}
-      isPending={pendingSpend !== null}
-      onConfirm={confirmSpend}
-    />,
+    <>
+      {isScene && <SceneCreature />}
+      <SpendForm
+        state={spendState}
+        now={now}
+        failure={hasFailed ? spendStatus : null}
+        fixedChoice={isException ? 'exception' : pendingSpend}
+        isPending={pendingSpend !== null}
+        onConfirm={confirmSpend}
+      />
+    </>,
   );
 }

@@ -54,6 +54,7 @@ function migrateAppData(input: unknown, { storedKeys }: MigrationContext) {
       lastException: null,
       isExceptionRequested: false,
       clockReference: null,
+      clockOffsetSeconds: 0,
       lateSpendCount: 0,
       peakBalanceMinutes: 0,
       dismissedSuggestions: [],

@@ -60,6 +60,22 @@ it('does not shorten a wait that started under a date in the past', async () => 
   expect(await actions.applyPendingChange('dailyLimitMinutes')).toBe('notReady');
 });
 
+it.each([
+  ['just before 04:00', '10T03:50'],
+  ['just after 04:00', '10T04:10'],
+])('ends the day at the real 04:00 after a spend under a clock set to %s', async (_, wrongTime) => {
+  const { actions, setClock, waitUntil } = await launchWithLimits('09T10:00', WAIT_RULES);
+  await setClock(parseTime(wrongTime));
+  await actions.spendMinutes(5);
+  await jest.advanceTimersByTimeAsync(5 * 60_000);
+  await setClock(parseTime('09T10:05'));
+
+  await waitUntil('10T02:00');
+  expect(await actions.spendMinutes('all')).toMatchObject({ minutes: 55 });
+  await waitUntil('10T04:00');
+  expect(await actions.spendMinutes('all')).toMatchObject({ minutes: 60 });
+});
+
 describe.each([
   ['corrected', false],
   ['corrected after a reboot', true],
