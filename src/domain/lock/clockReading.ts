@@ -1,10 +1,9 @@
-// The TypeScript counterpart of ClockReading.swift.
 import * as v from 'valibot';
 
 /** Both clocks are rounded down, and the system also corrects the wall clock by small amounts. */
 export const SHIFT_TOLERANCE_SECONDS = 2;
 
-/** The wall clock and the monotonic clock at one instant, in whole seconds. */
+/** Both clocks at one instant, in whole seconds. The JSON matches ClockReading.swift. */
 export const clockReadingSchema = v.object({
   /** Epoch seconds. The user can set this clock. */
   wallSeconds: v.number(),
@@ -26,12 +25,12 @@ export function isClockContinuous(earlier: ClockReading, now: ClockReading): boo
   );
 }
 
-/** Returns how far the wall clock was set since `earlier`, negative for back; 0 after a reboot. */
+/**
+ * Returns how far the wall clock was set since `earlier`, negative for back; 0 after a reboot.
+ * Without a boot id, a reboot and a longer uptime are reported as a clock that was set forward.
+ */
 export function measureClockShift(earlier: ClockReading, now: ClockReading): number {
   const hasRebooted =
     now.bootId !== earlier.bootId || now.monotonicSeconds < earlier.monotonicSeconds;
-  if (hasRebooted || isClockContinuous(earlier, now)) return 0;
-  const shiftSeconds = measureDrift(earlier, now);
-  // Without a boot id, a reboot and a long uptime look the same as a clock that was set forward.
-  return now.bootId === undefined ? Math.min(shiftSeconds, 0) : shiftSeconds;
+  return hasRebooted || isClockContinuous(earlier, now) ? 0 : measureDrift(earlier, now);
 }
