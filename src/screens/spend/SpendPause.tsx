@@ -62,7 +62,10 @@ export function SpendPause({ durationSeconds, dayUsage, onContinue }: SpendPause
       <HeroMessage
         illustration={
           <BreathingRings size={sceneSize} isInhaling={isInhaling} phaseMs={PHASE_MS}>
-            <CurrentCreature size={sceneSize * CREATURE_SIZE_RATIO} />
+            <CurrentCreature
+              size={sceneSize * CREATURE_SIZE_RATIO}
+              expression={isOver ? 'calm' : 'dozing'}
+            />
           </BreathingRings>
         }
         title={title}

@@ -76,7 +76,7 @@ export function SpendRefusal({ block, state, now, onException }: SpendRefusalPro
             <View style={styles.icon}>
               <Icon name={BLOCK_ICONS[block.reason]} size={48} color={nightPalette.highlight} />
             </View>
-            <CurrentCreature size={creatureSize} />
+            <CurrentCreature size={creatureSize} expression="dozing" />
           </View>
         }
         overline={getText(`limits.blocks.${block.reason}`)}
