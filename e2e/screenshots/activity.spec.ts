@@ -20,6 +20,7 @@ test('activity-empty', async ({ app }) => {
 
 async function showEarlierPeriod(app: AppDriver, kind: PeriodKind) {
   await app.phone.getByRole('radio', { name: app.getText(`activity.periods.${kind}`) }).click();
+  await app.waitForTapInterval();
   await app.pressLocalizedButton(`activity.earlier.${kind}`);
 }
 
@@ -75,7 +76,7 @@ test('activity-read-failed', async ({ app }) => {
   await app.runScript(({ device }) => device.storage.store.setState({ isUnreadable: true }));
   await app.pressLocalizedButton('titles.activity');
   await showEarlierPeriod(app, 'month');
-  await scrollUntilVisible(app, app.findButton(app.getText('common.retry')));
+  await app.findButton(app.getText('common.retry')).waitFor();
   await captureScreenshot(app, 'activity-read-failed');
 });
 

@@ -26,8 +26,9 @@ const LOADING_HEIGHT = 640;
 export function ActivityOverview({ totals }: ActivityOverviewProps) {
   const { getText } = useTranslator();
   const navigation = useStackNavigation();
-  const today = getLocalDayNumber(useToday());
-  const { summary, retryLoad, isRetrying } = useHistorySummary();
+  const dayStart = useToday();
+  const today = getLocalDayNumber(dayStart);
+  const { summary, retryLoad, isRetrying } = useHistorySummary(dayStart);
   const timeline = useMemo(() => summary && createTimeline(summary, today), [summary, today]);
 
   return (

@@ -32,5 +32,5 @@ export function FailedMonthsNotice({ months, isRetrying, onRetry }: FailedMonths
 }
 
 const styles = StyleSheet.create({
-  notice: { gap: spacing.sm },
+  notice: { gap: spacing.sm, paddingVertical: spacing.xs },
 });

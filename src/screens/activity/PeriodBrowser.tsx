@@ -83,6 +83,11 @@ export function PeriodBrowser({ timeline, isRetrying, onRetry }: PeriodBrowserPr
           onStep={(day) => showPeriod(kind, day)}
         />
         <AverageFigure report={report} />
+        <FailedMonthsNotice
+          months={report.failedMonths}
+          isRetrying={isRetrying}
+          onRetry={onRetry}
+        />
         <BarChart
           report={report}
           title={title}
@@ -96,11 +101,6 @@ export function PeriodBrowser({ timeline, isRetrying, onRetry }: PeriodBrowserPr
           selectedBar={selectedBar}
           onSelect={selectBar}
           onOpenMonth={(day) => showPeriod('month', day)}
-        />
-        <FailedMonthsNotice
-          months={report.failedMonths}
-          isRetrying={isRetrying}
-          onRetry={onRetry}
         />
       </Card>
       <StatGrid

@@ -1,8 +1,10 @@
+import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
 import { findBestStepCount } from '../../domain/history/historySummary';
 import type { FullSummary } from '../../domain/history/timeline';
 import { EXERCISES } from '../../domain/records';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTranslator } from '../../hooks/useTranslator';
 import { describeFailedMonths } from './activityTexts';
 
@@ -14,6 +16,7 @@ interface PersonalBestsProps {
 export function PersonalBests({ summary }: PersonalBestsProps) {
   const translator = useTranslator();
   const { getText, formatNumber } = translator;
+  const isLargeText = useIsLargeText();
   const { bestRepCounts, failedMonths } = summary;
   const bests = [
     ...EXERCISES.map((exercise) => ({
@@ -35,7 +38,13 @@ export function PersonalBests({ summary }: PersonalBestsProps) {
       footer={failedMonths.length > 0 ? describeFailedMonths(translator, failedMonths) : undefined}
     >
       {bests.map(({ icon, title, count }) => (
-        <ListRow key={icon.name} icon={icon} title={title} value={formatNumber(count)} />
+        <ListRow
+          key={icon.name}
+          icon={icon}
+          title={title}
+          value={isLargeText ? formatNumber(count) : undefined}
+          accessory={!isLargeText && <AppText variant="headline">{formatNumber(count)}</AppText>}
+        />
       ))}
     </ListSection>
   );

@@ -19,6 +19,9 @@ interface StepperProps {
   onStep: (day: DayNumber) => void;
 }
 
+/** The largest scale at which the longest name of a month fits beside the buttons. */
+const MAX_FONT_SCALE = 2.2;
+
 /** The title of a range of days, with buttons to the range before and after it. */
 export function Stepper({ title, unit, earlierDay, laterDay, onStep }: StepperProps) {
   const { getText } = useTranslator();
@@ -40,7 +43,12 @@ export function Stepper({ title, unit, earlierDay, laterDay, onStep }: StepperPr
 
   return (
     <View style={styles.row}>
-      <AppText role="heading" variant="subheadStrong" style={styles.title}>
+      <AppText
+        role="heading"
+        variant="subheadStrong"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.title}
+      >
         {title}
       </AppText>
       {renderButton('chevron-back', getText(`activity.earlier.${unit}`), earlierDay)}

@@ -4,8 +4,11 @@ import type { FullSummary } from '../../domain/history/timeline';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useActions, useAppState } from '../../store/StoreContext';
 
-/** Follows the summary of the whole history. `summary` is null until the first load ends. */
-export function useHistorySummary() {
+/**
+ * Follows the summary of the whole history; `summary` is null until the first load ends. It loads
+ * again when `dayStart` changes, as it does with the time zone.
+ */
+export function useHistorySummary(dayStart: Date) {
   const { loadHistorySummary, reportError } = useActions();
   const ledger = useAppState((state) => state.data.ledger);
   const stepDays = useAppState((state) => state.data.stepDays);
@@ -18,7 +21,7 @@ export function useHistorySummary() {
   );
   useEffect(() => {
     loadSummary().catch(reportError);
-  }, [loadSummary, reportError, ledger, stepDays, keepEvents]);
+  }, [loadSummary, reportError, ledger, stepDays, keepEvents, dayStart]);
 
   const [retryLoad, isRetrying] = useAsyncHandler(loadSummary);
   return { summary, retryLoad, isRetrying };

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
 
+import { measureTopScreen } from '../../../../test/measureScreen';
 import {
   pressButton,
   pressControl,
@@ -94,6 +95,18 @@ describe('with an archive that does not load', () => {
 
     expect(screen.queryByText(/did not load/)).toBeNull();
   });
+});
+
+it.each([
+  ['Month', 'Previous month'],
+  ['Year', 'Previous year'],
+])('mounts at most 500 native nodes for a full %s', async (kindTitle, buttonName) => {
+  await renderActivity({ historyDayCount: 375 });
+  await pressControl('radio', kindTitle);
+
+  await pressButton(buttonName);
+
+  expect(measureTopScreen().nodeCount).toBeLessThanOrEqual(500);
 });
 
 it('counts the times that the user kept their minutes', async () => {

@@ -1,5 +1,6 @@
-import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { GuardedPressable } from '../../../components/GuardedPressable';
 import { Icon } from '../../../components/Icon';
 import { EARNING_KINDS, type RangeTotals } from '../../../domain/history/periodReport';
 import type { Period } from '../../../domain/history/periods';
@@ -79,7 +80,7 @@ export function BarColumn({
   }
 
   return (
-    <Pressable
+    <GuardedPressable
       role="button"
       aria-label={describeTotals(translator, getBarTitle(translator, period.kind, bar), bar)}
       aria-selected={isSelected}
@@ -110,7 +111,7 @@ export function BarColumn({
           style={[styles.label, styles.axisLabel]}
         />
       )}
-    </Pressable>
+    </GuardedPressable>
   );
 }
 
