@@ -86,6 +86,7 @@ export const nightPalette: Palette = {
   secondaryText: 'rgba(255, 255, 255, 0.74)',
   tint: '#FFD27A',
   highlightFill: 'rgba(255, 210, 122, 0.14)',
+  stepsFill: 'rgba(61, 220, 151, 0.14)',
   danger: '#FFB4AD',
   dangerFill: 'rgba(255, 122, 112, 0.16)',
   segmentTrack: 'rgba(255, 255, 255, 0.09)',

@@ -33,3 +33,12 @@ it('adds the minutes to the balance in Spend', async () => {
   expect(screen.getByText('40 min from steps added')).toBeOnTheScreen();
   expect(store.getState().data.wallet.balanceMinutes).toBe(42);
 });
+
+it('preselects the shortest choice after a claim in Spend', async () => {
+  await renderApp({ ...SETUP, balanceMinutes: 2 });
+  await pressButton('Open locked apps');
+
+  await pressButton('Claim steps');
+
+  expect(screen.getByRole('button', { name: 'Open for 5 minutes' })).toBeOnTheScreen();
+});

@@ -6,7 +6,6 @@ import { InlineNotice } from '../../components/InlineNotice';
 import { MinutesFigure } from '../../components/MinutesFigure';
 import { PillButton } from '../../components/PillButton';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useStackNavigation } from '../../navigation/routes';
 import type { LockStatus } from '../../store/selectors';
@@ -20,7 +19,6 @@ interface BalanceCardProps {
 
 export function BalanceCard({ lockStatus }: BalanceCardProps) {
   const { getText } = useTranslator();
-  const isLargeText = useIsLargeText();
   const navigation = useStackNavigation();
   const [retryLock] = useAsyncHandler(useActions().reconcileLock);
   const balanceMinutes = useAppState((state) => state.data.wallet.balanceMinutes);
@@ -38,10 +36,12 @@ export function BalanceCard({ lockStatus }: BalanceCardProps) {
   } as const;
 
   return (
-    <Card style={styles.column}>
-      <View style={isLargeText ? styles.column : styles.row}>
-        <MinutesFigure label={getText('home.balance')} minutes={balanceMinutes} />
-        <PillButton isCompact {...buttons[status]} style={styles.button} />
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <View style={styles.flexible}>
+          <MinutesFigure label={getText('home.balance')} minutes={balanceMinutes} />
+        </View>
+        <PillButton isCompact {...buttons[status]} style={styles.flexible} />
       </View>
       {(status === 'empty' || status === 'zero') && (
         <AppText variant="footnote" color="secondaryText">
@@ -57,12 +57,12 @@ export function BalanceCard({ lockStatus }: BalanceCardProps) {
 }
 
 const styles = StyleSheet.create({
-  column: { gap: spacing.sm },
+  card: { gap: spacing.sm },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    flexWrap: 'wrap',
     gap: spacing.sm,
   },
-  button: { flexShrink: 1 },
+  flexible: { flexGrow: 1, flexShrink: 1 },
 });

@@ -10,8 +10,8 @@ import { useStackNavigation } from '../../navigation/routes';
 import { useActions, useAppState } from '../../store/StoreContext';
 import { spacing } from '../../theme/layout';
 import { usePalette } from '../../theme/usePalette';
-import { formatEndTime } from '../spend/formatEndTime';
 import { LimitStatusLine } from '../limits/LimitStatusLine';
+import { formatEndTime } from '../spend/formatEndTime';
 import { StatusCard } from './StatusCard';
 
 export function CountdownCard() {

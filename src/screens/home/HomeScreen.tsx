@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { isKeptItemChoicePending } from '../../domain/lock/selection';
+import { calculateClaimableReward } from '../../domain/steps/stepCredits';
 import { selectLockStatus } from '../../store/selectors';
 import { useAppState } from '../../store/StoreContext';
 import { nightPalette } from '../../theme/colors';
@@ -17,12 +18,16 @@ import { LapseCard } from './LapseCard';
 import { StepsCard } from './StepsCard';
 import { usePendingCelebration } from './usePendingCelebration';
 
-/** Below this height the last card is off screen, so the steps precede the earning cards. */
+/** Below this height the last card is off screen, so claimable steps move up. */
 const MIN_TALL_SCREEN_HEIGHT = 750;
 
 export function HomeScreen() {
   const insets = useSafeAreaInsets();
   const isTallScreen = useSafeAreaFrame().height >= MIN_TALL_SCREEN_HEIGHT;
+  const canClaimSteps = useAppState(
+    ({ data }) => calculateClaimableReward(data.stepDays).minutes > 0,
+  );
+  const areStepsFirst = canClaimSteps && !isTallScreen;
   const lockStatus = useAppState(selectLockStatus);
   const hasLapsed = useAppState(({ data }) =>
     isKeptItemChoicePending(data.lockSelection, data.entitlement.tier),
@@ -38,11 +43,11 @@ export function HomeScreen() {
         <View style={styles.cards}>
           {lockStatus === 'unlocked' ? <CountdownCard /> : <BalanceCard lockStatus={lockStatus} />}
           {hasLapsed && lockStatus !== 'revoked' && <LapseCard />}
+          {areStepsFirst && <StepsCard />}
           <LockAgainCard />
           <SuggestionCard />
-          {isTallScreen && <EarningCards />}
-          <StepsCard />
-          {!isTallScreen && <EarningCards />}
+          <EarningCards />
+          {!areStepsFirst && <StepsCard />}
         </View>
       </ScrollView>
       {/* Keeps the light status bar readable while the cards scroll beneath it. */}

@@ -1,3 +1,4 @@
+import { AppText } from '../../components/AppText';
 import { PillButton } from '../../components/PillButton';
 import { STEP_CREDIT_REWARD, STEPS_PER_CREDIT } from '../../domain/steps/stepCredits';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
@@ -30,10 +31,8 @@ export function StepPermissionCard({ permission }: StepPermissionCardProps) {
     return (
       <StatusCard
         ring={ring}
-        title={getText('home.steps.claimable', { minutes: claimableMinutes })}
-        detail={getText(
-          permission === 'unavailable' ? 'home.steps.unavailable' : 'home.steps.stopped',
-        )}
+        title={getText('home.steps.stoppedTitle')}
+        detail={getText('home.steps.claimable', { minutes: claimableMinutes })}
         button={
           <PillButton
             title={getText('home.steps.claim')}
@@ -42,7 +41,11 @@ export function StepPermissionCard({ permission }: StepPermissionCardProps) {
             onPress={handleClaim}
           />
         }
-      />
+      >
+        <AppText variant="footnote" color="secondaryText">
+          {getText(permission === 'unavailable' ? 'home.steps.unavailable' : 'home.steps.stopped')}
+        </AppText>
+      </StatusCard>
     );
   }
   return (

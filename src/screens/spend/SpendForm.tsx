@@ -41,10 +41,10 @@ export function SpendForm({
   const { getText } = translator;
   const { wallet, limits } = state;
   const { balanceMinutes } = wallet;
-  const [selectedChoice, setChoice] = useState<SpendChoice>(
-    balanceMinutes < SHORTEST_CHOICE ? 'all' : SHORTEST_CHOICE,
-  );
-  const choice = fixedChoice ?? selectedChoice;
+  const [selectedChoice, setChoice] = useState<SpendChoice | null>(null);
+  // The default follows the balance, so that claiming steps does not turn "All 2" into "All 42".
+  const defaultChoice = balanceMinutes < SHORTEST_CHOICE ? 'all' : SHORTEST_CHOICE;
+  const choice = fixedChoice ?? selectedChoice ?? defaultChoice;
   const isException = choice === 'exception';
   const quote = quoteSpend(state, choice, now);
   const mode = getOpenWindow(wallet, now) ? 'extend' : 'open';

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { getDayUsage } from '../../domain/limits/dayUsage';
 import { StepMinutesOffer } from '../../components/StepMinutesOffer';
+import { getDayUsage } from '../../domain/limits/dayUsage';
 import { findSpendBlock, isExceptionAvailable } from '../../domain/limits/spendBlock';
 import { quoteSpend, type SpendChoice } from '../../domain/wallet/spendQuote';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';

@@ -1,7 +1,7 @@
 import { hasSpendLimit } from '../../domain/limits/limits';
 import type { AppData } from '../../domain/records';
-import { describeSpendLimits } from '../../i18n/limitTexts';
 import { calculateClaimableReward } from '../../domain/steps/stepCredits';
+import { describeSpendLimits } from '../../i18n/limitTexts';
 import type { Translator } from '../../i18n/translator';
 import type { ShieldSnapshot, ShieldTexts } from '../../services/screenTime';
 import { createWidgetSnapshot } from './widgetSnapshot';
