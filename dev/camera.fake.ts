@@ -35,8 +35,9 @@ export function createFakeCamera(permissionStatus: PermissionStatus) {
     queueClip: (frames: PoseFrame[]) => queueFrames(fitFramesToPreview(frames)),
     queueReps(options: RepFrameOptions): number {
       const frames = generateRepFrames(options);
-      // Every set begins with the same frame, so the body does not jump between sets.
-      return queueFrames(fitFramesToPreview(frames, frames.slice(0, 1)));
+      // Every set is fitted to the same full rep, so the body does not jump between sets.
+      const fullRep = generateRepFrames({ exercise: options.exercise, style: 'full', repCount: 1 });
+      return queueFrames(fitFramesToPreview(frames, fullRep));
     },
     removeBody(): void {
       queuedFrames = [];

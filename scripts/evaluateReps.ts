@@ -3,15 +3,18 @@ import { parseArgs } from 'node:util';
 import { evaluateClip } from './repEvaluation/accuracy';
 import { checkTargets } from './repEvaluation/checkTargets';
 import { loadClips } from './repEvaluation/loadClips';
+import { sweepPositions } from './repEvaluation/positionSweep';
 import { printReport } from './repEvaluation/report';
 
-const USAGE = 'Usage: npm run evaluate:reps -- DIRECTORY [--json | --check]';
+const USAGE = 'Usage: npm run evaluate:reps -- DIRECTORY [--json | --check], or -- --sweep';
 
 function evaluateReps(): void {
   const { values: options, positionals } = parseArgs({
-    options: { json: { type: 'boolean' }, check: { type: 'boolean' } },
+    options: { json: { type: 'boolean' }, check: { type: 'boolean' }, sweep: { type: 'boolean' } },
     allowPositionals: true,
   });
+  if (options.sweep) return sweepPositions();
+
   const [directory] = positionals;
   if (!directory || positionals.length > 1 || (options.json && options.check))
     throw new Error(USAGE);

@@ -1,14 +1,11 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
+import { EXERCISES } from '../../src/domain/records';
+import en from '../../src/i18n/en.json';
 import { simulator } from '../simulator';
 import { PanelButton, PanelRow, PanelSection, type DeviceProps } from './controls';
 import { pickPoseClip } from './pickPoseClip';
-
-const EXERCISE_ROWS = [
-  { exercise: 'pushup', label: 'Push-ups' },
-  { exercise: 'squat', label: 'Squats' },
-] as const;
 
 const REP_SETS = [
   { repCount: 1, style: 'full' },
@@ -43,8 +40,8 @@ export function MovementControls({ device: { camera, speech, steps } }: DevicePr
       title="Movement"
       note={clipError ?? `Last spoken cue: ${lastUtterance?.text ?? 'none'}`}
     >
-      {EXERCISE_ROWS.map(({ exercise, label }) => (
-        <PanelRow key={exercise} label={label}>
+      {EXERCISES.map((exercise) => (
+        <PanelRow key={exercise} label={en.exercises[exercise]}>
           {REP_SETS.map((repSet) => {
             const title = `${repSet.repCount} ${repSet.style}`;
             return (

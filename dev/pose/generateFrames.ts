@@ -1,8 +1,8 @@
 import type { Exercise } from '../../src/domain/records';
 import type { PoseFrame } from '../../src/domain/workout/pose';
-import { projectBody, type BodyOptions } from './projectBody';
+import { GENERATED_BODIES, projectBody, type BodyOptions } from './projectBody';
 
-/** `tiring` straightens fully in the first half of the reps and only partly in the second. */
+/** `tiring` returns fully in the first half of the reps and only partly in the second. */
 export type RepStyle = 'full' | 'shallow' | 'tiring';
 
 export interface RepFrameOptions extends BodyOptions {
@@ -10,28 +10,25 @@ export interface RepFrameOptions extends BodyOptions {
   repCount: number;
   repDurationMs?: number;
   framesPerSecond?: number;
-  /** The elbow or knee angle at the bottom of each rep, in degrees. Overrides `style`. */
-  bottomAngles?: number[];
-  /** The elbow or knee angle at which each rep ends, in degrees. Overrides `style`. */
-  topAngles?: number[];
+  /** The angle at which each rep turns back, in degrees. Overrides `style`. */
+  turnAngles?: number[];
+  /** The angle at which each rep ends, in degrees. Overrides `style`. */
+  endAngles?: number[];
 }
 
-const TOP_DEGREES = 170;
-const TIRED_TOP_DEGREES = 140;
-const BOTTOM_DEGREES: Record<RepStyle, number> = { full: 70, shallow: 125, tiring: 70 };
-
-/** The pause at the top before the first rep and after the last. */
+/** The pause before the first rep and after the last. */
 const HOLD_DURATION_MS = 400;
 
-/** Returns the angle at each turn of the movement: top, bottom, top, ..., top. */
+/** Returns the angle at each turn of the movement: rest, turn, rest, ..., rest. */
 function listTurningAngles(options: RepFrameOptions): number[] {
-  const { style, repCount, bottomAngles, topAngles } = options;
-  const turningAngles = [TOP_DEGREES];
+  const { style, repCount, turnAngles, endAngles } = options;
+  const { angles } = GENERATED_BODIES[options.exercise];
+  const turningAngles = [angles.rest];
   for (let repIndex = 0; repIndex < repCount; repIndex++) {
     const isTired = style === 'tiring' && repIndex >= repCount / 2;
     turningAngles.push(
-      bottomAngles?.[repIndex] ?? BOTTOM_DEGREES[style],
-      topAngles?.[repIndex] ?? (isTired ? TIRED_TOP_DEGREES : TOP_DEGREES),
+      turnAngles?.[repIndex] ?? (style === 'shallow' ? angles.shallow : angles.full),
+      endAngles?.[repIndex] ?? (isTired ? angles.tiredRest : angles.rest),
     );
   }
   return turningAngles;
@@ -40,8 +37,8 @@ function listTurningAngles(options: RepFrameOptions): number[] {
 /** Eases between the two angles around the fractional `index`, which is clamped to the array. */
 function interpolateAngle(turningAngles: number[], index: number): number {
   const clampedIndex = Math.min(Math.max(index, 0), turningAngles.length - 1);
-  const startAngle = turningAngles[Math.floor(clampedIndex)] ?? TOP_DEGREES;
-  const endAngle = turningAngles[Math.ceil(clampedIndex)] ?? TOP_DEGREES;
+  const startAngle = turningAngles[Math.floor(clampedIndex)] ?? NaN;
+  const endAngle = turningAngles[Math.ceil(clampedIndex)] ?? NaN;
   const progress = (1 - Math.cos(Math.PI * (clampedIndex % 1))) / 2;
   return startAngle + (endAngle - startAngle) * progress;
 }
@@ -60,7 +57,7 @@ export function generateRepFrames(options: RepFrameOptions): PoseFrame[] {
   });
 }
 
-/** Returns a frame of the body at rest in the top position. */
-export function generateTopFrame(exercise: Exercise, timestampMs: number): PoseFrame {
-  return projectBody({ exercise }, TOP_DEGREES, timestampMs);
+/** Returns a frame of the body in the position from which a rep starts. */
+export function generateRestFrame(exercise: Exercise, timestampMs: number): PoseFrame {
+  return projectBody({ exercise }, GENERATED_BODIES[exercise].angles.rest, timestampMs);
 }

@@ -1,71 +1,76 @@
 import type { Exercise } from '../../src/domain/records';
-import type { PoseJoint, PoseFrame } from '../../src/domain/workout/pose';
+import type { PoseFrame, PoseJoint } from '../../src/domain/workout/pose';
+import { armRaiseBody, jumpingJackBody } from './bodies/liftBodies';
+import { pushupBody } from './bodies/pushupBody';
 import {
-  convertToRadians,
-  createPushupProfile,
-  createSquatProfile,
-  PAIRED_JOINTS,
-  type PairedJoint,
-  type ProfilePoint,
-} from './bodyProfile';
+  calculateCosine,
+  calculateSine,
+  type BodyPoint,
+  type CameraPlacement,
+  type GeneratedBody,
+  type SkeletonOptions,
+} from './bodies/skeleton';
+import { squatBody } from './bodies/squatBody';
 
-export interface BodyOptions {
+export interface BodyOptions extends Partial<SkeletonOptions & CameraPlacement> {
   exercise: Exercise;
-  /** 0 is the side view and 90 is the front view. */
-  viewDegrees?: number;
-  /** Push-ups on the knees. */
-  isKneeling?: boolean;
 }
+
+export const GENERATED_BODIES: Record<Exercise, GeneratedBody> = {
+  pushup: pushupBody,
+  squat: squatBody,
+  jumpingJack: jumpingJackBody,
+  armRaise: armRaiseBody,
+};
+
+const PAIRED_JOINTS = ['Shoulder', 'Elbow', 'Wrist', 'Hip', 'Knee', 'Ankle'] as const;
 
 const IMAGE_WIDTH = 480;
 const IMAGE_HEIGHT = 640;
+/** A vertical field of view of 70°. */
+const FOCAL_LENGTH_PIXELS = 457;
 const JOINT_CONFIDENCE = 0.8;
 
-/** These keep the body in the band of the preview that Workout's text and controls leave clear. */
-const FLOOR_Y = 0.64;
-const PIXELS_PER_METRE: Record<Exercise, number> = {
-  pushup: 165,
-  squat: 135,
-  jumpingJack: 110,
-  armRaise: 135,
-};
+/** `sideSign` is 1 for the left half of the body and -1 for the right. */
+function projectPoint(point: BodyPoint, sideSign: number, camera: CameraPlacement): PoseJoint {
+  const { viewDegrees, cameraDistance, cameraHeight, cameraPitchDegrees } = camera;
+  const [viewSine, viewCosine] = [calculateSine(viewDegrees), calculateCosine(viewDegrees)];
+  const pitchSine = calculateSine(cameraPitchDegrees);
+  const pitchCosine = calculateCosine(cameraPitchDegrees);
+  const left = sideSign * point.outward;
+  const horizontal = point.forward * viewCosine + left * viewSine;
+  const floorDistance = cameraDistance - point.forward * viewSine + left * viewCosine;
+  const height = point.up - cameraHeight;
+  const scale = FOCAL_LENGTH_PIXELS / (floorDistance * pitchCosine + height * pitchSine);
+  return {
+    x: 0.5 + (scale * horizontal) / IMAGE_WIDTH,
+    y: 0.5 - (scale * (height * pitchCosine - floorDistance * pitchSine)) / IMAGE_HEIGHT,
+    confidence: JOINT_CONFIDENCE,
+  };
+}
 
-/** Distance of each joint from the sagittal plane, in metres. */
-const HALF_WIDTHS: Record<PairedJoint, number> = {
-  Shoulder: 0.18,
-  Elbow: 0.2,
-  Wrist: 0.22,
-  Hip: 0.11,
-  Knee: 0.13,
-  Ankle: 0.15,
-};
+function isInImage({ x, y }: PoseJoint): boolean {
+  return x >= 0 && x <= 1 && y >= 0 && y <= 1;
+}
 
-/** Returns an orthographic image of a body whose elbows or knees are at `angleDegrees`. */
+/** Returns the perspective image of a body at `angleDegrees`, without the joints outside it. */
 export function projectBody(
-  { exercise, viewDegrees = 25, isKneeling = false }: BodyOptions,
+  { exercise, ...overrides }: BodyOptions,
   angleDegrees: number,
   timestampMs: number,
 ): PoseFrame {
-  const profile =
-    exercise === 'pushup'
-      ? createPushupProfile(angleDegrees, isKneeling)
-      : createSquatProfile(angleDegrees);
-  const viewRadians = convertToRadians(viewDegrees);
-  const scale = PIXELS_PER_METRE[exercise];
-
-  function projectPoint({ forward, up }: ProfilePoint, left: number): PoseJoint {
-    const horizontal = forward * Math.cos(viewRadians) + left * Math.sin(viewRadians);
-    return {
-      x: 0.5 + (horizontal * scale) / IMAGE_WIDTH,
-      y: FLOOR_Y - (up * scale) / IMAGE_HEIGHT,
-      confidence: JOINT_CONFIDENCE,
-    };
-  }
-
-  const joints: PoseFrame['joints'] = { nose: projectPoint(profile.Nose, 0) };
+  const { createSkeleton, defaults } = GENERATED_BODIES[exercise];
+  const options = { ...defaults, ...overrides };
+  const skeleton = createSkeleton(angleDegrees, options);
+  const joints: PoseFrame['joints'] = { nose: projectPoint(skeleton.Nose, 0, options) };
   for (const joint of PAIRED_JOINTS) {
-    joints[`left${joint}`] = projectPoint(profile[joint], HALF_WIDTHS[joint]);
-    joints[`right${joint}`] = projectPoint(profile[joint], -HALF_WIDTHS[joint]);
+    joints[`left${joint}`] = projectPoint(skeleton[joint], 1, options);
+    joints[`right${joint}`] = projectPoint(skeleton[joint], -1, options);
   }
-  return { timestampMs, imageWidth: IMAGE_WIDTH, imageHeight: IMAGE_HEIGHT, joints };
+  return {
+    timestampMs,
+    imageWidth: IMAGE_WIDTH,
+    imageHeight: IMAGE_HEIGHT,
+    joints: Object.fromEntries(Object.entries(joints).filter(([, joint]) => isInImage(joint))),
+  };
 }

@@ -39,7 +39,7 @@ export function scaleFrames(frames: PoseFrame[], scale: number): PoseFrame[] {
 }
 
 /** Returns a repeatable source of numbers between 0 and 1: the Park-Miller generator. */
-export function createSeededRandom(): () => number {
+function createSeededRandom(): () => number {
   const modulus = 2 ** 31 - 1;
   let state = 1;
   return () => {
@@ -52,4 +52,27 @@ export function createSeededRandom(): () => number {
 export function dropFrames(frames: PoseFrame[], probability: number): PoseFrame[] {
   const getRandom = createSeededRandom();
   return frames.filter(() => getRandom() >= probability);
+}
+
+/** Moves each joint by up to `amplitudePixels` on each axis, the same way on every run. */
+export function addJitter(frames: PoseFrame[], amplitudePixels: number): PoseFrame[] {
+  const getRandom = createSeededRandom();
+  return mapJoints(frames, (joint, _, { imageWidth, imageHeight }) => ({
+    ...joint,
+    x: joint.x + ((2 * getRandom() - 1) * amplitudePixels) / imageWidth,
+    y: joint.y + ((2 * getRandom() - 1) * amplitudePixels) / imageHeight,
+  }));
+}
+
+export function hideJoints(frames: PoseFrame[], namePattern: RegExp): PoseFrame[] {
+  return mapJoints(frames, (joint, jointName) => (namePattern.test(jointName) ? undefined : joint));
+}
+
+/** Turns the image clockwise by 90°, as from a phone on its side. */
+export function rotateFrames(frames: PoseFrame[]): PoseFrame[] {
+  return mapJoints(frames, (joint) => ({ ...joint, x: 1 - joint.y, y: joint.x })).map((frame) => ({
+    ...frame,
+    imageWidth: frame.imageHeight,
+    imageHeight: frame.imageWidth,
+  }));
 }

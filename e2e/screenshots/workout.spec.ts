@@ -1,19 +1,18 @@
 import type { DeviceSetup } from '../../dev/deviceSetup';
-import type { RepStyle } from '../../dev/pose/generateFrames';
-import type { Exercise } from '../../src/domain/records';
+import { generateRestFrame, type RepStyle } from '../../dev/pose/generateFrames';
+import { rotateFrames } from '../../dev/pose/transformFrames';
+import { EXERCISES, type Exercise } from '../../src/domain/records';
 import type { AppDriver } from '../support/AppDriver';
 import { captureState } from '../support/captureState';
 import { test } from '../support/fixtures';
-
-const VIEW_DEGREES = { pushup: 15, squat: 60 };
 
 async function openWorkout(app: AppDriver, setup: Partial<DeviceSetup> = {}) {
   await app.loadSetup({ balanceMinutes: 4, light: 742, ...setup });
   await app.pressLocalizedButton('titles.workout');
 }
 
-async function selectSquats(app: AppDriver) {
-  await app.phone.getByRole('radio', { name: app.getText('exercises.squat') }).click();
+async function selectExercise(app: AppDriver, exercise: Exercise) {
+  await app.phone.getByRole('radio', { name: app.getText(`exercises.${exercise}`) }).click();
 }
 
 async function queueReps(app: AppDriver, exercise: Exercise, style: RepStyle, repCount: number) {
@@ -21,7 +20,6 @@ async function queueReps(app: AppDriver, exercise: Exercise, style: RepStyle, re
     exercise,
     style,
     repCount,
-    viewDegrees: VIEW_DEGREES[exercise],
   });
 }
 
@@ -34,9 +32,10 @@ test('workout setup', async ({ app }) => {
   await openWorkout(app, { hasAcceptedWorkoutDisclaimer: false });
   await captureState(app, 'workout-disclaimer', 'healthNotice.title');
   await app.pressLocalizedButton('healthNotice.accept');
-  await captureState(app, 'workout-setup-pushups', 'workout.placement.pushup');
-  await selectSquats(app);
-  await captureState(app, 'workout-setup-squats', 'workout.placement.squat');
+  for (const exercise of EXERCISES) {
+    await selectExercise(app, exercise);
+    await captureState(app, `workout-setup-${exercise}`, `workout.placement.${exercise}.detail`);
+  }
 });
 
 for (const status of ['denied', 'unavailable'] as const) {
@@ -51,7 +50,7 @@ test('workout without a body', async ({ app }) => {
   await openWorkout(app);
   await app.pressLocalizedButton('workout.start');
   await captureState(app, 'workout-finding-body', 'workout.cues.searching');
-  await captureState(app, 'workout-no-body', 'workout.cues.noBody');
+  await captureState(app, 'workout-no-body', 'workout.cues.noBody.pushup');
 });
 
 test('workout with push-ups', async ({ app }) => {
@@ -60,7 +59,7 @@ test('workout with push-ups', async ({ app }) => {
   await performFullReps(app, 'pushup', 3);
   await captureState(app, 'workout-counting', 'workout.cues.fullRep');
   await queueReps(app, 'pushup', 'shallow', 1);
-  await captureState(app, 'workout-partial-rep', 'workout.cues.partialRep');
+  await captureState(app, 'workout-partial-rep', 'workout.cues.partialRep.pushup');
   await app.pressPanelButton('Faults', 'Camera fails');
   await captureState(app, 'workout-interrupted', 'workout.cues.interrupted');
   await app.pressLocalizedButton('workout.finish');
@@ -69,7 +68,7 @@ test('workout with push-ups', async ({ app }) => {
 
 test('workout with squats that reach a new form', async ({ app }) => {
   await openWorkout(app, { light: 998 });
-  await selectSquats(app);
+  await selectExercise(app, 'squat');
   await app.pressLocalizedButton('workout.start');
   await queueReps(app, 'squat', 'full', 0);
   await captureState(app, 'workout-in-position', 'workout.cues.inPosition');
@@ -78,6 +77,27 @@ test('workout with squats that reach a new form', async ({ app }) => {
   await app.pressLocalizedButton('workout.finish');
   await app.waitForEvolution();
   await captureState(app, 'summary-evolution', 'sessionSummary.fullReps.squat');
+});
+
+for (const exercise of ['jumpingJack', 'armRaise'] as const) {
+  test(`workout with ${exercise}`, async ({ app }) => {
+    await openWorkout(app);
+    await selectExercise(app, exercise);
+    await app.pressLocalizedButton('workout.start');
+    await captureState(app, `workout-${exercise}-framing`, 'workout.cues.searching');
+    await queueReps(app, exercise, 'shallow', 1);
+    await captureState(app, `workout-${exercise}-partial`, `workout.cues.partialRep.${exercise}`);
+    await app.pressLocalizedButton('workout.finish');
+    await captureState(app, `summary-${exercise}`, `sessionSummary.fullReps.${exercise}`);
+  });
+}
+
+test('workout with the phone on its side', async ({ app }) => {
+  await openWorkout(app);
+  await app.pressLocalizedButton('workout.start');
+  const frames = rotateFrames([generateRestFrame('pushup', 0)]);
+  await app.runScript(({ device }, clipFrames) => device.camera.queueClip(clipFrames), frames);
+  await captureState(app, 'workout-phone-sideways', 'workout.cues.phoneSideways');
 });
 
 test('workout from the Shield', async ({ app }) => {

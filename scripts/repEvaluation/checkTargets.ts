@@ -1,5 +1,5 @@
-import { dropFrames, mirrorFrames, scaleFrames } from '../../dev/pose/transformFrames';
-import type { RepCounts } from '../../src/domain/records';
+import { dropFrames, hideJoints, mirrorFrames, scaleFrames } from '../../dev/pose/transformFrames';
+import type { Exercise, RepCounts } from '../../src/domain/records';
 import type { PoseFrame } from '../../src/domain/workout/pose';
 import { calculateAccuracy, evaluateClip, type ClipResult } from './accuracy';
 import type { NamedClip } from './loadClips';
@@ -17,12 +17,14 @@ const KNOWN_GRADES: Record<string, (counts: RepCounts) => boolean> = {
   'squat-vision-shallow': ({ partialReps }) => partialReps >= 3,
 };
 
-const VARIANTS: Record<string, (frames: PoseFrame[]) => PoseFrame[]> = {
+const VARIANTS: Record<string, (frames: PoseFrame[], exercise: Exercise) => PoseFrame[]> = {
   original: (frames) => frames,
   mirrored: mirrorFrames,
   'half size': (frames) => scaleFrames(frames, 0.5),
   'every second frame': (frames) => frames.filter((_, frameIndex) => frameIndex % 2 === 0),
   '30% of frames dropped': (frames) => dropFrames(frames, 0.3),
+  'arm raises without hips or legs': (frames, exercise) =>
+    exercise === 'armRaise' ? hideJoints(frames, /Hip|Knee|Ankle/) : frames,
 };
 
 function listFailures(results: ClipResult[]): string[] {
@@ -47,9 +49,10 @@ function listFailures(results: ClipResult[]): string[] {
   }
   for (const [clipId, hasKnownGrades] of Object.entries(KNOWN_GRADES)) {
     const result = results.find(({ id }) => id === clipId);
-    if (!result) {
+    // A clip's id starts with its exercise, and a directory need not hold every exercise.
+    if (!result && results.some(({ exercise }) => clipId.startsWith(exercise))) {
       failures.push(`${clipId} is missing`);
-    } else if (!hasKnownGrades(result)) {
+    } else if (result && !hasKnownGrades(result)) {
       failures.push(
         `${clipId} misgraded as ${result.fullReps} full, ${result.partialReps} partial`,
       );
@@ -62,7 +65,9 @@ function listFailures(results: ClipResult[]): string[] {
 export function checkTargets(clips: NamedClip[]): void {
   const groups = Object.entries(VARIANTS).map(([name, transformFrames]) => ({
     name,
-    results: clips.map((clip) => evaluateClip({ ...clip, frames: transformFrames(clip.frames) })),
+    results: clips.map((clip) =>
+      evaluateClip({ ...clip, frames: transformFrames(clip.frames, clip.exercise) }),
+    ),
   }));
   printAccuracyTable(groups);
 

@@ -19,6 +19,7 @@ export function createInitialData(archiveId: string, now: Date): AppData {
       reminderMinute: 0,
       language: 'system',
       spokenCuesEnabled: true,
+      workoutExercise: 'pushup',
     },
     lockSelection: null,
     wallet: { id: 'singleton', balanceMinutes: 0, ...NO_UNLOCK_WINDOW },

@@ -50,6 +50,7 @@ const settingsSchema = v.object({
   reminderMinute: v.pipe(countSchema, v.maxValue(59)),
   language: v.picklist(['system', ...LANGUAGES]),
   spokenCuesEnabled: v.boolean(),
+  workoutExercise: v.picklist(EXERCISES),
 });
 export type Settings = v.InferOutput<typeof settingsSchema>;
 export type LanguageSetting = Settings['language'];

@@ -3,13 +3,6 @@ import type { placementColors } from '../../theme/placementColors';
 
 type BodyStroke = [path: string, width: number, color: keyof typeof placementColors];
 
-/** The person from above, in the inset of the placement drawing. */
-export interface TopView {
-  headX: number;
-  torsoPath: string;
-  limbsPath: string;
-}
-
 export interface ExerciseDrawing {
   /** A stick figure on a 24 × 24 grid. */
   icon: { head: { cx: number; cy: number }; path: string };
@@ -23,8 +16,8 @@ export interface ExerciseDrawing {
     /** Arrows that show the movement. */
     arrowPath: string;
   };
-  /** A wedge from the phone's camera that encloses `figure`. */
-  fieldOfViewPath: string;
-  /** Only for an exercise that is not seen from the front. */
-  topView?: TopView;
+  /** Where the phone stands. */
+  placement: { surface: 'table' } | { surface: 'floor'; distanceMeters: number };
+  /** The direction in which a partial rep has to go further. */
+  partialRepIcon: 'arrow-down-circle' | 'arrow-up-circle';
 }

@@ -24,8 +24,8 @@ export const EXERCISE_DRAWINGS: Record<Exercise, ExerciseDrawing> = {
       ],
       arrowPath: `M238 100 ${DOUBLE_ARROW_PATH}`,
     },
-    fieldOfViewPath: 'M58 105 370 56V226H158Z',
-    topView: { headX: 76, torsoPath: 'M85 36v12l13-3v-6Z', limbsPath: 'M98 39.5h10 M98 44.5h10' },
+    placement: { surface: 'floor', distanceMeters: 2 },
+    partialRepIcon: 'arrow-down-circle',
   },
   squat: {
     icon: { head: { cx: 12, cy: 3.4 }, path: 'M20 8.5h-9.5L6.5 15l8 1-2.5 6.5h3' },
@@ -44,8 +44,8 @@ export const EXERCISE_DRAWINGS: Record<Exercise, ExerciseDrawing> = {
       ],
       arrowPath: `M314 104 ${DOUBLE_ARROW_PATH}`,
     },
-    fieldOfViewPath: 'M58 105 370 -20V226H158Z',
-    topView: { headX: 92, torsoPath: 'M91 35v14l10-3v-8Z', limbsPath: 'M90 35H76 M90 49H76' },
+    placement: { surface: 'floor', distanceMeters: 2 },
+    partialRepIcon: 'arrow-down-circle',
   },
   jumpingJack: {
     icon: { head: { cx: 12, cy: 3.6 }, path: 'M3.5 3 12 9.5 20.5 3 M12 9v5.5 M6 22.5l6-8 6 8' },
@@ -62,7 +62,8 @@ export const EXERCISE_DRAWINGS: Record<Exercise, ExerciseDrawing> = {
       ],
       arrowPath: 'M198 134q-18-20-11-46 m-8 5 8-6 5 9 M302 134q18-20 11-46 m8 5-8-6-5 9',
     },
-    fieldOfViewPath: 'M58 105 370 -20V226H158Z',
+    placement: { surface: 'floor', distanceMeters: 3 },
+    partialRepIcon: 'arrow-up-circle',
   },
   armRaise: {
     icon: {
@@ -83,6 +84,7 @@ export const EXERCISE_DRAWINGS: Record<Exercise, ExerciseDrawing> = {
       ],
       arrowPath: 'M196 146q-16-14-16-36 m-7 7 7-8 7 8 M304 146q16-14 16-36 m7 7-7-8-7 8',
     },
-    fieldOfViewPath: 'M58 105 370 -20V226H158Z',
+    placement: { surface: 'table' },
+    partialRepIcon: 'arrow-up-circle',
   },
 };

@@ -1,5 +1,5 @@
 import type { Exercise } from '../records';
-import { createMovementTracker, type MovementTracker } from '../repCounter/movement';
+import { createMovementTracker, type MovementTracker } from '../repCounter/movementTracker';
 import { armRaiseMovement } from './armRaise';
 import { jumpingJackMovement } from './jumpingJack';
 import { pushupMovement } from './pushup';

@@ -1,10 +1,54 @@
-import { measureArms, type ArmSample } from '../repCounter/lift/armSample';
-import { createLiftDetector } from '../repCounter/lift/liftDetector';
-import type { Movement } from '../repCounter/movement';
+import type { PairedJoint } from '../repCounter/body';
+import { calculateDistance } from '../repCounter/geometry';
+import { measureArms, measureTorsoTilt, type ArmSample } from '../repCounter/lift/armSample';
+import { createLiftDetector, type Lift } from '../repCounter/lift/liftDetector';
+import type { Movement, RepResult } from '../repCounter/movement';
 
-const MIN_FULL_HEIGHT = 0.2;
+/** The arms of a full jumping jack pass shoulder height. */
+const MIN_FULL_DEGREES = 90;
+
+/** A jumping jack starts with the arms down, unlike a press. */
+const MAX_START_DEGREES = 70;
+
+/** A runner's arms swing up to about 50°. */
+const MIN_PARTIAL_DEGREES = 60;
+
+/**
+ * How much further apart the legs must be at the peak, in upper arm lengths. A jump opens the ankles
+ * by 0.8 or more, and the knees by half as much.
+ */
+const MIN_SPREAD_GAINS = [
+  ['Ankle', 0.35],
+  ['Knee', 0.17],
+] as const;
+
+function measureSpread({ body }: ArmSample, joint: PairedJoint): number | null {
+  const left = body[`left${joint}`];
+  const right = body[`right${joint}`];
+  return left && right ? calculateDistance(left, right) : null;
+}
+
+/** False for hidden legs: the arms alone earn as much as an arm raise, so nothing is gained. */
+function areLegsStill({ low, peak }: Lift): boolean {
+  for (const [joint, minGain] of MIN_SPREAD_GAINS) {
+    const lowSpread = measureSpread(low, joint);
+    const peakSpread = measureSpread(peak, joint);
+    if (lowSpread === null || peakSpread === null) continue;
+    return peakSpread - lowSpread < minGain * peak.upperArmLength;
+  }
+  return false;
+}
+
+function gradeLift(lift: Lift): RepResult | null {
+  const { elevationDegrees } = lift.peak;
+  if (lift.low.elevationDegrees > MAX_START_DEGREES) return null;
+  if (areLegsStill(lift)) return { completedRep: null, repProblem: 'feetStill' };
+  if (elevationDegrees < MIN_PARTIAL_DEGREES) return { completedRep: null, repProblem: 'armsLow' };
+  return { completedRep: elevationDegrees >= MIN_FULL_DEGREES ? 'full' : 'partial' };
+}
 
 export const jumpingJackMovement: Movement<ArmSample> = {
   measureBody: measureArms,
-  createDetector: () => createLiftDetector(MIN_FULL_HEIGHT),
+  measureRoll: measureTorsoTilt,
+  createDetector: () => createLiftDetector(gradeLift),
 };

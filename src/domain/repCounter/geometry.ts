@@ -4,7 +4,7 @@ export interface Point {
   y: number;
 }
 
-const DEGREES_PER_RADIAN = 180 / Math.PI;
+export const DEGREES_PER_RADIAN = 180 / Math.PI;
 
 export function calculateDistance(start: Point, end: Point): number {
   return Math.hypot(end.x - start.x, end.y - start.y);

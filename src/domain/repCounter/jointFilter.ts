@@ -1,10 +1,5 @@
-import { JOINT_NAMES, type PoseJoint, type PoseJointName, type PoseFrame } from '../workout/pose';
-import type { Point } from './geometry';
-
-/** The visible joints of one person, in pixels, so that angles are not distorted. */
-export type Body = Partial<Record<PoseJointName, Point>>;
-
-export type PairedJoint = 'Shoulder' | 'Elbow' | 'Wrist' | 'Hip' | 'Knee' | 'Ankle';
+import { JOINT_NAMES, type PoseFrame, type PoseJoint } from '../workout/pose';
+import type { Body } from './body';
 
 /** Vision scores the limb nearer to the camera above this in nearly every frame. */
 const MIN_CONFIDENCE = 0.3;
@@ -16,10 +11,18 @@ function isUsable(joint: PoseJoint | undefined): joint is PoseJoint {
   return !!joint && joint.confidence >= MIN_CONFIDENCE && Number.isFinite(joint.x + joint.y);
 }
 
-function calculateMedian(values: number[]): number {
-  const sorted = [...values].sort((first, second) => first - second);
-  const middleIndex = (sorted.length - 1) / 2;
-  return ((sorted[Math.floor(middleIndex)] ?? NaN) + (sorted[Math.ceil(middleIndex)] ?? NaN)) / 2;
+/** For a few values, this costs a fraction of `Array.prototype.sort` in an interpreter. */
+function insertSorted(sortedValues: number[], value: number): void {
+  let index = sortedValues.length;
+  for (; index > 0 && sortedValues[index - 1]! > value; index--) {
+    sortedValues[index] = sortedValues[index - 1]!;
+  }
+  sortedValues[index] = value;
+}
+
+function getMedian(sortedValues: number[]): number {
+  const middleIndex = (sortedValues.length - 1) / 2;
+  return (sortedValues[Math.floor(middleIndex)]! + sortedValues[Math.ceil(middleIndex)]!) / 2;
 }
 
 /** The returned filter takes frames in time order and gives each joint's running median. */
@@ -32,20 +35,16 @@ export function createJointFilter(): (frame: PoseFrame) => Body {
     );
     const body: Body = {};
     for (const jointName of JOINT_NAMES) {
-      const positions = recentFrames.map(({ joints }) => joints[jointName]).filter(isUsable);
-      if (positions.length === 0) continue;
-      body[jointName] = {
-        x: calculateMedian(positions.map(({ x }) => x)) * frame.imageWidth,
-        y: calculateMedian(positions.map(({ y }) => y)) * frame.imageHeight,
-      };
+      const xValues: number[] = [];
+      const yValues: number[] = [];
+      for (const { joints } of recentFrames) {
+        const joint = joints[jointName];
+        if (!isUsable(joint)) continue;
+        insertSorted(xValues, joint.x * frame.imageWidth);
+        insertSorted(yValues, joint.y * frame.imageHeight);
+      }
+      if (xValues.length > 0) body[jointName] = { x: getMedian(xValues), y: getMedian(yValues) };
     }
     return body;
   };
-}
-
-/** Returns the point between the left and the right joint, or the only one that is visible. */
-export function findMidpoint(body: Body, joint: PairedJoint): Point | undefined {
-  const left = body[`left${joint}`];
-  const right = body[`right${joint}`];
-  return left && right ? { x: (left.x + right.x) / 2, y: (left.y + right.y) / 2 } : (left ?? right);
 }

@@ -2,7 +2,8 @@ import { EXERCISE_DEFINITIONS } from '../exercises/exercises';
 import type { Exercise } from '../records';
 import type { PoseFrame } from '../workout/pose';
 import { createJointFilter } from './jointFilter';
-import { TRACKING_TIMEOUT_MS, type FrameResult, type TrackingStatus } from './movement';
+import type { FrameResult, TrackingStatus } from './movement';
+import { TRACKING_TIMEOUT_MS } from './movementTracker';
 
 export interface RepCounter {
   /** Skips a frame that is out of order or has a non-finite timestamp or image size. */

@@ -1,5 +1,6 @@
+import type { Body } from '../repCounter/body';
 import { calculateDistance } from '../repCounter/geometry';
-import { createJointFilter, type Body } from '../repCounter/jointFilter';
+import { createJointFilter } from '../repCounter/jointFilter';
 import { JOINT_NAMES, type PoseFrame } from './pose';
 
 interface Size {

@@ -25,6 +25,12 @@ export function calculateFullRepReward(exercise: Exercise): Reward {
   return calculateWorkoutReward(exercise, { fullReps: 1, partialReps: 0 });
 }
 
+/** Returns the creature's light as it will be once the workout in progress is credited. */
+export function calculateLightWithWorkout({ creature, activeWorkout }: AppData): number {
+  if (!activeWorkout) return creature.light;
+  return creature.light + calculateWorkoutReward(activeWorkout.exercise, activeWorkout).light;
+}
+
 export function countReps(counts: RepCounts): number {
   return counts.fullReps + counts.partialReps;
 }

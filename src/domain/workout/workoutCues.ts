@@ -1,7 +1,12 @@
-import type { FrameResult, TrackingStatus } from '../repCounter/movement';
+import {
+  REP_PROBLEMS,
+  type FrameResult,
+  type RepProblem,
+  type TrackingStatus,
+} from '../repCounter/movement';
 
 /** `searching` replaces `noBody` until `NO_BODY_TIMEOUT_MS` has passed. */
-export type WorkoutCue = TrackingStatus | 'searching' | 'fullRep' | 'partialRep';
+export type WorkoutCue = TrackingStatus | RepProblem | 'searching' | 'fullRep' | 'partialRep';
 
 interface TrackingSample {
   tracking: TrackingStatus;
@@ -24,6 +29,9 @@ const SAMPLE_WINDOW_MS = 800;
 const MIN_STATUS_SHARE = 0.25;
 /** Long enough to read a cue, and to speak a count followed by a cue. */
 const MIN_CUE_DURATION_MS = 2_500;
+
+/** The cues that comment on the last movement. */
+const REP_CUES: readonly WorkoutCue[] = ['fullRep', 'partialRep', ...REP_PROBLEMS];
 
 export function createCueState(timestampMs: number): CueState {
   return {
@@ -61,7 +69,7 @@ function addSample(state: CueState, sample: TrackingSample): CueState {
 
 function selectCue(state: CueState, timestampMs: number): WorkoutCue {
   const { cue, cueStartMs, tracking, lastBodyMs } = state;
-  if (tracking === 'inPosition') return cue === 'fullRep' || cue === 'partialRep' ? cue : tracking;
+  if (tracking === 'inPosition') return REP_CUES.includes(cue) ? cue : tracking;
   if (timestampMs - cueStartMs < MIN_CUE_DURATION_MS) return cue;
   if (tracking === 'noBody' && timestampMs - lastBodyMs < NO_BODY_TIMEOUT_MS) return 'searching';
   return tracking;
@@ -70,11 +78,12 @@ function selectCue(state: CueState, timestampMs: number): WorkoutCue {
 /** Returns the state after one frame. A rep's cue appears at once and stays while the body does. */
 export function advanceCueState(
   state: CueState,
-  { tracking, completedRep }: FrameResult,
+  { tracking, completedRep, repProblem }: FrameResult,
   timestampMs: number,
 ): CueState {
-  if (completedRep) {
-    return { ...createCueState(timestampMs), cue: `${completedRep}Rep`, tracking: 'inPosition' };
+  const repCue = repProblem ?? (completedRep && (`${completedRep}Rep` as const));
+  if (repCue && tracking === 'inPosition') {
+    return { ...createCueState(timestampMs), cue: repCue, tracking };
   }
   const sampledState = addSample(state, { tracking, timestampMs });
   const cue = selectCue(sampledState, timestampMs);

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { EXERCISE_DRAWINGS } from '../../components/exercise/exerciseDrawings';
 import { Icon, type IconName } from '../../components/Icon';
 import type { Exercise } from '../../domain/records';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -21,12 +22,18 @@ const TONES = {
   correction: { fill: fixedColors.white, text: fixedColors.ink, icon: iconTileColors.coral },
 };
 
-const CUE_STYLES: Record<DisplayedCue, { icon: IconName; tone: keyof typeof TONES }> = {
+const CUE_STYLES: Record<DisplayedCue, { icon?: IconName; tone: keyof typeof TONES }> = {
   searching: { icon: 'scan', tone: 'status' },
   interrupted: { icon: 'pause-circle', tone: 'status' },
   inPosition: { icon: 'play-circle', tone: 'success' },
   fullRep: { icon: 'checkmark-circle', tone: 'success' },
-  partialRep: { icon: 'arrow-down-circle', tone: 'correction' },
+  partialRep: { tone: 'correction' },
+  depthHidden: { icon: 'refresh-circle', tone: 'correction' },
+  armsLow: { icon: 'arrow-up-circle', tone: 'correction' },
+  oneArmOnly: { icon: 'armRaise', tone: 'correction' },
+  feetStill: { icon: 'jumpingJack', tone: 'correction' },
+  bodySinking: { icon: 'body', tone: 'correction' },
+  phoneSideways: { icon: 'phone-portrait', tone: 'correction' },
   noBody: { icon: 'body', tone: 'correction' },
   outOfPosition: { icon: 'body', tone: 'correction' },
   shouldersHidden: { icon: 'scan-circle', tone: 'correction' },
@@ -37,7 +44,7 @@ const CUE_STYLES: Record<DisplayedCue, { icon: IconName; tone: keyof typeof TONE
 
 export function CueBanner({ cue, exercise }: CueBannerProps) {
   const translator = useTranslator();
-  const { icon, tone } = CUE_STYLES[cue];
+  const { icon = EXERCISE_DRAWINGS[exercise].partialRepIcon, tone } = CUE_STYLES[cue];
   const colors = TONES[tone];
   return (
     <View accessible style={[styles.banner, { backgroundColor: colors.fill }]}>

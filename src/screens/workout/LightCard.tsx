@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -6,6 +5,7 @@ import { Card } from '../../components/Card';
 import { Creature } from '../../components/creature/Creature';
 import { ProgressBar } from '../../components/ProgressBar';
 import { getFormProgress } from '../../domain/creature/creature';
+import { calculateLightWithWorkout } from '../../domain/workout/workout';
 import { useTranslator } from '../../hooks/useTranslator';
 import { describeCreature, describeRemainingLight } from '../../i18n/creatureTexts';
 import { useAppState } from '../../store/StoreContext';
@@ -23,9 +23,8 @@ const CREATURE_SIZE = 68;
 /** The creature, filling with this workout's light. It keeps its form until the evolution plays. */
 export function LightCard({ addedLight, repCount }: LightCardProps) {
   const translator = useTranslator();
-  // Finishing adds `addedLight` to the stored creature while this card is still on screen.
-  const [{ form, light: initialLight }] = useState(useAppState(({ data }) => data.creature));
-  const progress = getFormProgress(initialLight + addedLight);
+  const form = useAppState(({ data }) => data.creature.lastShownForm);
+  const progress = getFormProgress(useAppState(({ data }) => calculateLightWithWorkout(data)));
   const hasNewForm = progress.form > form;
   const fraction = hasNewForm ? 1 : progress.fraction;
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { Exercise, WorkoutSession } from '../../domain/records';
 import { useStorageCheck } from '../../hooks/useStorageCheck';
 import type { ScreenProps } from '../../navigation/routes';
-import { useAppState } from '../../store/StoreContext';
+import { useActions, useAppState } from '../../store/StoreContext';
 import { CameraNotice } from './CameraNotice';
 import { ExerciseSetup } from './ExerciseSetup';
 import { LiveWorkout } from './LiveWorkout';
@@ -14,10 +14,18 @@ export function WorkoutScreen({ navigation, route }: ScreenProps<'Workout'>) {
   const hasAcceptedDisclaimer = useAppState(
     ({ data }) => data.settings.workoutDisclaimerAcceptedAt !== null,
   );
-  const lastExercise = useAppState(({ data }) => data.workoutSessions.at(-1)?.exercise);
-  const [exercise, setExercise] = useState<Exercise>(lastExercise ?? 'pushup');
+  const { setWorkoutExercise, reportError } = useActions();
+  // The choice is shown at once, without waiting for the store's queue.
+  const [exercise, setExercise] = useState(
+    useAppState(({ data }) => data.settings.workoutExercise),
+  );
   const [cameraStatus, requestCamera] = useCameraAccess();
   useStorageCheck();
+
+  function chooseExercise(chosenExercise: Exercise): void {
+    setExercise(chosenExercise);
+    setWorkoutExercise(chosenExercise).catch(reportError);
+  }
 
   function handleFinish(session: WorkoutSession | null): void {
     // The user can close the screen while the session is being saved.
@@ -33,7 +41,7 @@ export function WorkoutScreen({ navigation, route }: ScreenProps<'Workout'>) {
       return (
         <ExerciseSetup
           exercise={exercise}
-          onExerciseChange={setExercise}
+          onExerciseChange={chooseExercise}
           onStart={requestCamera}
           onClose={navigation.goBack}
         />

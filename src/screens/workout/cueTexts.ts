@@ -6,7 +6,8 @@ import type { Translator } from '../../i18n/translator';
 export type DisplayedCue = WorkoutCue | 'interrupted';
 
 export function getCueText({ getText }: Translator, cue: DisplayedCue, exercise: Exercise): string {
-  return cue === 'outOfPosition'
-    ? getText(`workout.cues.outOfPosition.${exercise}`)
+  const dependsOnExercise = cue === 'noBody' || cue === 'outOfPosition' || cue === 'partialRep';
+  return dependsOnExercise
+    ? getText(`workout.cues.${cue}.${exercise}`)
     : getText(`workout.cues.${cue}`);
 }

@@ -38,7 +38,7 @@ export function useRepTracking(exercise: Exercise) {
     const countKey = `${grade}Reps` as const;
     recordRep(exercise, grade).catch(reportError);
     updateSnapshot({ cue: nextCue, [countKey]: snapshotRef.current[countKey] + 1 });
-    announceRep(grade, countReps(snapshotRef.current));
+    announceRep(grade, countReps(snapshotRef.current), nextCue);
   }
 
   function showCue(nextCue: DisplayedCue): void {

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import type { Exercise, RepGrade } from '../../domain/records';
@@ -7,12 +8,16 @@ import { useTranslator } from '../../hooks/useTranslator';
 import { useServices } from '../../services/ServicesContext';
 import { getCueText, type DisplayedCue } from './cueTexts';
 
+/** After this, a rep's advice stays on screen and only its count is spoken. */
+const MAX_SPOKEN_ADVICE_COUNT = 2;
+
 /** Reports reps and cues through speech, VoiceOver and haptics. */
 export function useWorkoutFeedback(exercise: Exercise) {
   const translator = useTranslator();
   const { haptics } = useServices();
   const speakCue = useSpeakCue();
   const isVisible = useIsScreenVisible();
+  const adviceCounts = useRef<Partial<Record<DisplayedCue, number>>>({});
 
   function announceText(text: string): void {
     if (!isVisible) return;
@@ -20,16 +25,17 @@ export function useWorkoutFeedback(exercise: Exercise) {
     AccessibilityInfo.announceForAccessibility(text);
   }
 
-  function announceRep(grade: RepGrade, repCount: number): void {
-    if (grade === 'full') {
-      haptics.playHaptic('rep');
+  function announceRep(grade: RepGrade, repCount: number, cue: DisplayedCue): void {
+    haptics.playHaptic(grade === 'full' ? 'rep' : 'partialRep');
+    const adviceCount = adviceCounts.current[cue] ?? 0;
+    if (grade === 'full' || adviceCount >= MAX_SPOKEN_ADVICE_COUNT) {
       announceText(translator.formatNumber(repCount));
       return;
     }
-    haptics.playHaptic('partialRep');
+    adviceCounts.current[cue] = adviceCount + 1;
     // One utterance, because a second one would interrupt the count.
-    const cue = getCueText(translator, 'partialRep', exercise);
-    announceText(translator.getText('workout.countWithCue', { repCount, cue }));
+    const cueText = getCueText(translator, cue, exercise);
+    announceText(translator.getText('workout.countWithCue', { repCount, cue: cueText }));
   }
 
   function announceCue(cue: DisplayedCue): void {

@@ -43,6 +43,7 @@ function migrateAppData(input: unknown, { storedKeys }: MigrationContext) {
     settings: {
       ...data.settings,
       resetStance: 'standing',
+      workoutExercise: 'pushup',
     },
     archive: migrateArchiveIndex(data.archive, storedKeys),
     creature: { ...data.creature, name: null, shownConstellationCount: 0 },

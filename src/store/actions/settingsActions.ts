@@ -1,5 +1,5 @@
 import type { Stance } from '../../domain/dailyReset/resetMoves';
-import type { LanguageSetting, Settings } from '../../domain/records';
+import type { Exercise, LanguageSetting, Settings } from '../../domain/records';
 import { clampReminderTime, type TimeOfDay } from '../../domain/settings/reminder';
 import type { ActionContext } from '../actionContext';
 
@@ -41,6 +41,7 @@ export function createSettingsActions(context: ActionContext) {
       updateSettings({ workoutDisclaimerAcceptedAt: clock.getCurrentTime().toISOString() }),
     setLanguage: (language: LanguageSetting) => updateSettings({ language }),
     setSpokenCuesEnabled: (spokenCuesEnabled: boolean) => updateSettings({ spokenCuesEnabled }),
+    setWorkoutExercise: (workoutExercise: Exercise) => updateSettings({ workoutExercise }),
     setResetStance: (resetStance: Stance) => updateSettings({ resetStance }),
     refreshNotificationPermission,
     requestNotificationPermission,

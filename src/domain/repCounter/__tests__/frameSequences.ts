@@ -1,11 +1,12 @@
 import {
   generateRepFrames,
-  generateTopFrame,
+  generateRestFrame,
   type RepFrameOptions,
 } from '../../../../dev/pose/generateFrames';
-import { createSeededRandom, mapJoints } from '../../../../dev/pose/transformFrames';
+import { hideJoints } from '../../../../dev/pose/transformFrames';
 import type { Exercise, RepGrade } from '../../records';
 import type { PoseFrame } from '../../workout/pose';
+import type { RepProblem } from '../movement';
 import { createRepCounter } from '../repCounter';
 
 export const BEND_EXERCISES = ['pushup', 'squat'] as const;
@@ -33,25 +34,11 @@ export function repeatFrame(frame: PoseFrame, durationMs: number): PoseFrame[] {
 }
 
 export function generateRest(exercise: Exercise, durationMs: number): PoseFrame[] {
-  return repeatFrame(generateTopFrame(exercise, 0), durationMs);
-}
-
-export function hideJoints(frames: PoseFrame[], namePattern: RegExp): PoseFrame[] {
-  return mapJoints(frames, (joint, jointName) => (namePattern.test(jointName) ? undefined : joint));
+  return repeatFrame(generateRestFrame(exercise, 0), durationMs);
 }
 
 export function generateNoBody(durationMs: number): PoseFrame[] {
   return hideJoints(generateRest('squat', durationMs), /./);
-}
-
-/** Moves each joint by up to `amplitudePixels` on each axis. */
-export function addJitter(frames: PoseFrame[], amplitudePixels: number): PoseFrame[] {
-  const getRandom = createSeededRandom();
-  return mapJoints(frames, (joint, _, { imageWidth, imageHeight }) => ({
-    ...joint,
-    x: joint.x + ((2 * getRandom() - 1) * amplitudePixels) / imageWidth,
-    y: joint.y + ((2 * getRandom() - 1) * amplitudePixels) / imageHeight,
-  }));
 }
 
 /** Joins 30 fps sequences on one clock. */
@@ -64,4 +51,9 @@ export function concatenateFrames(...sequences: PoseFrame[][]): PoseFrame[] {
 export function gradeReps(exercise: Exercise, frames: PoseFrame[]): RepGrade[] {
   const counter = createRepCounter(exercise);
   return frames.flatMap((frame) => counter.processFrame(frame).completedRep ?? []);
+}
+
+export function listRepProblems(exercise: Exercise, frames: PoseFrame[]): RepProblem[] {
+  const counter = createRepCounter(exercise);
+  return frames.flatMap((frame) => counter.processFrame(frame).repProblem ?? []);
 }

@@ -10,8 +10,9 @@ import {
   record,
 } from 'fast-check';
 
-import { generateTopFrame } from '../../../../dev/pose/generateFrames';
-import { mapJoints } from '../../../../dev/pose/transformFrames';
+import { generateRestFrame } from '../../../../dev/pose/generateFrames';
+import { hideJoints, mapJoints, rotateFrames } from '../../../../dev/pose/transformFrames';
+import { EXERCISES } from '../../records';
 import { JOINT_NAMES } from '../../workout/pose';
 import { createRepCounter } from '../repCounter';
 import {
@@ -22,7 +23,6 @@ import {
   generateReps,
   generateRest,
   gradeReps,
-  hideJoints,
   THREE_FULL_REPS,
 } from './frameSequences';
 
@@ -36,8 +36,10 @@ describe('tracking status', () => {
     ['squat', /Hip/, 'hipsHidden'],
     ['squat', /Ankle/, 'legsHidden'],
     ['squat', /Shoulder|Elbow|Wrist/, 'inPosition'],
+    ['armRaise', /Elbow/, 'armsHidden'],
+    ['armRaise', /Hip|Knee|Ankle/, 'inPosition'],
   ] as const)('of a %s without the joints %s is %s', (exercise, namePattern, expectedStatus) => {
-    const [frame] = hideJoints([generateTopFrame(exercise, 0)], namePattern);
+    const [frame] = hideJoints([generateRestFrame(exercise, 0)], namePattern);
 
     expect(createRepCounter(exercise).processFrame(frame).tracking).toBe(expectedStatus);
   });
@@ -46,13 +48,13 @@ describe('tracking status', () => {
     ['pushup', 'squat'],
     ['squat', 'pushup'],
   ] as const)('of a %s is outOfPosition in the posture of a %s', (exercise, otherExercise) => {
-    const frame = generateTopFrame(otherExercise, 0);
+    const frame = generateRestFrame(otherExercise, 0);
 
     expect(createRepCounter(exercise).processFrame(frame).tracking).toBe('outOfPosition');
   });
 
   it('of a squat is outOfPosition with one shin level, as in a lunge', () => {
-    const frame = generateTopFrame('squat', 0);
+    const frame = generateRestFrame('squat', 0);
     const knee = frame.joints.leftKnee!;
     frame.joints.leftAnkle = { ...knee, x: knee.x - 0.1 };
 
@@ -63,12 +65,32 @@ describe('tracking status', () => {
     [0.29, 'noBody'],
     [0.3, 'inPosition'],
   ])('at a confidence of %f is %s', (confidence, expectedStatus) => {
-    const [frame] = mapJoints([generateTopFrame('squat', 0)], (joint) => ({
+    const [frame] = mapJoints([generateRestFrame('squat', 0)], (joint) => ({
       ...joint,
       confidence,
     }));
 
     expect(createRepCounter('squat').processFrame(frame).tracking).toBe(expectedStatus);
+  });
+});
+
+describe.each(EXERCISES)('%s with the phone on its side', (exercise) => {
+  const clockwiseFrames = rotateFrames(generateReps(exercise));
+
+  it.each([
+    ['right', clockwiseFrames],
+    ['left', rotateFrames(rotateFrames(clockwiseFrames))],
+  ])('is phoneSideways throughout a set, turned to the %s', (_direction, frames) => {
+    const counter = createRepCounter(exercise);
+    const statuses = frames.map((frame) => counter.processFrame(frame).tracking);
+
+    expect(new Set(statuses)).toEqual(new Set(['phoneSideways']));
+  });
+
+  it('counts again once the phone is upright', () => {
+    const frames = concatenateFrames(clockwiseFrames, generateReps(exercise));
+
+    expect(gradeReps(exercise, frames)).toEqual(THREE_FULL_REPS);
   });
 });
 
@@ -108,7 +130,7 @@ describe.each(BEND_EXERCISES)('%s interruptions', (exercise) => {
   });
 });
 
-describe.each(BEND_EXERCISES)('%s invalid input', (exercise) => {
+describe.each(EXERCISES)('%s invalid input', (exercise) => {
   const reps = generateReps(exercise);
 
   it.each([NaN, Infinity])('ignores joints at a coordinate of %f', (y) => {

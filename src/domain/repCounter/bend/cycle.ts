@@ -1,4 +1,4 @@
-import { calculateDistance } from '../geometry';
+import { calculateDistance, type Point } from '../geometry';
 import type { LimbSample } from './limbSample';
 
 /** A fall and rise of limb height over a stationary support. */
@@ -16,12 +16,13 @@ export interface Cycle {
  */
 const MAX_SUPPORT_DRIFT = 0.7;
 
-/** Either support of `upper` may match, since pose models swap left and right. */
+/** Either support of `sample` may match, since pose models swap left and right. */
+export function hasSupportNear(sample: LimbSample, point: Point, maxDistance: number): boolean {
+  return sample.visibleLimbs.some(({ support }) => calculateDistance(support, point) < maxDistance);
+}
+
 function isSupportStationary(upper: LimbSample, bottom: LimbSample): boolean {
-  const maxDistance = MAX_SUPPORT_DRIFT * (upper.height - bottom.height);
-  return upper.visibleLimbs.some(
-    ({ support }) => calculateDistance(support, bottom.support) < maxDistance,
-  );
+  return hasSupportNear(upper, bottom.support, MAX_SUPPORT_DRIFT * (upper.height - bottom.height));
 }
 
 /** Returns the duration of the unbroken run of samples below `height` that includes `bottom`. */

@@ -1,5 +1,5 @@
+import { measureShoulderWidth, measureTorso, SIDES, type Body, type PairedJoint } from '../body';
 import { calculateAngle, calculateDistance, type Point } from '../geometry';
-import { findMidpoint, type Body, type PairedJoint } from '../jointFilter';
 
 /** An arm in a push-up, or a leg in a squat. Lengths are in pixels. */
 interface Limb {
@@ -11,6 +11,8 @@ interface Limb {
   support: Point;
   /** Height of `root` above `support`. */
   height: number;
+  /** Distance from `root` to `support`. */
+  span: number;
   /** Sum of the two segments. */
   length: number;
   /** Angle at `hinge` in the image. */
@@ -27,9 +29,8 @@ export interface LimbSample extends Limb {
   meanAngleDegrees: number;
   /** Length or width of the torso in pixels, whichever is greater; 0 when it is hidden. */
   torsoSize: number;
+  shoulderWidth: number;
 }
-
-const SIDES = ['left', 'right'] as const;
 
 export type LimbJoints = readonly [root: PairedJoint, hinge: PairedJoint, support: PairedJoint];
 
@@ -42,20 +43,11 @@ function findVisibleLimbs(limbJoints: LimbJoints, body: Body): Limb[] {
       hinge,
       support,
       height: support.y - root.y,
+      span: calculateDistance(root, support),
       length: calculateDistance(root, hinge) + calculateDistance(hinge, support),
       angleDegrees: calculateAngle(root, hinge, support),
     };
   });
-}
-
-function measureTorso(body: Body): number {
-  const { leftShoulder, rightShoulder } = body;
-  const shoulder = findMidpoint(body, 'Shoulder');
-  const hip = findMidpoint(body, 'Hip');
-  return Math.max(
-    shoulder && hip ? calculateDistance(shoulder, hip) : 0,
-    leftShoulder && rightShoulder ? calculateDistance(leftShoulder, rightShoulder) : 0,
-  );
 }
 
 /** Returns null unless all three joints of at least one limb are visible. */
@@ -76,5 +68,18 @@ export function measureLimbs(
     visibleLimbs,
     meanAngleDegrees: angleSum / visibleLimbs.length,
     torsoSize: measureTorso(body),
+    shoulderWidth: measureShoulderWidth(body),
   };
+}
+
+/**
+ * Returns the body's size in `sample` relative to `reference`: below 1 if it moved away from the
+ * camera. Foreshortening only shrinks a rigid part, so the part that shrank least is the estimate.
+ */
+export function estimateScale(reference: LimbSample, sample: LimbSample): number {
+  const lowerSegmentScale =
+    calculateDistance(sample.hinge, sample.support) /
+    calculateDistance(reference.hinge, reference.support);
+  const torsoScale = reference.torsoSize > 0 ? sample.torsoSize / reference.torsoSize : 0;
+  return Math.min(1, Math.max(lowerSegmentScale, torsoScale));
 }

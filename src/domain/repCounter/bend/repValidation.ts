@@ -1,66 +1,102 @@
-import type { Cycle } from './cycle';
-import { calculateDistance } from '../geometry';
+import { hasSupportNear, type Cycle } from './cycle';
+import { estimateScale, type LimbSample } from './limbSample';
+import { calculateSpanAngle, estimateView, type LimbModel } from './repGrade';
 
-/** Fraction of the way back to the top. Tired arms that stop at 140° pass it; halfway does not. */
+/** `unclear` is a dip that may be a shallow rep whose bend points at the camera. */
+export type DescentKind = 'bend' | 'unclear' | 'other';
+
+/** Fraction of the way back to the user's top at which a rep counts without delay. */
 const MIN_RETURN_FRACTION = 0.65;
 
 /** A 0.7 s rep spends twice this in its lower half; an outlier at 8 fps, 125 ms. */
 const MIN_LOWER_HALF_DURATION_MS = 150;
 
-/** Leaves 20° for jitter below a tired top of 140°, and excludes pulsing at the bottom. */
+/** Leaves 10° for jitter below a tired top of 130°, and excludes pulsing at the bottom. */
 const MIN_TOP_DEGREES = 120;
 
 /** In limb lengths. A limb that carries the body is taller; a forearm plank measures 0.5. */
 const MIN_TOP_HEIGHT = 0.6;
 
-/** Midway between a dip of 10°, which is no rep, and one of 40°, which is a partial rep. */
-const MIN_BEND_DEGREES = 25;
-
 /** Fraction of the top height that a bend must take off. A dip from 170° to 130° takes 0.09. */
 const MIN_HEIGHT_LOSS = 0.06;
 
-/**
- * A limb that shortens by this fraction has bent, even if the view hides the angle. Walking and
- * jumping shorten a leg by up to 0.2.
- */
+/** Between a dip of 10°, which is no rep, and a tired rep from 130° to 100°. */
+const MIN_SPAN_BEND_DEGREES = 20;
+
+/** A descent is a bend if the angle in the image falls by this much. */
+const MIN_BEND_DEGREES = 25;
+
+/** So is one that shortens the limb by this fraction. Walking and jumping take up to 0.2. */
 const MIN_SPAN_LOSS = 0.25;
 
-/**
- * Returns the body's size at the bottom relative to the top: below 1 if it moved away from the
- * camera. Foreshortening only shrinks a rigid part, so the part that shrank least is the estimate.
- */
-function estimateScale({ top, bottom }: Cycle): number {
-  const lowerSegmentScale =
-    calculateDistance(bottom.hinge, bottom.support) / calculateDistance(top.hinge, top.support);
-  const torsoScale = top.torsoSize > 0 ? bottom.torsoSize / top.torsoSize : 0;
-  return Math.min(1, Math.max(lowerSegmentScale, torsoScale));
+/** Over planted supports, the image has to show only this fraction of the bend, as at 78° of flare. */
+const MIN_VISIBLE_BEND_FRACTION = 0.2;
+
+/** Head-on, no bend may be visible. A tired rep from 130° to 100° shortens the limb by 0.15. */
+const MIN_HEAD_ON_SPAN_LOSS = 0.13;
+
+/** How far a planted hand or foot may move, as a fraction of the change in limb height. */
+const MAX_PLANTED_DRIFT = 0.3;
+
+function calculateSpanBend(upper: LimbSample, bottom: LimbSample, limbLength: number): number {
+  return calculateSpanAngle(upper, limbLength) - calculateSpanAngle(bottom, limbLength);
 }
 
-function hasLimbBent(cycle: Cycle): boolean {
-  const { top, bottom } = cycle;
-  const scale = estimateScale(cycle);
-  const bottomSpan = calculateDistance(bottom.root, bottom.support);
-  const spanLoss = 1 - bottomSpan / (scale * calculateDistance(top.root, top.support));
-  const heightLoss = 1 - bottom.height / (scale * top.height);
-  const bendDegrees = top.meanAngleDegrees - bottom.meanAngleDegrees;
+function isRepSpan(upper: LimbSample, bottom: LimbSample, limbLength: number): boolean {
   return (
-    heightLoss >= MIN_HEIGHT_LOSS && (bendDegrees >= MIN_BEND_DEGREES || spanLoss >= MIN_SPAN_LOSS)
+    calculateSpanAngle(upper, limbLength) >= MIN_TOP_DEGREES &&
+    calculateSpanBend(upper, bottom, limbLength) >= MIN_SPAN_BEND_DEGREES
   );
 }
 
-/** `topHeight` is the user's recent top, in pixels. */
-export function isCompletedRep(cycle: Cycle, topHeight: number): boolean {
-  const { top, bottom, end, lowerHalfDurationMs } = cycle;
+/** The angle has to fall and rise again, which jitter seldom imitates. */
+function isBendVisible({ top, bottom, end }: Cycle, limbLength: number): boolean {
+  return [top, end].every(
+    (upper) =>
+      upper.meanAngleDegrees - bottom.meanAngleDegrees >=
+      MIN_VISIBLE_BEND_FRACTION * calculateSpanBend(upper, bottom, limbLength),
+  );
+}
+
+function isPlanted({ top, bottom, end }: Cycle): boolean {
+  const maxDrift = MAX_PLANTED_DRIFT * (top.height - bottom.height);
+  return bottom.visibleLimbs.every(
+    ({ support }) =>
+      hasSupportNear(top, support, maxDrift) && hasSupportNear(end, support, maxDrift),
+  );
+}
+
+function hasRepShape({ top, end, lowerHalfDurationMs }: Cycle): boolean {
   const hasStartedAtTop = top.height >= MIN_TOP_HEIGHT * top.length;
   // Either end will do, so that an outlier of the elbow or knee at `top` loses no rep.
   const hasStraightened = Math.max(top.angleDegrees, end.angleDegrees) >= MIN_TOP_DEGREES;
-  const hasReturnedToTop =
-    end.height - bottom.height >= MIN_RETURN_FRACTION * (topHeight - bottom.height);
-  return (
-    hasStartedAtTop &&
-    hasStraightened &&
-    hasReturnedToTop &&
-    lowerHalfDurationMs >= MIN_LOWER_HALF_DURATION_MS &&
-    hasLimbBent(cycle)
-  );
+  return hasStartedAtTop && hasStraightened && lowerHalfDurationMs >= MIN_LOWER_HALF_DURATION_MS;
+}
+
+/** `limbLength` is in pixels. */
+export function classifyDescent(cycle: Cycle, limbLength: number, model: LimbModel): DescentKind {
+  const { top, bottom } = cycle;
+  if (1 - bottom.height / top.height < MIN_HEIGHT_LOSS || !hasRepShape(cycle)) return 'other';
+
+  const isPlantedDip = isRepSpan(top, bottom, limbLength) && isPlanted(cycle);
+  const isHeadOnDip = isPlantedDip && estimateView(top, limbLength, model) === 'front';
+  const scale = estimateScale(top, bottom);
+  const hasSunk = 1 - bottom.height / (scale * top.height) >= MIN_HEIGHT_LOSS;
+  const spanLoss = 1 - bottom.span / (scale * top.span);
+  const hasBent =
+    top.meanAngleDegrees - bottom.meanAngleDegrees >= MIN_BEND_DEGREES ||
+    spanLoss >= (isHeadOnDip ? MIN_HEAD_ON_SPAN_LOSS : MIN_SPAN_LOSS) ||
+    (isPlantedDip && isBendVisible(cycle, limbLength));
+  if (hasSunk && hasBent) return 'bend';
+  return isHeadOnDip ? 'unclear' : 'other';
+}
+
+/** `topHeight` is the user's recent top, in pixels. */
+export function hasReturnedToTop({ bottom, end }: Cycle, topHeight: number): boolean {
+  return end.height - bottom.height >= MIN_RETURN_FRACTION * (topHeight - bottom.height);
+}
+
+/** True if the rise is that of a rep, however far it stays below the user's earlier top. */
+export function hasReachedTiredTop({ bottom, end }: Cycle, limbLength: number): boolean {
+  return isRepSpan(end, bottom, limbLength);
 }

@@ -1,22 +1,85 @@
-import { calculateDistance, calculateTilt, MAX_UPRIGHT_TILT_DEGREES } from '../geometry';
-import { findMidpoint, type Body } from '../jointFilter';
+import { findMidpoint, measureShoulderWidth, SIDES, type Body } from '../body';
+import {
+  calculateDistance,
+  calculateTilt,
+  DEGREES_PER_RADIAN,
+  MAX_UPRIGHT_TILT_DEGREES,
+  type Point,
+} from '../geometry';
 import type { TrackingProblem } from '../movement';
 
+/** An elevation is 0° for an arm that hangs, 90° at shoulder height and 180° overhead. */
 export interface ArmSample {
   timestampMs: number;
-  /** Height of the elbows above the shoulders, in upper arm lengths. */
-  height: number;
+  /** The elevation of the higher arm. The far arm comes and goes in a side view. */
+  elevationDegrees: number;
+  /** The elevation of the lower arm. */
+  minElevationDegrees: number;
+  /** The mean elevation of the elbows alone, which a curl or a wave leaves down. */
+  elbowDegrees: number;
+  shoulder: Point;
+  /** The visible joints, in pixels. */
+  body: Body;
+  /** In pixels. */
+  upperArmLength: number;
 }
 
+/** In shoulder widths. An upper arm or a forearm that looks shorter points at the camera. */
+const MIN_SEGMENT_LENGTH = 0.65;
+
+function calculateMean(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
+}
+
+/** Uses only the height of `joint`, which is the same from every side. */
+function calculateElevation(shoulder: Point, joint: Point, length: number): number {
+  return Math.acos((joint.y - shoulder.y) / length) * DEGREES_PER_RADIAN;
+}
+
+function measureVisibleArms(body: Body) {
+  // At least 1 pixel, since a length is a divisor.
+  const minLength = Math.max(1, MIN_SEGMENT_LENGTH * measureShoulderWidth(body));
+  return SIDES.flatMap((side) => {
+    const shoulder = body[`${side}Shoulder`];
+    const elbow = body[`${side}Elbow`];
+    const wrist = body[`${side}Wrist`];
+    if (!shoulder || !elbow) return [];
+    const upperArmLength = Math.max(minLength, calculateDistance(shoulder, elbow));
+    const elbowDegrees = calculateElevation(shoulder, elbow, upperArmLength);
+    // Near the phone, the hands often leave the image.
+    if (!wrist) return { upperArmLength, elbowDegrees, elevationDegrees: elbowDegrees };
+    const armLength = upperArmLength + Math.max(minLength, calculateDistance(elbow, wrist));
+    const wristDegrees = calculateElevation(shoulder, wrist, armLength);
+    return { upperArmLength, elbowDegrees, elevationDegrees: (elbowDegrees + wristDegrees) / 2 };
+  });
+}
+
+/** Returns the tilt of the torso, or without hips that of the shoulders of a body that faces the camera. */
+export function measureTorsoTilt(body: Body): number | null {
+  const { nose, leftShoulder, rightShoulder } = body;
+  const shoulder = findMidpoint(body, 'Shoulder');
+  const hip = findMidpoint(body, 'Hip');
+  if (shoulder && hip) return calculateTilt(shoulder, hip);
+  if (!nose || !shoulder || !leftShoulder || !rightShoulder) return null;
+  const isFacingCamera = measureShoulderWidth(body) > calculateDistance(nose, shoulder);
+  return isFacingCamera ? Math.abs(calculateTilt(leftShoulder, rightShoulder) - 90) : null;
+}
+
+/** Needs only one shoulder and its elbow. */
 export function measureArms(body: Body, timestampMs: number): ArmSample | TrackingProblem {
   const shoulder = findMidpoint(body, 'Shoulder');
   if (!shoulder) return 'shouldersHidden';
-  const hip = findMidpoint(body, 'Hip');
-  if (hip && calculateTilt(shoulder, hip) > MAX_UPRIGHT_TILT_DEGREES) return 'outOfPosition';
-  const heights = (['left', 'right'] as const).flatMap((side) => {
-    const root = body[`${side}Shoulder`];
-    const elbow = body[`${side}Elbow`];
-    return root && elbow ? (root.y - elbow.y) / calculateDistance(root, elbow) : [];
-  });
-  return heights.length > 0 ? { timestampMs, height: Math.max(...heights) } : 'armsHidden';
+  const arms = measureVisibleArms(body);
+  if (arms.length === 0) return 'armsHidden';
+  if ((measureTorsoTilt(body) ?? 0) > MAX_UPRIGHT_TILT_DEGREES) return 'outOfPosition';
+  const elevations = arms.map((arm) => arm.elevationDegrees);
+  return {
+    timestampMs,
+    elevationDegrees: Math.max(...elevations),
+    minElevationDegrees: Math.min(...elevations),
+    elbowDegrees: calculateMean(arms.map((arm) => arm.elbowDegrees)),
+    shoulder,
+    body,
+    upperArmLength: Math.max(...arms.map((arm) => arm.upperArmLength)),
+  };
 }

@@ -114,3 +114,13 @@ describe('rep cues', () => {
     expect(changes.at(-1)).toEqual({ cue: 'armsHidden', timestampMs: 2_500 });
   });
 });
+
+it('keeps the cue of a movement that did not count while the body stays in position', () => {
+  const rejection: FrameResult = {
+    tracking: 'inPosition',
+    completedRep: null,
+    repProblem: 'feetStill',
+  };
+
+  expect(listCues([rejection], repeatStatuses(5_000, 'inPosition'))).toEqual(['feetStill']);
+});

@@ -2,9 +2,16 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import type { FakeDevice } from '../../../../dev/createFakes';
-import { generateTopFrame } from '../../../../dev/pose/generateFrames';
-import { pressButton, renderApp, runTimers } from '../../../../test/renderApp';
-import { performPushups, startWorkout } from '../../../../test/workoutSteps';
+import { generateRestFrame } from '../../../../dev/pose/generateFrames';
+import { rotateFrames } from '../../../../dev/pose/transformFrames';
+import {
+  pressButton,
+  pressControl,
+  renderApp,
+  runTimers,
+  simulateEvent,
+} from '../../../../test/renderApp';
+import { openWorkout, performPushups, startWorkout } from '../../../../test/workoutSteps';
 
 const NO_BODY_TEXT = 'Step back so your whole body is in view';
 
@@ -16,7 +23,7 @@ describe('on screen', () => {
   it('says that counting has started once the body is in position', async () => {
     const { device } = await startWorkout();
 
-    device.camera.queueFrames([generateTopFrame('pushup', 0)]);
+    device.camera.queueFrames([generateRestFrame('pushup', 0)]);
     await runTimers(1_500);
 
     expect(screen.getByText('Counting. Go!')).toBeOnTheScreen();
@@ -24,7 +31,7 @@ describe('on screen', () => {
 
   it('names the body part that is out of view', async () => {
     const { device } = await startWorkout();
-    const frame = generateTopFrame('pushup', 0);
+    const frame = generateRestFrame('pushup', 0);
     delete frame.joints.leftWrist;
     delete frame.joints.rightWrist;
 
@@ -55,6 +62,24 @@ describe('on screen', () => {
     expect(screen.getByText('256 to Aurora')).toBeOnTheScreen();
   });
 
+  it('shows light that arrives from elsewhere', async () => {
+    const { device, store } = await startWorkout({ light: 742 });
+    device.steps.addSteps(2_000);
+
+    await simulateEvent(store.actions.claimSteps);
+
+    expect(screen.getByText('248 to Aurora')).toBeOnTheScreen();
+  });
+
+  it('asks to stand up a phone that is on its side', async () => {
+    const { device } = await startWorkout();
+
+    device.camera.queueFrames(rotateFrames([generateRestFrame('pushup', 0)]));
+    await runTimers(3_000);
+
+    expect(screen.getByText('Stand your phone upright')).toBeOnTheScreen();
+  });
+
   it('keeps the current form when a rep reaches the next one', async () => {
     const { device } = await startWorkout({ light: 49 });
 
@@ -80,6 +105,31 @@ describe('speech', () => {
     await performPushups(device, 1, 'shallow');
 
     expect(getSpokenTexts(device).at(-1)).toBe('1, Go a bit lower');
+  });
+
+  it('speaks the advice for partial reps only twice', async () => {
+    const { device } = await startWorkout();
+
+    await performPushups(device, 3, 'shallow');
+
+    expect(getSpokenTexts(device).slice(1)).toEqual([
+      '1, Go a bit lower',
+      '2, Go a bit lower',
+      '3',
+    ]);
+    expect(screen.getByText('Go a bit lower')).toBeOnTheScreen();
+  });
+
+  it('asks for a higher lift after a partial arm raise', async () => {
+    const { device } = await openWorkout();
+    await pressControl('radio', 'Arm raises');
+    await pressButton('Start');
+
+    await runTimers(
+      device.camera.queueReps({ exercise: 'armRaise', style: 'shallow', repCount: 1 }),
+    );
+
+    expect(getSpokenTexts(device).at(-1)).toBe('1, Lift a bit higher');
   });
 
   it('uses the language of the app', async () => {

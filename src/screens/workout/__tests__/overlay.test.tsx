@@ -6,13 +6,13 @@ import { App } from '../../../../App';
 import { createFakeDevice } from '../../../../dev/createFakeDevice';
 import { createFakeServices } from '../../../../dev/createFakeServices';
 import { PHONE_MODELS } from '../../../../dev/phone/phoneModels';
-import { generateTopFrame } from '../../../../dev/pose/generateFrames';
+import { generateRestFrame } from '../../../../dev/pose/generateFrames';
 import { pressButton, runTimers, simulateEvent } from '../../../../test/renderApp';
 import { performPushups, startWorkout } from '../../../../test/workoutSteps';
 import { createPoseProjector } from '../../../domain/workout/previewGeometry';
 import { createAppStore } from '../../../store/createAppStore';
 
-const TOP_FRAME = generateTopFrame('pushup', 0);
+const TOP_FRAME = generateRestFrame('pushup', 0);
 
 function getShoulderStyle() {
   return getAnimatedStyle(screen.getByTestId('leftShoulder', { includeHiddenElements: true }));

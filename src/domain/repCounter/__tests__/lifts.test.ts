@@ -1,0 +1,106 @@
+import {
+  addJitter,
+  dropFrames,
+  hideJoints,
+  mapJoints,
+  mirrorFrames,
+  scaleFrames,
+} from '../../../../dev/pose/transformFrames';
+import type { PoseFrame } from '../../workout/pose';
+import {
+  generateReps,
+  generateRest,
+  gradeReps,
+  listRepProblems,
+  THREE_FULL_REPS,
+} from './frameSequences';
+
+/** Keeps the joints that match `namePattern` where they are in the first frame. */
+function freezeJoints(frames: PoseFrame[], namePattern: RegExp): PoseFrame[] {
+  return mapJoints(frames, (joint, jointName) =>
+    namePattern.test(jointName) ? frames[0].joints[jointName] : joint,
+  );
+}
+
+describe.each(['armRaise', 'jumpingJack'] as const)('%s', (exercise) => {
+  const reps = generateReps(exercise);
+
+  it.each([
+    ['from the front', reps],
+    ['from 45°', generateReps(exercise, { viewDegrees: 45 })],
+    ['in a mirrored image', mirrorFrames(reps)],
+    ['far from the camera', scaleFrames(reps, 0.3)],
+    ['with jitter', addJitter(reps, 4)],
+    ['with dropped frames', dropFrames(reps, 0.5)],
+    ['at 700 ms a rep', generateReps(exercise, { repDurationMs: 700, framesPerSecond: 15 })],
+    ['at 10 s a rep', generateReps(exercise, { repDurationMs: 10_000 })],
+    ['with only the upper body in view', hideJoints(reps, /Hip|Knee|Ankle/)],
+    ['with the hands out of view', hideJoints(reps, /Wrist/)],
+    ['with one side of the body hidden', hideJoints(reps, /^left/)],
+  ])('counts full reps %s', (_condition, frames) => {
+    expect(gradeReps(exercise, frames)).toEqual(THREE_FULL_REPS);
+  });
+
+  it('grades a clearly lower lift as partial', () => {
+    const frames = generateReps(exercise, { style: 'shallow', repCount: 1 });
+
+    expect(gradeReps(exercise, frames)).toEqual(['partial']);
+  });
+
+  it('counts tired reps that stop short of the low point', () => {
+    const frames = generateReps(exercise, { style: 'tiring', repCount: 10 });
+
+    expect(gradeReps(exercise, frames)).toHaveLength(10);
+  });
+
+  it('counts nothing for a minute of jitter at rest', () => {
+    expect(gradeReps(exercise, addJitter(generateRest(exercise, 60_000), 5))).toEqual([]);
+  });
+
+  it('counts nothing for a curl', () => {
+    expect(gradeReps(exercise, freezeJoints(reps, /Elbow/))).toEqual([]);
+  });
+
+  it('counts nothing for one arm while the other hangs', () => {
+    expect(gradeReps(exercise, freezeJoints(reps, /left(Elbow|Wrist)/))).toEqual([]);
+  });
+
+  it('asks for both arms when one hangs', () => {
+    expect(listRepProblems(exercise, freezeJoints(reps, /left(Elbow|Wrist)/))).toContain(
+      'oneArmOnly',
+    );
+  });
+
+  it('counts nothing for squats with the arms forward', () => {
+    expect(gradeReps(exercise, generateReps('squat'))).toEqual([]);
+  });
+});
+
+describe('armRaise', () => {
+  it.each([0, 90])('counts front raises seen %i° from the side', (viewDegrees) => {
+    const frames = generateReps('armRaise', { flareDegrees: 0, viewDegrees });
+
+    expect(gradeReps('armRaise', frames)).toEqual(THREE_FULL_REPS);
+  });
+
+  it('counts presses, the first of which starts at the hips', () => {
+    const frames = generateReps('armRaise', {
+      turnAngles: [165, 165, 165],
+      endAngles: [90, 90, 90],
+    });
+
+    expect(gradeReps('armRaise', frames)).toEqual(THREE_FULL_REPS);
+  });
+});
+
+describe('jumpingJack', () => {
+  const armsAlone = freezeJoints(generateReps('jumpingJack'), /Knee|Ankle/);
+
+  it('counts nothing while the feet stay together', () => {
+    expect(gradeReps('jumpingJack', armsAlone)).toEqual([]);
+  });
+
+  it('asks for the feet to move when they stay together', () => {
+    expect(listRepProblems('jumpingJack', armsAlone)).toContain('feetStill');
+  });
+});
