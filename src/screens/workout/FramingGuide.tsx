@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { G, Path, Svg } from 'react-native-svg';
+import { ClipPath, G, Path, Rect, Svg } from 'react-native-svg';
 
+import { EXERCISE_DRAWINGS } from '../../components/exercise/exerciseDrawings';
 import type { Exercise } from '../../domain/records';
 import { fixedColors } from '../../theme/colors';
 import { ExerciseFigure } from './placement/ExerciseFigure';
@@ -17,8 +18,12 @@ const CORNERS_PATH = [
   'M136 236h-16q-16 0-16-16v-16',
 ].join(' ');
 
+/** Enlarges the figure about its shoulders, until its legs leave the viewfinder. */
+const UPPER_BODY_TRANSFORM = 'translate(240 140) scale(1.6) translate(-250 -96)';
+
 /** Takes the free space above the cue, and draws a viewfinder with a faint body in it. */
 export function FramingGuide({ exercise, isVisible }: FramingGuideProps) {
+  const isUpperBodyOnly = EXERCISE_DRAWINGS[exercise].placement.surface === 'table';
   return (
     <View aria-hidden style={styles.container}>
       {isVisible && (
@@ -31,8 +36,13 @@ export function FramingGuide({ exercise, isVisible }: FramingGuideProps) {
             strokeWidth={4}
             strokeLinecap="round"
           />
-          <G opacity={0.55}>
-            <ExerciseFigure exercise={exercise} />
+          <ClipPath id="viewfinder">
+            <Rect x={104} y={38} width={272} height={198} />
+          </ClipPath>
+          <G opacity={0.55} clipPath="url(#viewfinder)">
+            <G transform={isUpperBodyOnly ? UPPER_BODY_TRANSFORM : undefined}>
+              <ExerciseFigure exercise={exercise} />
+            </G>
           </G>
         </Svg>
       )}
