@@ -39,14 +39,16 @@ function isPushupPosture(body: Body, arm: LimbSample): boolean {
 
 /** Straight arms that carry the body are vertical. Those of a body that lies flat do not count. */
 function measureArmTilt(body: Body): number | null {
-  const arm = measureLimbs(ARM_JOINTS, body, 0);
   const shoulder = findMidpoint(body, 'Shoulder');
   const wrist = findMidpoint(body, 'Wrist');
-  if (!arm || !shoulder || !wrist || arm.meanAngleDegrees < MIN_STRAIGHT_ARM_DEGREES) return null;
-  const hip = findMidpoint(body, 'Hip') ?? shoulder;
+  if (!shoulder || !wrist) return null;
   const tiltDegrees = calculateTilt(shoulder, wrist);
-  const isTorsoLevel = Math.abs(hip.x - shoulder.x) > MIN_LEVEL_TORSO_WIDTH * arm.length;
-  const isLyingFlat = isTorsoLevel && tiltDegrees > MAX_UPRIGHT_TILT_DEGREES;
+  if (tiltDegrees < MAX_UPRIGHT_TILT_DEGREES) return tiltDegrees;
+
+  const arm = measureLimbs(ARM_JOINTS, body, 0);
+  if (!arm || arm.meanAngleDegrees < MIN_STRAIGHT_ARM_DEGREES) return null;
+  const hip = findMidpoint(body, 'Hip') ?? shoulder;
+  const isLyingFlat = Math.abs(hip.x - shoulder.x) > MIN_LEVEL_TORSO_WIDTH * arm.length;
   return isLyingFlat ? null : tiltDegrees;
 }
 

@@ -39,10 +39,10 @@ function measureDurationBelow(samples: LimbSample[], bottom: LimbSample, height:
 /** Returns the highest sample from `earliestMs` to `bottom` that shares its support. */
 function findTop(samples: LimbSample[], bottom: LimbSample, earliestMs: number): LimbSample | null {
   let top: LimbSample | null = null;
-  for (const sample of samples) {
-    if (sample === bottom) break;
+  const startIndex = samples.findLastIndex(({ timestampMs }) => timestampMs < earliestMs) + 1;
+  for (const sample of samples.slice(startIndex, samples.lastIndexOf(bottom))) {
     const isHigher = sample.height > (top ?? bottom).height;
-    if (isHigher && sample.timestampMs >= earliestMs && isSupportStationary(sample, bottom)) {
+    if (isHigher && isSupportStationary(sample, bottom)) {
       top = sample;
     }
   }

@@ -20,8 +20,8 @@ const FULL_REP_TOLERANCE_DEGREES = 20;
 const MAX_UNCERTAIN_DEGREES = 120;
 
 /** Bounds of the angle between the camera's direction and the side view. */
-const MAX_SIDE_VIEW_DEGREES = 20;
-const MIN_FRONT_VIEW_DEGREES = 50;
+const MAX_SIDE_VIEW_DEGREES = 12;
+const MIN_FRONT_VIEW_DEGREES = 45;
 
 /** If no limb looks more bent than this, the bend may point straight at the camera. */
 const MAX_VISIBLE_BEND_DEGREES = 125;

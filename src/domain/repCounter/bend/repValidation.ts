@@ -18,7 +18,7 @@ const MIN_TOP_DEGREES = 120;
 const MIN_TOP_HEIGHT = 0.6;
 
 /** Fraction of the top height that a bend must take off. A dip from 170° to 130° takes 0.09. */
-const MIN_HEIGHT_LOSS = 0.06;
+const MIN_HEIGHT_LOSS = 0.07;
 
 /** Between a dip of 10°, which is no rep, and a tired rep from 130° to 100°. */
 const MIN_SPAN_BEND_DEGREES = 20;
@@ -31,12 +31,16 @@ const MIN_SPAN_LOSS = 0.25;
 
 /** Over planted supports, the image has to show only this fraction of the bend, as at 78° of flare. */
 const MIN_VISIBLE_BEND_FRACTION = 0.2;
+const MIN_VISIBLE_BEND_DEGREES = 6;
 
 /** Head-on, no bend may be visible. A tired rep from 130° to 100° shortens the limb by 0.15. */
 const MIN_HEAD_ON_SPAN_LOSS = 0.13;
 
 /** How far a planted hand or foot may move, as a fraction of the change in limb height. */
 const MAX_PLANTED_DRIFT = 0.3;
+
+/** In spans. A limb that leans further has rocked back, which also lowers the body. */
+const MIN_PLANTED_HEIGHT = 0.9;
 
 function calculateSpanBend(upper: LimbSample, bottom: LimbSample, limbLength: number): number {
   return calculateSpanAngle(upper, limbLength) - calculateSpanAngle(bottom, limbLength);
@@ -54,11 +58,16 @@ function isBendVisible({ top, bottom, end }: Cycle, limbLength: number): boolean
   return [top, end].every(
     (upper) =>
       upper.meanAngleDegrees - bottom.meanAngleDegrees >=
-      MIN_VISIBLE_BEND_FRACTION * calculateSpanBend(upper, bottom, limbLength),
+      Math.max(
+        MIN_VISIBLE_BEND_DEGREES,
+        MIN_VISIBLE_BEND_FRACTION * calculateSpanBend(upper, bottom, limbLength),
+      ),
   );
 }
 
+/** True if the body went straight down over supports that did not move. */
 function isPlanted({ top, bottom, end }: Cycle): boolean {
+  if (bottom.height < MIN_PLANTED_HEIGHT * bottom.span) return false;
   const maxDrift = MAX_PLANTED_DRIFT * (top.height - bottom.height);
   return bottom.visibleLimbs.every(
     ({ support }) =>
