@@ -20,6 +20,9 @@ const MIN_TOP_HEIGHT = 0.6;
 /** Fraction of the top height that a bend must take off. A dip from 170° to 130° takes 0.09. */
 const MIN_HEIGHT_LOSS = 0.07;
 
+/** Head-on, perspective hides part of that loss. A smaller dip is not examined at all. */
+const MIN_DIP_HEIGHT_LOSS = 0.04;
+
 /** Between a dip of 10°, which is no rep, and a tired rep from 130° to 100°. */
 const MIN_SPAN_BEND_DEGREES = 20;
 
@@ -85,7 +88,7 @@ function hasRepShape({ top, end, lowerHalfDurationMs }: Cycle): boolean {
 /** `limbLength` is in pixels. */
 export function classifyDescent(cycle: Cycle, limbLength: number, model: LimbModel): DescentKind {
   const { top, bottom } = cycle;
-  if (1 - bottom.height / top.height < MIN_HEIGHT_LOSS || !hasRepShape(cycle)) return 'other';
+  if (1 - bottom.height / top.height < MIN_DIP_HEIGHT_LOSS || !hasRepShape(cycle)) return 'other';
 
   const isPlantedDip = isRepSpan(top, bottom, limbLength) && isPlanted(cycle);
   const isHeadOnDip = isPlantedDip && estimateView(top, limbLength, model) === 'front';

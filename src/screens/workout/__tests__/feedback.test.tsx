@@ -65,6 +65,7 @@ describe('on screen', () => {
   it('shows light that arrives from elsewhere', async () => {
     const { device, store } = await startWorkout({ light: 742 });
     device.steps.addSteps(2_000);
+    await simulateEvent(store.actions.refreshSteps);
 
     await simulateEvent(store.actions.claimSteps);
 
