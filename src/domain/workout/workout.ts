@@ -25,12 +25,6 @@ export function calculateFullRepReward(exercise: Exercise): Reward {
   return calculateWorkoutReward(exercise, { fullReps: 1, partialReps: 0 });
 }
 
-/** Returns the creature's light as it will be once the workout in progress is credited. */
-export function calculateLightWithWorkout({ creature, activeWorkout }: AppData): number {
-  if (!activeWorkout) return creature.light;
-  return creature.light + calculateWorkoutReward(activeWorkout.exercise, activeWorkout).light;
-}
-
 export function countReps(counts: RepCounts): number {
   return counts.fullReps + counts.partialReps;
 }
@@ -63,6 +57,14 @@ function calculateUncreditedReward(data: AppData, workout: ActiveWorkout): Rewar
     minutes: subtractMinutes(minutes, session?.minutesEarned ?? 0),
     light: light - (session?.lightEarned ?? 0),
   };
+}
+
+/** Returns the creature's light as it will be once the workout in progress is credited. */
+export function calculateLightWithWorkout(data: AppData): number {
+  const { creature, activeWorkout } = data;
+  return (
+    creature.light + (activeWorkout ? calculateUncreditedReward(data, activeWorkout).light : 0)
+  );
 }
 
 /**

@@ -72,6 +72,15 @@ describe('on screen', () => {
     expect(screen.getByText('248 to Aurora')).toBeOnTheScreen();
   });
 
+  it('shows the light of reps that are already credited once', async () => {
+    const { device, store } = await startWorkout({ light: 742 });
+    await performPushups(device, 1);
+
+    await simulateEvent(store.actions.creditReps);
+
+    expect(screen.getByText('257 to Aurora')).toBeOnTheScreen();
+  });
+
   it('asks to stand up a phone that is on its side', async () => {
     const { device } = await startWorkout();
 
