@@ -46,6 +46,16 @@ const impureImports = {
   message: 'src/domain must stay pure: no React, React Native, service, storage or store import.',
 };
 
+/** Imports run downward only: from screens and navigation to hooks, then the store, then i18n. */
+function forbidUpwardImports(directoryNames) {
+  return {
+    regex: `^\\.\\./(.*/)?(${directoryNames.join('|')})/`,
+    message: `This directory must not import a higher layer: ${directoryNames.join(', ')}.`,
+  };
+}
+
+const VIEW_DIRECTORIES = ['components', 'navigation', 'screens'];
+
 const dateFnsRootImport = {
   name: 'date-fns',
   allowTypeImports: true,
@@ -78,6 +88,39 @@ const literalColor = {
   selector: 'Literal[value=/^(#[0-9A-Fa-f]{3,8}$|rgba?\\()/]',
   message: 'Colors must come from src/theme.',
 };
+
+// scripts/iosChecks/swiftPrivacy.ts applies the next three rules to Swift.
+const networkingApi = {
+  selector: 'Identifier[name=/^(fetch|XMLHttpRequest|WebSocket)$/]',
+  message: 'The app must use no networking API. Only StoreKit uses the network.',
+};
+
+const recordingApi = {
+  selector: ':matches(Identifier, JSXIdentifier)[name=/takePhoto|takeSnapshot|startRecording/]',
+  message: 'The app must not record the camera. Frames stay in memory.',
+};
+
+const WEB_ADDRESS = '/https?:/';
+
+const webAddress = {
+  selector: `Literal[value=${WEB_ADDRESS}], TemplateElement[value.raw=${WEB_ADDRESS}]`,
+  message: 'Only the files in WEB_ADDRESS_FILES may name a web address.',
+};
+
+const WEB_ADDRESS_FILES = [
+  'src/screens/paidTier/LegalFooter.tsx',
+  'src/services/device/redeemOfferCode.ts',
+];
+
+function restrictSyntax(files, selectors) {
+  return {
+    files,
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-syntax': ['error', literalText, networkingApi, recordingApi, ...selectors],
+    },
+  };
+}
 
 module.exports = defineConfig([
   globalIgnores(['ios', '**/dist', '**/.expo', '**/.build', 'coverage', 'test-results']),
@@ -116,25 +159,27 @@ module.exports = defineConfig([
     rules: {
       'no-console': 'error',
       'no-empty': 'error',
-      'no-restricted-globals': [
-        'error',
-        'window',
-        'document',
-        'fetch',
-        'XMLHttpRequest',
-        'WebSocket',
-      ],
+      'no-restricted-globals': ['error', 'window', 'document'],
       'no-restricted-properties': ['error', { object: 'Platform', property: 'OS' }],
-      'no-restricted-syntax': ['error', literalText],
     },
   },
-  {
-    files: ['src/screens/**'],
-    ignores: TEST_FILES,
-    rules: { 'no-restricted-syntax': ['error', literalText, literalColor] },
-  },
+  restrictSyntax([...APP_FILES, 'modules/*/src/**'], [webAddress]),
+  restrictSyntax(['src/screens/**'], [webAddress, literalColor]),
+  restrictSyntax(WEB_ADDRESS_FILES, [literalColor]),
   restrictImports(['dev/**'], [testImports]),
   restrictImports(APP_FILES, [fakeImports, deviceImports]),
   restrictImports(['index.ts', 'src/services/device/**'], [fakeImports]),
   restrictImports(['src/domain/**'], [fakeImports, deviceImports, impureImports]),
+  restrictImports(
+    ['src/hooks/**'],
+    [fakeImports, deviceImports, forbidUpwardImports(VIEW_DIRECTORIES)],
+  ),
+  restrictImports(
+    ['src/store/**'],
+    [fakeImports, deviceImports, forbidUpwardImports([...VIEW_DIRECTORIES, 'hooks'])],
+  ),
+  restrictImports(
+    ['src/i18n/**'],
+    [fakeImports, deviceImports, forbidUpwardImports([...VIEW_DIRECTORIES, 'hooks', 'store'])],
+  ),
 ]);

@@ -12,8 +12,10 @@ import {
   checkCodegen,
   checkProvisioningFlags,
 } from './iosChecks/firstBuild';
+import { checkSharedNames } from './iosChecks/nativeModules';
 import { checkPermissionTexts, checkUnusedCapabilities } from './iosChecks/permissions';
 import { prebuildProject } from './iosChecks/prebuild';
+import { checkSwiftPrivacy } from './iosChecks/swiftPrivacy';
 import {
   checkAppTarget,
   checkExtensionTargets,
@@ -30,6 +32,9 @@ function reportCheck(title: string, failures: string[]): void {
   failures.forEach((failure) => console.log(`     ${failure}`));
   if (failures.length > 0) process.exitCode = 1;
 }
+
+reportCheck('Swift and TypeScript use the same names', checkSharedNames(REPOSITORY_DIRECTORY));
+reportCheck('No networking or recording in Swift', checkSwiftPrivacy(REPOSITORY_DIRECTORY));
 
 const outputDirectory = realpathSync(mkdtempSync(path.join(tmpdir(), 'lumova-ios-')));
 try {

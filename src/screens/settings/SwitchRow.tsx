@@ -15,11 +15,11 @@ interface SwitchRowProps {
   onChange: (isChecked: boolean) => Promise<void>;
 }
 
-const TRACK_WIDTH = 51;
-const TRACK_HEIGHT = 31;
-const THUMB_SIZE = 27;
-/** Distance in points from the center of the track to the center of the thumb. */
-const THUMB_OFFSET = (TRACK_WIDTH - TRACK_HEIGHT) / 2;
+const SWITCH_BAR_WIDTH = 51;
+const SWITCH_BAR_HEIGHT = 31;
+const SWITCH_CIRCLE_DIAMETER = 27;
+/** Distance in points from the center of the bar to the center of the circle. */
+const SWITCH_CIRCLE_OFFSET = (SWITCH_BAR_WIDTH - SWITCH_BAR_HEIGHT) / 2;
 
 /** The whole row is the control, because the library's switch has no role and a small target. */
 export function SwitchRow({ isChecked, onChange, ...rowProps }: SwitchRowProps) {
@@ -42,13 +42,13 @@ export function SwitchRow({ isChecked, onChange, ...rowProps }: SwitchRowProps) 
             renderInActiveText={false}
             backgroundActive={fixedColors.switchOn}
             backgroundInactive={fixedColors.switchOff}
-            barHeight={TRACK_HEIGHT}
-            circleSize={THUMB_SIZE}
+            barHeight={SWITCH_BAR_HEIGHT}
+            circleSize={SWITCH_CIRCLE_DIAMETER}
             circleBorderWidth={0}
-            switchWidthMultiplier={TRACK_WIDTH / THUMB_SIZE}
+            switchWidthMultiplier={SWITCH_BAR_WIDTH / SWITCH_CIRCLE_DIAMETER}
             // Despite their names, these two props are divisors of `circleSize`.
-            switchLeftPx={THUMB_SIZE / THUMB_OFFSET}
-            switchRightPx={THUMB_SIZE / THUMB_OFFSET}
+            switchLeftPx={SWITCH_CIRCLE_DIAMETER / SWITCH_CIRCLE_OFFSET}
+            switchRightPx={SWITCH_CIRCLE_DIAMETER / SWITCH_CIRCLE_OFFSET}
           />
         </View>
       }
