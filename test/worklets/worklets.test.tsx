@@ -4,6 +4,8 @@ import { FRESH_INSTALL } from '../../dev/deviceSetup';
 import { withVisibility } from '../../src/components/creature/__tests__/animationHelpers';
 import { Creature } from '../../src/components/creature/Creature';
 import { ResetCreature } from '../../src/components/creature/ResetCreature';
+import { AnimatedFigure } from '../../src/components/sky/AnimatedFigure';
+import { ShootingStar } from '../../src/components/sky/ShootingStar';
 import { RESET_MOVES, STANCES } from '../../src/domain/dailyReset/resetMoves';
 import { CREATURE_FORMS } from '../../src/domain/records';
 import { pressButton, renderApp, runTimers } from '../renderApp';
@@ -30,6 +32,11 @@ async function playAnimation(element) {
   screen.unmount();
 }
 
+async function visitHomeAtNight() {
+  await renderApp({ startTime: '2027-01-09T23:30:00Z' });
+  screen.unmount();
+}
+
 async function visitLoadingPlans() {
   const { device } = await renderApp();
   device.nativeCalls.store.setState({ faults: { 'billing.getPlans': 'hang' } });
@@ -47,6 +54,18 @@ it('runs every UI worklet from its serialized source', async () => {
       );
     }
   }
+  await playAnimation(
+    <AnimatedFigure
+      id="Cas"
+      litStarCount={5}
+      newStarCount={5}
+      isTwinkling
+      width={200}
+      height={200}
+    />,
+  );
+  await playAnimation(<ShootingStar distance={200} />);
+  await visitHomeAtNight();
   await visitLoadingPlans();
   await visitEveryScreen(await renderApp(FRESH_INSTALL), () => {});
 
