@@ -24,7 +24,7 @@ function Navigator({ routeNames }: { routeNames: RouteName[] }) {
 
 /**
  * Launches the real stack and store with only `routeNames` mounted, the last one on top. It is
- * several times faster than `renderApp` and the taps that lead from Home to the screen.
+ * faster than `renderApp` and the taps that lead from Home to the screen.
  */
 export function renderScreens(device: FakeDevice, routeNames: RouteName[]) {
   function Root({ services, store }: ComponentProps<typeof App>) {
