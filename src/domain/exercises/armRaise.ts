@@ -13,5 +13,5 @@ function gradeLift({ peak }: Lift): RepResult {
 export const armRaiseMovement: Movement<ArmSample> = {
   measureBody: measureArms,
   measureRoll: measureTorsoTilt,
-  createDetector: () => createLiftDetector(gradeLift),
+  createDetector: () => createLiftDetector({ maxShoulderDrop: 0.6, gradeLift }),
 };

@@ -29,12 +29,12 @@ function measureSpread({ body }: ArmSample, joint: PairedJoint): number | null {
 }
 
 /** False for hidden legs: the arms alone earn as much as an arm raise, so nothing is gained. */
-function areLegsStill({ low, peak }: Lift): boolean {
+function areLegsStill({ start, peak }: Lift): boolean {
   for (const [joint, minGain] of MIN_SPREAD_GAINS) {
-    const lowSpread = measureSpread(low, joint);
+    const startSpread = measureSpread(start, joint);
     const peakSpread = measureSpread(peak, joint);
-    if (lowSpread === null || peakSpread === null) continue;
-    return peakSpread - lowSpread < minGain * peak.upperArmLength;
+    if (startSpread === null || peakSpread === null) continue;
+    return peakSpread - startSpread < minGain * peak.upperArmLength;
   }
   return false;
 }
@@ -50,5 +50,6 @@ function gradeLift(lift: Lift): RepResult | null {
 export const jumpingJackMovement: Movement<ArmSample> = {
   measureBody: measureArms,
   measureRoll: measureTorsoTilt,
-  createDetector: () => createLiftDetector(gradeLift),
+  // The lift can start in the air, from where the shoulders fall by the height of the jump.
+  createDetector: () => createLiftDetector({ maxShoulderDrop: 1.25, gradeLift }),
 };

@@ -14,15 +14,18 @@ function isUsable(joint: PoseJoint | undefined): joint is PoseJoint {
 /** For a few values, this costs a fraction of `Array.prototype.sort` in an interpreter. */
 function insertSorted(sortedValues: number[], value: number): void {
   let index = sortedValues.length;
-  for (; index > 0 && sortedValues[index - 1]! > value; index--) {
-    sortedValues[index] = sortedValues[index - 1]!;
+  for (; index > 0; index--) {
+    const previousValue = sortedValues[index - 1] ?? NaN;
+    if (previousValue <= value) break;
+    sortedValues[index] = previousValue;
   }
   sortedValues[index] = value;
 }
 
 function getMedian(sortedValues: number[]): number {
   const middleIndex = (sortedValues.length - 1) / 2;
-  return (sortedValues[Math.floor(middleIndex)]! + sortedValues[Math.ceil(middleIndex)]!) / 2;
+  const lowerValue = sortedValues[Math.floor(middleIndex)] ?? NaN;
+  return (lowerValue + (sortedValues[Math.ceil(middleIndex)] ?? NaN)) / 2;
 }
 
 /** The returned filter takes frames in time order and gives each joint's running median. */

@@ -8,6 +8,7 @@ import {
 } from '../../../../dev/pose/transformFrames';
 import type { PoseFrame } from '../../workout/pose';
 import {
+  concatenateFrames,
   generateReps,
   generateRest,
   gradeReps,
@@ -51,6 +52,13 @@ describe.each(['armRaise', 'jumpingJack'] as const)('%s', (exercise) => {
     const frames = generateReps(exercise, { style: 'tiring', repCount: 10 });
 
     expect(gradeReps(exercise, frames)).toHaveLength(10);
+  });
+
+  it('counts the first rep after the user steps back from the phone', () => {
+    const nearRest = generateReps(exercise, { repCount: 1, turnAngles: [0], endAngles: [0] });
+    const frames = concatenateFrames(scaleFrames(nearRest, 4), reps);
+
+    expect(gradeReps(exercise, frames)).toEqual(THREE_FULL_REPS);
   });
 
   it('counts nothing for a minute of jitter at rest', () => {

@@ -33,7 +33,9 @@ function calculateMean(values: number[]): number {
 
 /** Uses only the height of `joint`, which is the same from every side. */
 function calculateElevation(shoulder: Point, joint: Point, length: number): number {
-  return Math.acos((joint.y - shoulder.y) / length) * DEGREES_PER_RADIAN;
+  // Rounding can put the cosine of a vertical arm just outside the domain of `Math.acos`.
+  const cosine = Math.min(1, Math.max(-1, (joint.y - shoulder.y) / length));
+  return Math.acos(cosine) * DEGREES_PER_RADIAN;
 }
 
 function measureVisibleArms(body: Body) {

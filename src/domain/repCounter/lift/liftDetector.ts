@@ -4,7 +4,16 @@ import type { ArmSample } from './armSample';
 /** A rise of the arms from the user's own low point. */
 export interface Lift {
   low: ArmSample;
+  /** The last sample near `low`. The user may have walked or sat down since `low` itself. */
+  start: ArmSample;
   peak: ArmSample;
+}
+
+export interface LiftRules {
+  /** In upper arm lengths. The shoulders sink further in a squat, a dip or a push-up. */
+  maxShoulderDrop: number;
+  /** Returns null for a lift that belongs to another movement. */
+  gradeLift(lift: Lift): RepResult | null;
 }
 
 /** The smallest change of elevation that is a rise or a fall, and not jitter. */
@@ -19,31 +28,25 @@ const MIN_LIFT_DURATION_MS = 300;
 /** The elbows reach about 20° in a curl, and up to 40° in gestures. */
 const MIN_ELBOW_DEGREES = 45;
 
-/** In upper arm lengths. The shoulders sink further in a squat, and less after a jump. */
-const MAX_SHOULDER_DROP = 1.25;
-
-function judgeLift(lift: Lift, gradeLift: (lift: Lift) => RepResult | null): RepResult | null {
-  const { low, peak } = lift;
+function judgeLift(lift: Lift, rules: LiftRules): RepResult | null {
+  const { low, start, peak } = lift;
   if (peak.elbowDegrees < MIN_ELBOW_DEGREES) return { completedRep: null, repProblem: 'armsLow' };
-  if (peak.shoulder.y - low.shoulder.y > MAX_SHOULDER_DROP * peak.upperArmLength) {
+  if (peak.shoulder.y - start.shoulder.y > rules.maxShoulderDrop * peak.upperArmLength) {
     return { completedRep: null, repProblem: 'bodySinking' };
   }
   const haveBothRisen =
     peak.minElevationDegrees - low.minElevationDegrees >= MIN_TRAVEL_DEGREES / 2;
-  return haveBothRisen ? gradeLift(lift) : { completedRep: null, repProblem: 'oneArmOnly' };
+  return haveBothRisen ? rules.gradeLift(lift) : { completedRep: null, repProblem: 'oneArmOnly' };
 }
 
-/** Detects each rise and fall of both arms, and leaves its grade to `gradeLift`. */
-export function createLiftDetector(
-  gradeLift: (lift: Lift) => RepResult | null,
-): RepDetector<ArmSample> {
+/** Detects each rise and fall of both arms. */
+export function createLiftDetector(rules: LiftRules): RepDetector<ArmSample> {
   let turns: (Lift & { nextLow: ArmSample }) | null = null;
-  let riseStartMs = 0;
 
   return function detectRep(sample) {
     const { elevationDegrees, timestampMs } = sample;
-    turns ??= { low: sample, peak: sample, nextLow: sample };
-    const { low, peak, nextLow } = turns;
+    turns ??= { low: sample, start: sample, peak: sample, nextLow: sample };
+    const { low, start, peak, nextLow } = turns;
     const riseDegrees = peak.elevationDegrees - low.elevationDegrees;
     const hasRisen = riseDegrees >= MIN_TRAVEL_DEGREES;
     const hasReturned =
@@ -54,17 +57,17 @@ export function createLiftDetector(
       MIN_TRAVEL_DEGREES;
 
     if (hasRisen && (hasReturned || hasRisenAgain)) {
-      const isOutlier = timestampMs - riseStartMs < MIN_LIFT_DURATION_MS;
-      turns = { low: hasReturned ? sample : nextLow, peak: sample, nextLow: sample };
-      riseStartMs = turns.low.timestampMs;
-      return isOutlier ? null : judgeLift({ low, peak }, gradeLift);
+      const newLow = hasReturned ? sample : nextLow;
+      turns = { low: newLow, start: newLow, peak: sample, nextLow: sample };
+      const isOutlier = timestampMs - start.timestampMs < MIN_LIFT_DURATION_MS;
+      return isOutlier ? null : judgeLift({ low, start, peak }, rules);
     }
 
     if (elevationDegrees <= low.elevationDegrees) turns.low = turns.peak = turns.nextLow = sample;
     else if (elevationDegrees > peak.elevationDegrees) turns.peak = turns.nextLow = sample;
     else if (elevationDegrees < nextLow.elevationDegrees) turns.nextLow = sample;
     const isLow = elevationDegrees - turns.low.elevationDegrees < MIN_TRAVEL_DEGREES / 2;
-    if (isLow) riseStartMs = timestampMs;
+    if (isLow) turns.start = sample;
     return null;
   };
 }
