@@ -20,6 +20,8 @@ export type CreatureLine =
   | 'lightStays'
   | 'anyPace';
 
+type ReplyContext = Pick<AppData, 'creature' | 'wallet' | 'ledger'>;
+
 const DOZE_START_HOUR = 23;
 const DOZE_END_HOUR = 5;
 const AFTERNOON_START_HOUR = 12;
@@ -38,13 +40,13 @@ export function getGreeting(now: Date): CreatureLine | null {
   return now.getHours() < EVENING_START_HOUR ? 'afternoon' : 'evening';
 }
 
-function hasEarnedToday({ ledger }: AppData, now: Date): boolean {
+function hasEarnedToday({ ledger }: ReplyContext, now: Date): boolean {
   const entry = ledger.findLast(({ kind }) => kind !== 'spend' && kind !== 'refund');
   return entry !== undefined && getDayKey(new Date(entry.at)) === getDayKey(now);
 }
 
 /** Returns the lines that fit the moment, the most specific first. */
-export function listTapReplies(data: AppData, now: Date): CreatureLine[] {
+export function listTapReplies(data: ReplyContext, now: Date): CreatureLine[] {
   if (isDozeTime(now)) return ['sleepy', 'dreaming'];
 
   const { light } = data.creature;

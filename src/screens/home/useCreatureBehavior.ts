@@ -29,7 +29,9 @@ function createGreeting(now: Date): Utterance | null {
 export function useCreatureBehavior() {
   const { clock, haptics, lifecycle } = useServices();
   const isVisible = useIsScreenVisible();
-  const data = useAppState((state) => state.data);
+  const creature = useAppState(({ data }) => data.creature);
+  const wallet = useAppState(({ data }) => data.wallet);
+  const ledger = useAppState(({ data }) => data.ledger);
   const [utterance, setUtterance] = useState(() => createGreeting(clock.getCurrentTime()));
   const [isLate, setIsLate] = useState(() => isDozeTime(clock.getCurrentTime()));
   const [tapCount, setTapCount] = useState(0);
@@ -45,7 +47,7 @@ export function useCreatureBehavior() {
     });
   }, [clock, lifecycle]);
 
-  const starCount = countEarnedStars(data.creature.light);
+  const starCount = countEarnedStars(creature.light);
   const [announcedStarCount, setAnnouncedStarCount] = useState(starCount);
   if (starCount > announcedStarCount) {
     setAnnouncedStarCount(starCount);
@@ -58,7 +60,7 @@ export function useCreatureBehavior() {
   }, [clock, isVisible, utterance]);
 
   function handleTap(): void {
-    const replies = listTapReplies(data, clock.getCurrentTime());
+    const replies = listTapReplies({ creature, wallet, ledger }, clock.getCurrentTime());
     const line = replies[tapCount % replies.length];
     haptics.playHaptic('press');
     setTapCount(tapCount + 1);

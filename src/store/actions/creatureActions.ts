@@ -1,27 +1,31 @@
 import * as v from 'valibot';
 
 import { creatureNameSchema } from '../../domain/creature/creatureName';
-import type { CreatureForm, CreatureRecord } from '../../domain/records';
+import type { CreatureForm } from '../../domain/records';
 import type { ActionContext } from '../actionContext';
 
 export function createCreatureActions({ runTransaction }: ActionContext) {
-  function updateCreature(fields: Partial<CreatureRecord>): Promise<void> {
-    return runTransaction(({ data, commit }) =>
-      commit({ ...data, creature: { ...data.creature, ...fields } }),
-    );
-  }
-
+  /** A celebration that was covered can finish after a later one, so a lower `form` is ignored. */
   function markEvolutionShown(form: CreatureForm): Promise<void> {
-    return updateCreature({ lastShownForm: form });
+    return runTransaction(({ data, commit }) => {
+      if (form <= data.creature.lastShownForm) return;
+      commit({ ...data, creature: { ...data.creature, lastShownForm: form } });
+    });
   }
 
   function markConstellationsShown(finishedCount: number): Promise<void> {
-    return updateCreature({ shownConstellationCount: finishedCount });
+    return runTransaction(({ data, commit }) => {
+      if (finishedCount <= data.creature.shownConstellationCount) return;
+      commit({ ...data, creature: { ...data.creature, shownConstellationCount: finishedCount } });
+    });
   }
 
   /** Null removes the name. Rejects when `name` violates `creatureNameSchema`. */
-  async function setCreatureName(name: string | null): Promise<void> {
-    await updateCreature({ name: v.parse(v.nullable(creatureNameSchema), name) });
+  function setCreatureName(name: string | null): Promise<void> {
+    return runTransaction(({ data, commit }) => {
+      const validName = v.parse(v.nullable(creatureNameSchema), name);
+      commit({ ...data, creature: { ...data.creature, name: validName } });
+    });
   }
 
   return { markEvolutionShown, markConstellationsShown, setCreatureName };
