@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { CONSTELLATION_IDS } from '../constellations';
 import { FIGURES } from '../figures.generated';
