@@ -19,5 +19,5 @@ export function FakeLockedItemLabel({ token, itemIndex, style }: LockedItemLabel
 
 const styles = StyleSheet.create({
   label: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
 });

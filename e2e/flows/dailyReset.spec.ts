@@ -32,6 +32,14 @@ test('pauses while another app is open', async ({ app }) => {
   await expect(app.findText('Move 1 of 9')).toBeVisible();
 });
 
+test('changes to seated during a run', async ({ app }) => {
+  await beginFreeReset(app);
+
+  await app.phone.getByRole('switch', { name: 'Seated' }).click();
+
+  await expect(app.findText(/^Sit tall and breathe slowly/)).toBeVisible();
+});
+
 test('keeps the free run after a confirmed exit', async ({ app }) => {
   await beginFreeReset(app);
 

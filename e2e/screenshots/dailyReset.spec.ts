@@ -1,5 +1,5 @@
 import type { DeviceSetup } from '../../dev/deviceSetup';
-import { RESET_MOVES } from '../../src/domain/dailyReset/resetMoves';
+import { RESET_MOVES, STANCES, type Stance } from '../../src/domain/dailyReset/resetMoves';
 import type { AppDriver } from '../support/AppDriver';
 import { captureState } from '../support/captureState';
 import { test } from '../support/fixtures';
@@ -7,6 +7,10 @@ import { test } from '../support/fixtures';
 async function openReset(app: AppDriver, setup: Partial<DeviceSetup>) {
   await app.loadSetup(setup);
   await app.pressLocalizedButton('titles.dailyReset');
+}
+
+async function chooseStance(app: AppDriver, stance: Stance) {
+  await app.phone.getByRole('radio', { name: app.getText(`dailyReset.stance.${stance}`) }).click();
 }
 
 async function advanceTime(app: AppDriver, durationMs: number) {
@@ -24,23 +28,25 @@ test('reset-introduction', async ({ app }) => {
   await captureState(app, 'reset-introduction', 'dailyReset.introduction.title');
 });
 
-for (const [index, move] of RESET_MOVES.entries()) {
-  const name = `reset-move-${index + 1}`;
-  test(name, async ({ app }) => {
-    await openReset(app, { light: 742 });
-    await runReset(app, index * 60_000 + 20_000);
-    // Each move starts from a neutral pose.
-    await app.page.waitForTimeout(1_000);
-    await captureState(app, name, `dailyReset.moves.${move}.name`);
-  });
-}
-
-test('reset-seated', async ({ app }) => {
-  await openReset(app, { light: 20 });
-  await app.phone.getByRole('radio', { name: app.getText('dailyReset.stance.seated') }).click();
-  await runReset(app, 190_000);
-  await captureState(app, 'reset-seated', 'dailyReset.moves.armCircles.seated');
+test('reset-introduction-seated', async ({ app }) => {
+  await openReset(app, { light: 1_200 });
+  await chooseStance(app, 'seated');
+  await captureState(app, 'reset-introduction-seated', 'dailyReset.introduction.title');
 });
+
+for (const stance of STANCES) {
+  for (const [index, move] of RESET_MOVES.entries()) {
+    const name = `reset-${stance}-${index + 1}`;
+    test(name, async ({ app }) => {
+      await openReset(app, { light: 742 });
+      await chooseStance(app, stance);
+      await runReset(app, index * 60_000 + 4_000 * (index + 1));
+      // Each move starts from a neutral pose.
+      await app.page.waitForTimeout(1_000);
+      await captureState(app, name, `dailyReset.moves.${move}.${stance}`);
+    });
+  }
+}
 
 test('reset-paused', async ({ app }) => {
   await openReset(app, { light: 3_120 });

@@ -37,6 +37,16 @@ test('settings-notifications-off', async ({ app }) => {
   await captureSection(app, 'notifications-off', 'settings.reminder.denied');
 });
 
+test('settings-reminder-failed', async ({ app }) => {
+  await app.loadSetup();
+  await app.runScript(({ device, store }) => {
+    device.nativeCalls.setFault('notifications.scheduleReminder', 'failure');
+    return store.actions.setReminderEnabled(true);
+  });
+  await app.pressLocalizedButton('titles.settings');
+  await captureSection(app, 'reminder-failed', 'settings.reminder.failed');
+});
+
 test('settings-language', async ({ app }) => {
   await app.loadSetup();
   await openSettingsPage(app, 'titles.language');
