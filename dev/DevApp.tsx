@@ -14,6 +14,7 @@ import { PhoneFrame } from './phone/PhoneFrame';
 import { SampleApp } from './phone/SampleApp';
 import { SystemPicker } from './phone/SystemPicker';
 import { simulator } from './simulator';
+import { FakeDynamicType } from './views/FakeDynamicType';
 
 /** The phone build embeds these fonts. */
 const FONTS = {
@@ -27,7 +28,7 @@ const FONTS = {
 export function DevApp() {
   const palette = usePalette();
   const [areFontsLoaded] = useFonts(FONTS);
-  const { appProcess, foregroundItem, phoneModelName } = useStore(simulator.state);
+  const { appProcess, foregroundItem, phoneModelName, fontScale } = useStore(simulator.state);
   if (!areFontsLoaded || !appProcess) return null;
 
   const { id, device, services, store, isRunning } = appProcess;
@@ -35,7 +36,9 @@ export function DevApp() {
     <ScrollView style={{ backgroundColor: palette.fill }} contentContainerStyle={styles.page}>
       <PhoneFrame key={id} modelName={phoneModelName}>
         <View aria-hidden={foregroundItem !== null} style={styles.app}>
-          {isRunning && <App services={services} store={store} />}
+          <FakeDynamicType fontScale={fontScale}>
+            {isRunning && <App services={services} store={store} />}
+          </FakeDynamicType>
         </View>
         <SystemPicker screenTime={device.screenTime} />
         <FileDialogs files={device.files} />

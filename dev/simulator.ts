@@ -25,12 +25,15 @@ interface SimulatorState {
   /** The sample app that covers Lumova; null while Lumova is in the foreground. */
   foregroundItem: SampleItem | null;
   phoneModelName: PhoneModelName;
+  /** The Dynamic Type scale of Lumova's text. */
+  fontScale: number;
 }
 
 const state = createStore<SimulatorState>(() => ({
   appProcess: null,
   foregroundItem: null,
   phoneModelName: 'standard',
+  fontScale: 1,
 }));
 
 function getProcess(): AppProcess {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { FRESH_INSTALL } from '../dev/deviceSetup';
+import { LARGEST_FONT_SCALE } from '../dev/phone/phoneModels';
 import { renderApp, setFontScale } from './renderApp';
 import { visitEveryScreen } from './visitEveryScreen';
 
@@ -8,7 +9,7 @@ const CONTROL_ROLES = /button|link|radio|switch|progressbar/;
 
 it.each([
   ['the default', 1],
-  ['the largest', 3.571],
+  ['the largest', LARGEST_FONT_SCALE],
 ])('names every control for VoiceOver at %s text size', async (_, fontScale) => {
   setFontScale(fontScale);
 

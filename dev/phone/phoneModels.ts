@@ -16,3 +16,6 @@ export const PHONE_MODELS = {
 export type PhoneModelName = keyof typeof PHONE_MODELS;
 
 export const PhoneModelContext = createContext(PHONE_MODELS.standard);
+
+/** The scale of Dynamic Type's largest accessibility size. */
+export const LARGEST_FONT_SCALE = 3.571;

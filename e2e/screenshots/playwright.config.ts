@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
+import { LARGEST_FONT_SCALE } from '../../dev/phone/phoneModels';
 import baseConfig from '../../playwright.config';
 
 export default defineConfig({
@@ -12,5 +13,6 @@ export default defineConfig({
     { name: 'en-light', use: { colorScheme: 'light' } },
     { name: 'en-dark', use: { colorScheme: 'dark' } },
     { name: 'es-small', use: { languageTag: 'es-ES', phoneModelName: 'small' } },
+    { name: 'en-largest', use: { fontScale: LARGEST_FONT_SCALE } },
   ],
 });

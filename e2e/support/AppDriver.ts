@@ -11,6 +11,7 @@ declare const simulator: Simulator;
 export interface PhoneOptions {
   languageTag: string;
   phoneModelName: PhoneModelName;
+  fontScale: number;
 }
 
 const START_TIME = '2027-01-09T09:41:00Z';
@@ -23,7 +24,7 @@ export class AppDriver {
 
   constructor(
     readonly page: Page,
-    private readonly options: PhoneOptions,
+    readonly options: PhoneOptions,
   ) {}
 
   get phone() {
@@ -31,12 +32,9 @@ export class AppDriver {
   }
 
   async loadSetup(overrides: Partial<DeviceSetup> = {}) {
-    const { languageTag, phoneModelName } = this.options;
+    const { languageTag, ...phoneState } = this.options;
     await this.phone.waitFor();
-    await this.page.evaluate(
-      (name) => simulator.state.setState({ phoneModelName: name }),
-      phoneModelName,
-    );
+    await this.page.evaluate((state) => simulator.state.setState(state), phoneState);
     await this.page.evaluate((setup) => simulator.loadSetup(setup), {
       startTime: START_TIME,
       languageTags: [languageTag],

@@ -4,6 +4,7 @@ import type { AppDriver } from './AppDriver';
 import { expect, test } from './fixtures';
 
 const TRANSITION_DURATION_MS = 500;
+const MAX_PAGE_COUNT = 4;
 
 /** Runs in the page. Returns each text that crosses the phone's sides or its own element's. */
 function findOverflowingTexts(phone: Element) {
@@ -17,12 +18,39 @@ function findOverflowingTexts(phone: Element) {
     .map((element) => element.textContent);
 }
 
+/** Runs in the page. Scrolls the visible content to page `pageIndex`, and returns whether it moved. */
+function scrollToPage(phone: Element, pageIndex: number) {
+  const scrollView = [...phone.querySelectorAll('div')].findLast(
+    (element) =>
+      element.scrollHeight > element.clientHeight + 1 &&
+      getComputedStyle(element).overflowY === 'auto',
+  );
+  if (!scrollView) return false;
+  const previousOffset = scrollView.scrollTop;
+  scrollView.scrollTop = pageIndex * scrollView.clientHeight;
+  return scrollView.scrollTop !== previousOffset;
+}
+
+async function saveScreenshot(app: AppDriver, fileName: string) {
+  await app.phone.screenshot({ path: path.join(process.env.SCREENSHOT_DIRECTORY, fileName) });
+}
+
+/** Enlarged text needs several pages, which are saved as `<baseName>.page-<number>.png`. */
+async function saveScrolledPages(app: AppDriver, baseName: string) {
+  for (let pageIndex = 1; pageIndex < MAX_PAGE_COUNT; pageIndex++) {
+    if (!(await app.phone.evaluate(scrollToPage, pageIndex))) break;
+    await saveScreenshot(app, `${baseName}.page-${pageIndex + 1}.png`);
+  }
+  await app.phone.evaluate(scrollToPage, 0);
+}
+
 /** Saves the phone's screen as `<name>.<project>.png`, and fails on horizontal overflow. */
 export async function captureScreenshot(app: AppDriver, name: string) {
   await app.page.waitForTimeout(TRANSITION_DURATION_MS);
-  const fileName = `${name}.${test.info().project.name}.png`;
-  await app.phone.screenshot({ path: path.join(process.env.SCREENSHOT_DIRECTORY, fileName) });
+  const baseName = `${name}.${test.info().project.name}`;
+  await saveScreenshot(app, `${baseName}.png`);
   expect
-    .soft(await app.phone.evaluate(findOverflowingTexts), `overflow in ${fileName}`)
+    .soft(await app.phone.evaluate(findOverflowingTexts), `overflow in ${baseName}`)
     .toEqual([]);
+  if (app.options.fontScale > 1) await saveScrolledPages(app, baseName);
 }

@@ -16,6 +16,7 @@ const PAGE_LOAD_TIMEOUT_MS = 300_000;
 export const test = baseTest.extend<PhoneOptions & { app: AppDriver }, WorkerFixtures>({
   languageTag: ['en-US', { option: true }],
   phoneModelName: ['standard', { option: true }],
+  fontScale: [1, { option: true }],
 
   devPage: [
     async ({ browser }, runTests, { project }) => {
@@ -35,8 +36,8 @@ export const test = baseTest.extend<PhoneOptions & { app: AppDriver }, WorkerFix
     { scope: 'worker', timeout: PAGE_LOAD_TIMEOUT_MS },
   ],
 
-  app: async ({ devPage: { page, problems }, languageTag, phoneModelName }, runTest) => {
-    const app = new AppDriver(page, { languageTag, phoneModelName });
+  app: async ({ devPage: { page, problems }, languageTag, phoneModelName, fontScale }, runTest) => {
+    const app = new AppDriver(page, { languageTag, phoneModelName, fontScale });
     await runTest(app);
     const isExpected = (problem: string) =>
       app.expectedErrorText !== null && problem.includes(app.expectedErrorText);

@@ -1,6 +1,8 @@
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { useContext } from 'react';
+import { StyleSheet, type TextProps } from 'react-native';
 
 import type { Palette } from '../theme/colors';
+import { DynamicTypeContext } from '../theme/DynamicTypeContext';
 import { getMaxFontScale, textStyles, type TextVariant } from '../theme/typography';
 import { usePalette } from '../theme/usePalette';
 
@@ -21,8 +23,9 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const palette = usePalette();
+  const { ScaledText } = useContext(DynamicTypeContext);
   return (
-    <Text
+    <ScaledText
       maxFontSizeMultiplier={getMaxFontScale(variant)}
       lineBreakStrategyIOS="standard"
       style={[

@@ -13,6 +13,8 @@ interface NightScreenProps {
   topBar?: ReactNode;
   /** The screen's buttons. They stay below the content, or scroll with it at large text sizes. */
   actions?: ReactNode;
+  /** Keeps `actions` below the content at every text size. Their text must have a size limit. */
+  hasFixedActions?: boolean;
   hasNarrowMargins?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -23,12 +25,14 @@ export function NightScreen({
   gradient,
   topBar,
   actions,
+  hasFixedActions,
   hasNarrowMargins,
   contentStyle,
   children,
 }: NightScreenProps) {
   const insets = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
+  const scrollsActions = isLargeText && !hasFixedActions;
   const safeAreaStyle = {
     paddingTop: insets.top,
     paddingBottom: Math.max(insets.bottom, spacing.lg),
@@ -46,9 +50,9 @@ export function NightScreen({
         contentContainerStyle={styles.scrollContent}
       >
         <View style={[styles.content, marginStyle, contentStyle]}>{children}</View>
-        {isLargeText && actionsView}
+        {scrollsActions && actionsView}
       </ScrollView>
-      {!isLargeText && actionsView}
+      {!scrollsActions && actionsView}
     </NightBackground>
   );
 }

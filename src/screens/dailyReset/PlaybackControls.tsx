@@ -7,6 +7,7 @@ import type { ResetMove } from '../../domain/dailyReset/resetMoves';
 import { useTranslator } from '../../hooks/useTranslator';
 import { fixedColors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
+import { BAR_MAX_FONT_SCALE } from '../../theme/typography';
 import { SeatedToggle } from './SeatedToggle';
 
 interface PlaybackControlsProps {
@@ -35,7 +36,7 @@ export function PlaybackControls({ isPlaying, nextMove, onToggle }: PlaybackCont
         </PressableScale>
         <View style={styles.side} />
       </View>
-      <AppText variant="subheadStrong" isCentered>
+      <AppText variant="subheadStrong" isCentered maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
         {nextMove
           ? getText('dailyReset.nextMove', { name: getText(`dailyReset.moves.${nextMove}.name`) })
           : getText('dailyReset.lastMove')}

@@ -55,6 +55,7 @@ export function ResetRunScreen({ navigation, route }: ScreenProps<'ResetRun'>) {
           <MoveSegments moveIndex={moveIndex} moveFraction={moveFraction} />
         </>
       }
+      hasFixedActions
       actions={
         <PlaybackControls isPlaying={isPlaying} nextMove={nextMove} onToggle={togglePause} />
       }
