@@ -25,6 +25,7 @@ const deviceImports = {
     'expo-background-task',
     'expo-constants',
     'expo-crypto',
+    'expo-file-system',
     'expo-haptics',
     'expo-keep-awake',
     'expo-linking',
@@ -89,6 +90,11 @@ const literalColor = {
   message: 'Colors must come from src/theme.',
 };
 
+const unguardedPressable = {
+  selector: 'JSXOpeningElement[name.name=/^(Pressable|Touchable\\w+)$/]',
+  message: 'Use GuardedPressable or PressableScale, so that a double tap presses one control.',
+};
+
 // scripts/iosChecks/swiftPrivacy.ts applies the next three rules to Swift.
 const networkingApi = {
   selector: 'Identifier[name=/^(fetch|XMLHttpRequest|WebSocket)$/]',
@@ -117,7 +123,7 @@ function restrictSyntax(files, selectors) {
     files,
     ignores: TEST_FILES,
     rules: {
-      'no-restricted-syntax': ['error', literalText, networkingApi, recordingApi, ...selectors],
+      'no-restricted-syntax': ['error', literalText, unguardedPressable, networkingApi, recordingApi, ...selectors],
     },
   };
 }

@@ -53,5 +53,6 @@ export function GuardedPressable({ onPress, ...pressableProps }: GuardedPressabl
     if (!event || !isStrayTap(controlId, event)) onPress();
   }
 
+  // eslint-disable-next-line no-restricted-syntax
   return <Pressable {...pressableProps} onPress={handlePress} />;
 }

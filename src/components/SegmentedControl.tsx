@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withSpring } from 'react-native-reanimated';
 
 import { useServices } from '../services/ServicesContext';
@@ -7,6 +7,7 @@ import { springs } from '../theme/motion';
 import { BAR_MAX_FONT_SCALE } from '../theme/typography';
 import { usePalette } from '../theme/usePalette';
 import { AppText } from './AppText';
+import { GuardedPressable } from './GuardedPressable';
 
 interface SegmentedControlProps<Option> {
   label: string;
@@ -53,7 +54,7 @@ export function SegmentedControl<Option extends string>({
           ]}
         />
         {options.map((option) => (
-          <Pressable
+          <GuardedPressable
             key={option}
             role="radio"
             aria-checked={option === value}
@@ -73,7 +74,7 @@ export function SegmentedControl<Option extends string>({
             >
               {getTitle(option)}
             </AppText>
-          </Pressable>
+          </GuardedPressable>
         ))}
       </View>
     </View>

@@ -19,7 +19,7 @@ it('opens Workout from the first button', async () => {
 
   await pressShieldButton(device, 'primary');
 
-  expect(screen.getByText('Set your phone down')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
 });
 
 it('keeps the app locked after the second button of a cached Shield', async () => {

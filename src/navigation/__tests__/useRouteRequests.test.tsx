@@ -34,7 +34,7 @@ it('closes the Spend sheet above a workout before it opens Daily Reset', async (
   await simulateEvent(() => device.notifications.pressReminder());
   await pressButton('Close');
 
-  expect(screen.getByText('Set your phone down')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
 });
 
 it.each([

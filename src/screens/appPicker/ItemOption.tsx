@@ -1,9 +1,10 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { useServices } from '../../services/ServicesContext';
 import { usePalette } from '../../theme/usePalette';
 import { ItemRow } from './ItemRow';
+import { GuardedPressable } from '../../components/GuardedPressable';
 
 interface ItemOptionProps {
   token: string;
@@ -34,12 +35,12 @@ export function ItemOption({ token, itemIndex, label, isSelected, onSelect }: It
   );
 
   return (
-    <Pressable
+    <GuardedPressable
       accessible={false}
       onPress={handlePress}
       style={({ pressed }) => pressed && { backgroundColor: palette.fill }}
     >
       <ItemRow token={token} itemIndex={itemIndex} accessory={radioButton} />
-    </Pressable>
+    </GuardedPressable>
   );
 }

@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CurrentCreature } from '../../components/CurrentCreature';
@@ -15,6 +15,7 @@ import { GLOW_ELEVATION, Hills } from './Hills';
 import { HomeBar } from './HomeBar';
 import { SkyPreview } from './SkyPreview';
 import { useCreatureBehavior } from './useCreatureBehavior';
+import { GuardedPressable } from '../../components/GuardedPressable';
 
 const CREATURE_TO_SCREEN_HEIGHT_RATIO = 0.345;
 /** The empty part of the drawing below the creature's feet. */
@@ -37,7 +38,7 @@ export function CreatureScene() {
           <Hills />
           <HomeBar />
           <View>
-            <Pressable
+            <GuardedPressable
               accessible={false}
               onPress={handleTap}
               style={[
@@ -52,7 +53,7 @@ export function CreatureScene() {
                 reactionCount={tapCount + light}
               />
               {isDozing && <DozeMarks />}
-            </Pressable>
+            </GuardedPressable>
             <SkyPreview />
             {utterance && <CreatureCaption {...utterance} />}
           </View>

@@ -6,7 +6,7 @@ import { HeroMessage } from '../../components/HeroMessage';
 import { StatGrid } from '../../components/StatGrid';
 import { getFormProgress } from '../../domain/creature/creature';
 import { useTranslator } from '../../hooks/useTranslator';
-import { describeCreature, getFormName } from '../../i18n/creatureTexts';
+import { describeCreature, getCreatureName } from '../../i18n/creatureTexts';
 import type { ImportSource } from '../../store/database/importer';
 import { useAppState } from '../../store/StoreContext';
 import { getCreatureSize } from './creatureSize';
@@ -46,7 +46,7 @@ export function ImportPreview({ source: { data, exportedAt } }: ImportPreviewPro
             label={describeCreature(translator, form)}
           />
         }
-        title={data.creature.name ?? getFormName(translator, form)}
+        title={getCreatureName(translator, data.creature)}
         message={getText('transfer.import.exportedOn', {
           date: formatDate(exportedAt, { dateStyle: 'long' }),
         })}

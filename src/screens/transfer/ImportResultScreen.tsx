@@ -6,7 +6,7 @@ import { NightScreen } from '../../components/NightScreen';
 import { PillButton } from '../../components/PillButton';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTranslator } from '../../hooks/useTranslator';
-import { getFormName } from '../../i18n/creatureTexts';
+import { getCreatureName } from '../../i18n/creatureTexts';
 import type { ScreenProps } from '../../navigation/routes';
 import { useActions, useAppState } from '../../store/StoreContext';
 
@@ -17,9 +17,9 @@ export function ImportResultScreen({ navigation }: ScreenProps<'ImportResult'>) 
   const translator = useTranslator();
   const { getText } = translator;
   const { clearImportResult } = useActions();
-  const { name, form } = useAppState((state) => state.data.creature);
+  const creature = useAppState((state) => state.data.creature);
   const title = getText('transfer.import.done.title', {
-    name: name ?? getFormName(translator, form),
+    name: getCreatureName(translator, creature),
   });
   useAnnouncement(title);
   useEffect(clearImportResult, [clearImportResult]);

@@ -117,6 +117,6 @@ describe('during an open window', () => {
 
     await pressButton('Earn minutes');
 
-    expect(screen.getByText('Set your phone down')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
   });
 });
