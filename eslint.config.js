@@ -123,7 +123,14 @@ function restrictSyntax(files, selectors) {
     files,
     ignores: TEST_FILES,
     rules: {
-      'no-restricted-syntax': ['error', literalText, unguardedPressable, networkingApi, recordingApi, ...selectors],
+      'no-restricted-syntax': [
+        'error',
+        literalText,
+        unguardedPressable,
+        networkingApi,
+        recordingApi,
+        ...selectors,
+      ],
     },
   };
 }
