@@ -12,7 +12,7 @@ import { usePagedHistory } from './usePagedHistory';
 /** Distance from the end of the list, in screen heights, at which older entries start to load. */
 const LOAD_THRESHOLD = 1;
 /** The mounted rows, in screen heights. The default of 21 mounts thousands of views. */
-const WINDOW_SIZE = 2;
+const WINDOW_SIZE = 3;
 
 export function LedgerScreen() {
   const today = useToday();
