@@ -76,6 +76,14 @@ describe('Relock now', () => {
     expect(getData().wallet.balanceMinutes).toBe(10);
   });
 
+  it('says what came back', async () => {
+    await renderAfterSpend(15, 250_000);
+
+    await pressButton(/Relock now/);
+
+    expect(screen.getByText('10 unused minutes came back to you.')).toBeOnTheScreen();
+  });
+
   it('disappears when the window ends', async () => {
     await renderAfterSpend(5, 300_000);
 
