@@ -18,7 +18,7 @@ test('the Shield hands off to Spend, and the app locks when the time is up', asy
 });
 
 test('Spend appears when the user has to open Lumova by hand', async ({ app }) => {
-  await app.pressPanelButton('Faults', 'No Shield hand-off');
+  await app.pressPanelButton('Shield hand-off', 'manual');
   await app.pressPanelButton('Open', 'Glimpse');
   await app.pressButton('Open with my minutes');
   await expect(app.findText('Open Lumova to continue')).toBeVisible();

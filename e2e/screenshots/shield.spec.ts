@@ -26,7 +26,7 @@ test('shield-confirmation', async ({ app }) => {
 
 test('shield-hand-off', async ({ app }) => {
   await app.loadSetup({ balanceMinutes: 12, light: 1_400, notificationPermission: 'denied' });
-  await app.pressPanelButton('Faults', 'No Shield hand-off');
+  await app.pressPanelButton('Shield hand-off', 'manual');
   await app.pressPanelButton('Open', 'Glimpse');
   await app.pressLocalizedButton('shield.spendButton');
   await captureState(app, 'shield-hand-off', 'shield.handOffTitle');
