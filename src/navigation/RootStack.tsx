@@ -92,9 +92,21 @@ export function RootStack() {
       />
       <Stack.Group screenOptions={NIGHT_OPTIONS}>
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
-        <Stack.Screen name="Export" component={ExportScreen} options={SCENE_OPTIONS} />
-        <Stack.Screen name="Import" component={ImportScreen} options={SCENE_OPTIONS} />
-        <Stack.Screen name="ImportResult" component={ImportResultScreen} />
+        <Stack.Screen
+          name="Export"
+          component={ExportScreen}
+          options={{ ...SCENE_OPTIONS, title: getText('titles.export') }}
+        />
+        <Stack.Screen
+          name="Import"
+          component={ImportScreen}
+          options={{ ...SCENE_OPTIONS, title: getText('titles.import') }}
+        />
+        <Stack.Screen
+          name="ImportResult"
+          component={ImportResultScreen}
+          options={{ title: getText('titles.import') }}
+        />
         <Stack.Screen
           name="NotificationOffer"
           component={NotificationOfferScreen}

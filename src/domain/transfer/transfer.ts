@@ -1,4 +1,3 @@
-import { addLight } from '../creature/creature';
 import { hasCompletedReset } from '../dailyReset/dailyReset';
 import { createInitialData } from '../initialData';
 import type { AppData } from '../records';
@@ -43,14 +42,14 @@ export function isSameHistory(phoneData: AppData, fileData: AppData): boolean {
 
 /** Replaces the phone's history, but keeps its light, its step credits and its used free Reset. */
 export function mergeImportedData(phoneData: AppData, fileData: AppData, now: Date): AppData {
-  const missingLight = Math.max(0, phoneData.creature.light - fileData.creature.light);
-  const creature = addLight(fileData.creature, missingLight, now.toISOString());
+  const isPhoneBrighter = phoneData.creature.light > fileData.creature.light;
+  const name = fileData.creature.name ?? phoneData.creature.name;
   return {
     ...phoneData,
     ...selectPortableData(fileData),
     activeWorkout: null,
     hasRepairNotice: false,
-    creature: missingLight > 0 ? { ...creature, lastShownForm: creature.form } : creature,
+    creature: isPhoneBrighter ? { ...phoneData.creature, name } : fileData.creature,
     stepDays: mergeStepCredits(fileData, phoneData.stepDays, now),
     transfer: {
       ...fileData.transfer,
