@@ -57,7 +57,7 @@ test('home-save-failed', async ({ app }) => {
 test('home-lock-failed', async ({ app }) => {
   await app.loadSetup({ balanceMinutes: 23.5, light: 742 });
   await app.runScript(({ device, store }) => {
-    device.screenTime.applyLock = () => Promise.reject(new Error('Simulated failure'));
+    device.nativeCalls.setFault('screenTime.reconcileLock', 'failure');
     return store.actions.reconcileLock();
   });
   await captureScreenshot(app, 'home-lock-failed');

@@ -1,9 +1,14 @@
 import { fromUnixTime } from 'date-fns/fromUnixTime';
 
-import type { AppData, LedgerEntry } from '../records';
+import type { AppData, IsoTimestamp, LedgerEntry } from '../records';
 import { appendLedgerEntry } from '../wallet/ledger';
 import { subtractMinutes } from '../wallet/minutes';
-import { addUnlockWindow, calculateRefundMinutes, NO_UNLOCK_WINDOW } from '../wallet/wallet';
+import {
+  addUnlockWindow,
+  calculateRefundMinutes,
+  getOpenWindow,
+  NO_UNLOCK_WINDOW,
+} from '../wallet/wallet';
 import { invalidateTokens } from './revocation';
 
 /**
@@ -110,6 +115,12 @@ function applyEvent(data: AppData, event: LockEvent): AppData {
   );
 }
 
+/** A time outside the window comes from a wrong date, so the refund takes the time of its spend. */
+function getRefundTime({ wallet, ledger }: AppData, eventTime: IsoTimestamp): IsoTimestamp {
+  if (getOpenWindow(wallet, new Date(eventTime))) return eventTime;
+  return ledger.findLast((entry) => entry.kind === 'spend')?.at ?? eventTime;
+}
+
 /** Refunds the whole minutes of `unusedMinutes`, and never more than the window cost. */
 function refundMinutes(data: AppData, unusedMinutes: number, refund: EntryIdentity): AppData {
   const minutes = Math.floor(Math.min(unusedMinutes, data.wallet.unlockStartedWith));
@@ -117,7 +128,7 @@ function refundMinutes(data: AppData, unusedMinutes: number, refund: EntryIdenti
   const unlockStartedWith = subtractMinutes(data.wallet.unlockStartedWith, minutes);
   return appendLedgerEntry(
     { ...data, wallet: { ...data.wallet, unlockStartedWith } },
-    { ...refund, kind: 'refund', minutes, refId: null },
+    { id: refund.id, at: getRefundTime(data, refund.at), kind: 'refund', minutes, refId: null },
   );
 }
 

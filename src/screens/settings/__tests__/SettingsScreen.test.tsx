@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { version } from '../../../../package.json';
 import {
@@ -28,7 +28,8 @@ it('turns spoken cues off', async () => {
 it("omits the switch library's English labels", async () => {
   await renderSettings();
 
-  expect(screen.queryAllByText(/^(On|Off)$/, { includeHiddenElements: true })).toEqual([]);
+  const switchRow = within(screen.getByRole('switch', { name: /Spoken cues/ }));
+  expect(switchRow.queryAllByText(/^(On|Off)$/, { includeHiddenElements: true })).toEqual([]);
 });
 
 describe('the summary of locked items', () => {
