@@ -4,6 +4,9 @@ import { differenceInHours } from 'date-fns/differenceInHours';
 
 import type { Translator } from './translator';
 
+/** An amount from this size is also given in hours. */
+export const MIN_MINUTES_WITH_HOURS = 3 * minutesInHour;
+
 /** Returns "45 min", "1 h" or "1 h 30 min". From one hour, a fraction of a minute is dropped. */
 export function formatDuration({ getText }: Translator, totalMinutes: number): string {
   const hours = Math.floor(totalMinutes / minutesInHour);

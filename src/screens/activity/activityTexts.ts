@@ -9,6 +9,7 @@ import {
 import type { PeriodReport, RangeTotals } from '../../domain/history/periodReport';
 import type { Period, PeriodKind } from '../../domain/history/periods';
 import type { MonthKey } from '../../domain/records';
+import { MIN_MINUTES_WITH_HOURS } from '../../i18n/timeTexts';
 import type { Translator } from '../../i18n/translator';
 
 const DAY_FORMAT_OPTIONS = {
@@ -25,7 +26,6 @@ const dayFormats = new Map<string, Intl.DateTimeFormat>();
 
 const MAX_NAMED_MONTH_COUNT = 3;
 const DAYS_PER_AXIS_LABEL = 7;
-const MIN_MINUTES_WITH_HOURS = 3 * minutesInHour;
 
 function formatDay(
   { localeTag }: Translator,

@@ -10,7 +10,7 @@ import { subtractMinutes } from '../../domain/wallet/minutes';
 import { quoteSpend, SPEND_CHOICES, type SpendChoice } from '../../domain/wallet/spendQuote';
 import { getOpenWindow, MAX_WINDOW_HOURS } from '../../domain/wallet/wallet';
 import { useTranslator } from '../../hooks/useTranslator';
-import { formatDuration } from '../../i18n/timeTexts';
+import { formatDuration, MIN_MINUTES_WITH_HOURS } from '../../i18n/timeTexts';
 import { formatEndTime } from './formatEndTime';
 import { SheetTitle } from './SheetTitle';
 import { SpendOptions } from './SpendOptions';
@@ -26,8 +26,6 @@ interface SpendFormProps {
 }
 
 const [SHORTEST_CHOICE] = SPEND_CHOICES;
-/** A balance from this size is also given in hours. */
-const LARGE_BALANCE_MINUTES = 180;
 
 export function SpendForm({
   state,
@@ -50,7 +48,7 @@ export function SpendForm({
   const mode = getOpenWindow(wallet, now) ? 'extend' : 'open';
   const noteName = isException ? 'exception' : (quote.cap ?? 'refund');
   const balanceKey =
-    balanceMinutes < LARGE_BALANCE_MINUTES ? 'spend.balance' : 'spend.largeBalance';
+    balanceMinutes < MIN_MINUTES_WITH_HOURS ? 'spend.balance' : 'spend.largeBalance';
 
   return (
     <>

@@ -3,6 +3,8 @@ import { PillButton } from '../../components/PillButton';
 import { findPendingChange, getReadyTime } from '../../domain/limits/pendingChanges';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useTranslator } from '../../hooks/useTranslator';
+import { formatDayAndTime } from '../../i18n/timeTexts';
+import { useServices } from '../../services/ServicesContext';
 import { useActions, useAppState } from '../../store/StoreContext';
 
 interface ImportWaitProps {
@@ -11,7 +13,9 @@ interface ImportWaitProps {
 
 /** The actions of an import that the wait before loosening holds back. */
 export function ImportWait({ onClose }: ImportWaitProps) {
-  const { getText, formatDate, formatTime } = useTranslator();
+  const translator = useTranslator();
+  const { getText } = translator;
+  const { clock } = useServices();
   const { requestImport } = useActions();
   const limits = useAppState((state) => state.data.limits);
   const pendingChange = findPendingChange(limits, 'import');
@@ -31,13 +35,10 @@ export function ImportWait({ onClose }: ImportWaitProps) {
     );
   }
   const readyTime = getReadyTime(limits, pendingChange);
-  const parameters = {
-    day: formatDate(readyTime, { weekday: 'long' }),
-    time: formatTime(readyTime),
-  };
+  const time = formatDayAndTime(translator, readyTime, clock.getCurrentTime());
   return (
     <>
-      <InlineNotice tone="info" message={getText('transfer.import.readyAt', parameters)} />
+      <InlineNotice tone="info" message={getText('transfer.import.readyAt', { time })} />
       <PillButton title={getText('common.done')} onPress={onClose} />
     </>
   );
