@@ -16,18 +16,16 @@ import { createWorkoutActions } from './workoutActions';
 export type AppActions = ReturnType<typeof createActions>;
 
 export function createActions(context: ActionContext) {
-  const limitActions = createLimitActions(context);
   const actions = {
     ...createAuthorizationActions(context),
     ...createBillingActions(context),
     ...createCreatureActions(context),
-    ...limitActions,
+    ...createLimitActions(context),
     ...createResetActions(context),
     ...createSelectionActions(context),
     ...createSettingsActions(context),
     ...createStepActions(context),
     ...createStorageActions(context),
-    ...createTransferActions(context, limitActions.checkImportAllowed),
     ...createWalletActions(context),
     ...createWorkoutActions(context),
   };
@@ -37,5 +35,10 @@ export function createActions(context: ActionContext) {
     actions.refreshSteps,
     actions.refreshNotificationPermission,
   ];
-  return { ...actions, ...createLaunchActions(context, foregroundChecks) };
+  const launchActions = createLaunchActions(context, foregroundChecks);
+  return {
+    ...actions,
+    ...launchActions,
+    ...createTransferActions(context, actions.checkImportAllowed, launchActions.refreshApp),
+  };
 }

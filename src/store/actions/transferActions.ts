@@ -30,6 +30,7 @@ export type FileCheck =
 export function createTransferActions(
   context: ActionContext,
   checkImportAllowed: () => Promise<boolean>,
+  refreshApp: () => Promise<void>,
 ) {
   const { services, getState, setSessionState, runTransaction, database, lock } = context;
   const { clock, files, operatingSystem } = services;
@@ -109,7 +110,9 @@ export function createTransferActions(
     const isImported = await tryOperation(services, 'importData', () =>
       database.importData(source, onProgress),
     );
-    setSessionState({ hasImportResult: isImported });
+    // The refresh ends the replaced data's unlock window, and after Recovery loads the purchase.
+    if (isImported) await refreshApp();
+    else setSessionState({ hasImportResult: false });
     return isImported;
   }
 
