@@ -138,6 +138,16 @@ describe('checkNewBest', () => {
     expect(await app.actions.checkNewBest(session)).toBe(false);
   });
 
+  it('resolves to false while an archived month is unreadable', async () => {
+    const app = await launchWithArchives();
+    changeArchive(app.device, '2026-11', () => '{');
+    await finishWorkout(app, 'pushup', 1);
+
+    const session = await finishWorkout(app, 'pushup', 100);
+
+    expect(await app.actions.checkNewBest(session)).toBe(false);
+  });
+
   it('compares with an archived best', async () => {
     const app = await launchStore();
     await finishWorkout(app, 'pushup', 5);

@@ -42,6 +42,8 @@ export function createArchiver(
     const { data, savedData } = stateStore.getState();
     const workoutSessions = data.workoutSessions.filter(({ id }) => id !== session.id);
     const summary = await loadFullSummary(services, { ...data, workoutSessions }, savedData);
+    // A month that did not load may hold a higher count.
+    if (summary.failedMonths.length > 0) return false;
     return countReps(session) > (summary.bestRepCounts[session.exercise] ?? Infinity);
   }
 
