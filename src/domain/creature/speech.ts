@@ -1,6 +1,7 @@
 import { getDayKey } from '../calendar';
 import type { AppData } from '../records';
 import { getSkyProgress } from '../sky/sky';
+import { isEarning } from '../wallet/ledger';
 import { getFormProgress } from './creature';
 
 /** A key under `creature.lines` in the locale files. */
@@ -41,7 +42,7 @@ export function getGreeting(now: Date): CreatureLine | null {
 }
 
 function hasEarnedToday({ ledger }: ReplyContext, now: Date): boolean {
-  const entry = ledger.findLast(({ kind }) => kind !== 'spend' && kind !== 'refund');
+  const entry = ledger.findLast(isEarning);
   return entry !== undefined && getDayKey(new Date(entry.at)) === getDayKey(now);
 }
 

@@ -1,4 +1,5 @@
-import type { AppData, History, HistoryTotals, LedgerEntry } from '../records';
+import type { AppData, History, HistoryTotals } from '../records';
+import { isEarning } from '../wallet/ledger';
 import { subtractMinutes, sumMinutes } from '../wallet/minutes';
 import { countReps } from '../workout/workout';
 
@@ -9,10 +10,6 @@ export const EMPTY_TOTALS: HistoryTotals = {
   stepCount: 0,
   completedResetCount: 0,
 };
-
-function isEarning(entry: LedgerEntry): boolean {
-  return entry.kind !== 'spend' && entry.kind !== 'refund';
-}
 
 function addRepCounts(repCounts: HistoryTotals['repCounts'], history: History) {
   const sums = { ...repCounts };

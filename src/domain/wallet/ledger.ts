@@ -10,6 +10,10 @@ export interface Reward {
   light: number;
 }
 
+export function isEarning(entry: LedgerEntry): boolean {
+  return entry.kind !== 'spend' && entry.kind !== 'refund';
+}
+
 /** The only function that changes the balance, so the ledger always sums to it. */
 export function appendLedgerEntry(data: AppData, entry: LedgerEntry): AppData {
   const balanceMinutes = sumMinutes([data.wallet.balanceMinutes, entry.minutes]);
