@@ -2,11 +2,11 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { getResetProgress, RESET_DURATION_MS } from '../../domain/dailyReset/resetTimeline';
 import type { ResetRun } from '../../domain/records';
+import { useActiveDuration } from '../../hooks/useActiveDuration';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useExitConfirmation } from '../../hooks/useExitConfirmation';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useActions } from '../../store/StoreContext';
-import { useActiveDuration } from './useActiveDuration';
 
 interface ResetPlaybackOptions {
   run: ResetRun;

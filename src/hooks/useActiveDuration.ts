@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
-import type { CancelTimer } from '../../services/operatingSystem';
-import { useServices } from '../../services/ServicesContext';
+import type { CancelTimer } from '../services/operatingSystem';
+import { useServices } from '../services/ServicesContext';
 
 const TICK_INTERVAL_MS = 1_000;
 
