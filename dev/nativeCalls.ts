@@ -10,8 +10,6 @@ interface NativeCallsState {
   faults: Partial<Record<string, CallFault>>;
 }
 
-export type NativeCalls = ReturnType<typeof createNativeCalls>;
-
 /** The conditions under which the app's calls reach the fake device. */
 export function createNativeCalls() {
   const store = createStore<NativeCallsState>(() => ({ delayMs: 0, faults: {} }));

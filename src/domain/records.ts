@@ -175,7 +175,6 @@ export type StepDay = v.InferOutput<typeof stepDaySchema>;
 
 /** One "Keep my minutes" in the app, or one "Not now" on the Shield. */
 const keepEventSchema = v.object({ id: v.string(), at: timestampSchema });
-export type KeepEvent = v.InferOutput<typeof keepEventSchema>;
 
 /** Records that accumulate over time, each list in the order of insertion. */
 export const historySchema = v.object({
