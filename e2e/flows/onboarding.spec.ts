@@ -39,6 +39,8 @@ test('a user who refuses Screen Time locks an app later from Home', async ({ app
   await app.pressPanelButton('Screen Time', 'Allow prompts');
   await app.pressButton('Choose apps');
   await app.togglePickerItems(['Glimpse']);
+  await expect(app.findText('A few useful notifications')).toBeVisible();
+  await app.pressButton('Continue');
 
   await expect(app.findButton('Earn minutes')).toBeVisible();
 });

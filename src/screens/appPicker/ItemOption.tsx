@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
+import { GuardedPressable } from '../../components/GuardedPressable';
 import { Icon } from '../../components/Icon';
 import { useServices } from '../../services/ServicesContext';
 import { usePalette } from '../../theme/usePalette';
 import { ItemRow } from './ItemRow';
-import { GuardedPressable } from '../../components/GuardedPressable';
 
 interface ItemOptionProps {
   token: string;

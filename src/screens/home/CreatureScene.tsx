@@ -4,6 +4,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 
 import { CurrentCreature } from '../../components/CurrentCreature';
 import { FormSummary } from '../../components/FormSummary';
+import { GuardedPressable } from '../../components/GuardedPressable';
 import { StarField } from '../../components/StarField';
 import { useAppState } from '../../store/StoreContext';
 import { gradients, nightPalette } from '../../theme/colors';
@@ -15,7 +16,6 @@ import { GLOW_ELEVATION, Hills } from './Hills';
 import { HomeBar } from './HomeBar';
 import { SkyPreview } from './SkyPreview';
 import { useCreatureBehavior } from './useCreatureBehavior';
-import { GuardedPressable } from '../../components/GuardedPressable';
 
 const CREATURE_TO_SCREEN_HEIGHT_RATIO = 0.345;
 /** The empty part of the drawing below the creature's feet. */

@@ -1,6 +1,7 @@
 import { createFakeDevice } from '../../../dev/createFakeDevice';
 import { launchStore, launchStoreOnDevice } from '../../../test/launchStore';
 import { readFullLedger } from '../../../test/reliability/readFullLedger';
+import { createExportText, importText } from '../../../test/transferSteps';
 import { calculateLifetimeTotals } from '../../domain/history/historyTotals';
 import { sumMinutes } from '../../domain/wallet/minutes';
 
@@ -64,6 +65,21 @@ it('keeps Daily Reset locked once the free run is archived', async () => {
 
   expect(getData().archive.totals.completedResetCount).toBe(1);
   expect(await actions.startReset()).toBeNull();
+});
+
+it('adds nothing to a history that was imported during archiving', async () => {
+  const text = await createExportText();
+  const app = await launchWithArchivableRecords({ storedData: 'empty' });
+  jest.spyOn(app.device.storage, 'setItem').mockImplementationOnce(async () => {
+    await new Promise((resolve) => setTimeout(resolve, 5_000));
+  });
+  const archiving = app.actions.archiveHistory();
+
+  await importText(app, text);
+  await jest.advanceTimersByTimeAsync(5_000);
+  await archiving;
+
+  expect(app.getData().archive.months).toEqual([]);
 });
 
 it('keeps records recent when their archive is unreadable', async () => {

@@ -25,10 +25,12 @@ export function createArchiver(
     if (!savedData) return;
     for (const [month, records] of groupArchivableRecords(savedData, clock.getCurrentTime())) {
       await tryOperation(services, 'appendToArchive', async () => {
-        await appendToArchive(storage, stateStore.getState().data.archive, month, records);
-        await runTransaction(({ data, commit }) =>
-          commit(removeArchivedRecords(data, month, records)),
-        );
+        await appendToArchive(storage, savedData.archive, month, records);
+        await runTransaction(({ data, commit }) => {
+          // An import may have replaced the history meanwhile.
+          if (data.archive.id !== savedData.archive.id) return;
+          commit(removeArchivedRecords(data, month, records));
+        });
       });
     }
   }

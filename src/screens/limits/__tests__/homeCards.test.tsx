@@ -9,11 +9,20 @@ import {
   skipTime,
 } from '../../../../test/renderApp';
 
-it('says what applies during a window, and leads to Limits', async () => {
+it('says what applies during a window', async () => {
   const { store } = await renderApp({ limitRules: ALL_LIMITS, balanceMinutes: 42 });
+
   await simulateEvent(() => store.actions.spendMinutes(15));
 
-  await pressButton(/45 min left today · Quiet from 11:00\sPM/);
+  expect(
+    screen.getByRole('button', { name: /45 min left today · Quiet from 11:00\sPM/ }),
+  ).toBeOnTheScreen();
+});
+
+it('leads to Limits from that line', async () => {
+  await renderApp({ limitRules: ALL_LIMITS, balanceMinutes: 42 });
+
+  await pressButton(/left today/);
 
   expect(screen.getByText('Stricter changes always apply at once.')).toBeOnTheScreen();
 });

@@ -45,10 +45,12 @@ it('shows the health notice with the date of its acceptance', async () => {
   expect(screen.getByText('You accepted this notice on January 9, 2027.')).toBeOnTheScreen();
 });
 
-it('says that a new phone starts fresh', async () => {
+it('says that records stay out of backups', async () => {
   await renderPage('Privacy');
 
-  expect(screen.getByText(/left out of backups, so a new phone starts fresh/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/left out of backups. To keep them on a new iPhone, export/),
+  ).toBeOnTheScreen();
 });
 
 describe('How earning works', () => {
@@ -59,7 +61,12 @@ describe('How earning works', () => {
     expect(screen.getByLabelText('1 squat: +0.5 min, +1 light')).toBeOnTheScreen();
     expect(screen.getByLabelText('1,000 steps: +5 min, +5 light')).toBeOnTheScreen();
     expect(screen.getByLabelText('Daily Reset: +5 min, +10 light')).toBeOnTheScreen();
-    expect(screen.getByText(/push-up earns 0\.5 min, .* squat 0\.25 min/)).toBeOnTheScreen();
+  });
+
+  it('states the rate of a partial rep', async () => {
+    await renderPage('How earning works');
+
+    expect(screen.getByText(/earns half, in every exercise/)).toBeOnTheScreen();
   });
 
   it("states iOS's item limit", async () => {
