@@ -70,9 +70,10 @@ it('keeps Daily Reset locked once the free run is archived', async () => {
 it('adds nothing to a history that was imported during archiving', async () => {
   const text = await createExportText();
   const app = await launchWithArchivableRecords({ storedData: 'empty' });
-  jest.spyOn(app.device.storage, 'setItem').mockImplementationOnce(async () => {
-    await new Promise((resolve) => setTimeout(resolve, 5_000));
-  });
+  await jest.advanceTimersByTimeAsync(0);
+  jest
+    .spyOn(app.device.storage, 'setItem')
+    .mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 5_000)));
   const archiving = app.actions.archiveHistory();
 
   await importText(app, text);
