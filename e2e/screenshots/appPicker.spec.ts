@@ -84,7 +84,7 @@ test('app-picker-lock-status', async ({ app }) => {
   await app.runScript(({ store }) => store.actions.spendMinutes(5));
   await captureState(app, 'app-picker-apps-open', 'appPicker.unlocked.title');
   await app.runScript(({ device, store }) => {
-    device.screenTime.applyLock = () => Promise.reject(new Error('Simulated applyLock error'));
+    device.nativeCalls.setFault('screenTime.reconcileLock', 'failure');
     return store.actions.reconcileLock();
   });
   await captureState(app, 'app-picker-lock-failed', 'appPicker.failed.title');

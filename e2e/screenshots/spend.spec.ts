@@ -1,3 +1,4 @@
+import { MAX_WINDOW_HOURS } from '../../src/domain/wallet/wallet';
 import type { AppDriver } from '../support/AppDriver';
 import { captureState } from '../support/captureState';
 import { test } from '../support/fixtures';
@@ -15,7 +16,7 @@ async function openSpendDuringWindow(app: AppDriver, balanceMinutes: number, cho
   await app.loadSetup({ balanceMinutes, light: 742 });
   await app.findButton(app.getText('common.openLockedApps')).waitFor();
   await app.runScript(({ store }, argument) => store.actions.spendMinutes(argument), choice);
-  await app.pressButton(/\d:\d\d/);
+  await app.pressLocalizedButton('home.addTime');
 }
 
 test('spend-choice', async ({ app }) => {
@@ -35,7 +36,9 @@ test('spend-capped', async ({ app }) => {
 test('spend-capped-at-24-hours', async ({ app }) => {
   await openSpend(app, 2_000.25);
   await selectOption(app, app.getText('spend.all'));
-  await captureState(app, 'spend-capped-at-24-hours', 'spend.notes.windowLimit');
+  await captureState(app, 'spend-capped-at-24-hours', 'spend.notes.windowLimit', {
+    hours: MAX_WINDOW_HOURS,
+  });
 });
 
 test('spend-adding-time', async ({ app }) => {
@@ -44,7 +47,9 @@ test('spend-adding-time', async ({ app }) => {
 });
 
 test('spend-zero-balance', async ({ app }) => {
-  await openSpendDuringWindow(app, 15, 'all');
+  await app.loadSetup({ light: 742 });
+  await app.findButton(app.getText('home.earnMinutes')).waitFor();
+  await app.runScript(({ device }) => device.operatingSystem.receiveUrl('lumova://spend'));
   await captureState(app, 'spend-zero-balance', 'spend.zero.title');
 });
 
