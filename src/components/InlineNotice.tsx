@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { corners, spacing } from '../theme/layout';
 import { usePalette } from '../theme/usePalette';
 import { AppText } from './AppText';
@@ -21,11 +22,16 @@ const TONES = {
 export function InlineNotice({ message, tone = 'error', ...textProps }: InlineNoticeProps) {
   const palette = usePalette();
   const { icon, iconColor, fill } = TONES[tone];
+  const isLargeText = useIsLargeText();
   useAnnouncement(message);
   return (
-    <View accessible role="alert" style={[styles.notice, { backgroundColor: palette[fill] }]}>
+    <View
+      accessible
+      role="alert"
+      style={[styles.notice, !isLargeText && styles.row, { backgroundColor: palette[fill] }]}
+    >
       <Icon name={icon} size={20} color={palette[iconColor]} />
-      <AppText variant="subhead" style={styles.message} {...textProps}>
+      <AppText variant="subhead" style={!isLargeText && styles.rowMessage} {...textProps}>
         {message}
       </AppText>
     </View>
@@ -33,6 +39,7 @@ export function InlineNotice({ message, tone = 'error', ...textProps }: InlineNo
 }
 
 const styles = StyleSheet.create({
-  notice: { ...corners.listGroup, flexDirection: 'row', gap: spacing.sm, padding: spacing.md },
-  message: { flex: 1 },
+  notice: { ...corners.listGroup, gap: spacing.sm, padding: spacing.md },
+  row: { flexDirection: 'row' },
+  rowMessage: { flex: 1 },
 });

@@ -6,6 +6,7 @@ import { ResetCreature } from '../../components/creature/ResetCreature';
 import { Icon, type IconName } from '../../components/Icon';
 import { ProgressRing } from '../../components/ProgressRing';
 import type { ResetMove } from '../../domain/dailyReset/resetMoves';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useAppState } from '../../store/StoreContext';
 import { fixedColors, nightPalette } from '../../theme/colors';
@@ -22,6 +23,8 @@ interface MoveRingProps {
 }
 
 const MAX_RING_SIZE = 320;
+/** Leaves room for the first lines of the instruction at large text sizes. */
+const LARGE_TEXT_MAX_RING_SIZE = 220;
 /** Height in points of everything other than the ring, on the smallest iPhone. */
 const RESERVED_HEIGHT = 410;
 const RING_STROKE_WIDTH = 8;
@@ -32,7 +35,8 @@ export function MoveRing({ move, fraction, isPlaying, badge }: MoveRingProps) {
   const { getText } = useTranslator();
   const form = useAppState((state) => state.data.creature.form);
   const stance = useAppState((state) => state.data.settings.resetStance);
-  const size = Math.min(MAX_RING_SIZE, useSafeAreaFrame().height - RESERVED_HEIGHT);
+  const maxSize = useIsLargeText() ? LARGE_TEXT_MAX_RING_SIZE : MAX_RING_SIZE;
+  const size = Math.min(maxSize, useSafeAreaFrame().height - RESERVED_HEIGHT);
   const name = getText(`dailyReset.moves.${move}.name`);
   return (
     <View style={styles.container}>

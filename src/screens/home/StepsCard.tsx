@@ -75,7 +75,9 @@ function StepCountCard() {
           : getText('home.steps.count', { count: stepCount })
       }
       detail={getDetail()}
-      button={minutes > 0 ? claimButton : hasReadError && retryButton}
-    />
+      button={minutes > 0 && claimButton}
+    >
+      {minutes === 0 && hasReadError && retryButton}
+    </StatusCard>
   );
 }

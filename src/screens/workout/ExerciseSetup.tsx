@@ -8,6 +8,7 @@ import { SpokenCuesButton } from '../../components/SpokenCuesButton';
 import { StepMinutesOffer } from '../../components/StepMinutesOffer';
 import { TopBar } from '../../components/TopBar';
 import type { Exercise } from '../../domain/records';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTranslator } from '../../hooks/useTranslator';
 import { nightPalette } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
@@ -28,6 +29,7 @@ export function ExerciseSetup({
   onClose,
 }: ExerciseSetupProps) {
   const { getText } = useTranslator();
+  const isLargeText = useIsLargeText();
   return (
     <NightScreen
       topBar={
@@ -57,8 +59,10 @@ export function ExerciseSetup({
         </AppText>
       </View>
       <View style={styles.privacyNote}>
-        <Icon name="shield-checkmark" size={14} color={nightPalette.secondaryText} />
-        <AppText variant="footnote" color="secondaryText" style={styles.privacyText}>
+        {!isLargeText && (
+          <Icon name="shield-checkmark" size={14} color={nightPalette.secondaryText} />
+        )}
+        <AppText variant="footnote" color="secondaryText" isCentered style={styles.privacyText}>
           {getText('workout.privacyNote')}
         </AppText>
       </View>

@@ -21,8 +21,8 @@ it.each([
 
 it.each([
   [179.75, '179.75 min'],
-  [180, '180 min (3 h)'],
-  [1_234.5, '1,235 min (21 h)'],
+  [180, '180 min (3\u00a0h)'],
+  [1_234.5, '1,235 min (21\u00a0h)'],
 ])('formats an amount of %d minutes as "%s"', (minutes, expectedText) => {
   expect(formatAmount(translator, minutes)).toBe(expectedText);
 });

@@ -6,6 +6,7 @@ import type { Paint } from '../../../components/creature/drawing/paints';
 import { EXERCISE_DRAWINGS } from '../../../components/exercise/exerciseDrawings';
 import { StarField } from '../../../components/StarField';
 import type { Exercise } from '../../../domain/records';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { spacing } from '../../../theme/layout';
 import { placementColors } from '../../../theme/placementColors';
 import { ExerciseFigure } from './ExerciseFigure';
@@ -14,6 +15,10 @@ import { FloorScene, TableScene } from './scenes';
 interface PlacementDrawingProps {
   exercise: Exercise;
 }
+
+const MIN_HEIGHT = 120;
+/** At large text sizes the content scrolls, so `flexGrow` adds no height. */
+const LARGE_TEXT_MIN_HEIGHT = 240;
 
 const FLOOR_PAINT: Paint = {
   geometry: { x1: 0, y1: 0, x2: 0, y2: 1 },
@@ -26,8 +31,9 @@ const FLOOR_PAINT: Paint = {
 /** Shows where the phone stands. VoiceOver skips it, because the text below says the same. */
 export function PlacementDrawing({ exercise }: PlacementDrawingProps) {
   const { placement } = EXERCISE_DRAWINGS[exercise];
+  const minHeight = useIsLargeText() ? LARGE_TEXT_MIN_HEIGHT : MIN_HEIGHT;
   return (
-    <View aria-hidden style={styles.container}>
+    <View aria-hidden style={[styles.container, { minHeight }]}>
       <View style={styles.sky}>
         <StarField />
       </View>
@@ -48,5 +54,5 @@ export function PlacementDrawing({ exercise }: PlacementDrawingProps) {
 
 const styles = StyleSheet.create({
   sky: { position: 'absolute', width: '100%', height: '58%' },
-  container: { flexGrow: 1, minHeight: 120, marginHorizontal: -spacing.sm, overflow: 'hidden' },
+  container: { flexGrow: 1, marginHorizontal: -spacing.sm, overflow: 'hidden' },
 });
