@@ -60,10 +60,16 @@ test('workout with push-ups', async ({ app }) => {
   await captureState(app, 'workout-counting', 'workout.cues.fullRep');
   await queueReps(app, 'pushup', 'shallow', 1);
   await captureState(app, 'workout-partial-rep', 'workout.cues.partialRep.pushup');
-  await app.pressPanelButton('Faults', 'Camera fails');
-  await captureState(app, 'workout-interrupted', 'workout.cues.interrupted');
   await app.pressLocalizedButton('workout.finish');
   await captureState(app, 'summary-plain', 'sessionSummary.title');
+});
+
+test('workout with an interrupted camera', async ({ app }) => {
+  await openWorkout(app);
+  await app.pressLocalizedButton('workout.start');
+  await performFullReps(app, 'pushup', 1);
+  await app.pressPanelButton('Faults', 'Camera fails');
+  await captureState(app, 'workout-interrupted', 'workout.cues.interrupted');
 });
 
 test('workout with squats that reach a new form', async ({ app }) => {
