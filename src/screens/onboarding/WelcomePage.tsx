@@ -14,7 +14,7 @@ interface WelcomePageProps {
   onContinue: () => void;
 }
 
-const MAX_EGG_SIZE = 320;
+const MAX_EGG_SIZE = 290;
 /** Height in points of everything other than the egg. */
 const RESERVED_HEIGHT = 537;
 /** The empty part of the drawing above and below the egg. */
