@@ -32,13 +32,7 @@ export function ListRow({
   ...content
 }: ListRowProps) {
   const palette = usePalette();
-  if (!onPress) {
-    return (
-      <View accessible={!content.control}>
-        <RowContent {...content} />
-      </View>
-    );
-  }
+  if (!onPress) return <RowContent {...content} accessible={!content.control} />;
   return (
     <GuardedPressable
       role={role}
@@ -61,12 +55,13 @@ function RowContent({
   control,
   hasChevron,
   hasSeparator = true,
-}: ListRowProps) {
+  accessible,
+}: ListRowProps & Pick<AccessibilityProps, 'accessible'>) {
   const palette = usePalette();
   const isLargeText = useIsLargeText();
   const valueText = value && <AppText color="secondaryText">{value}</AppText>;
   return (
-    <View style={styles.row}>
+    <View accessible={accessible} style={styles.row}>
       {icon && !isLargeText && <IconTile {...icon} />}
       <View
         style={[
