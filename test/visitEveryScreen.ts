@@ -2,6 +2,7 @@ import { RESET_DURATION_MS } from '../src/domain/dailyReset/resetTimeline';
 import { selectTranslator } from '../src/store/selectors';
 import { waitForReveal } from './celebrationSteps';
 import { pressButton, pressControl, simulateEvent, skipTime, swipeBack } from './renderApp';
+import { createExportText } from './transferSteps';
 import { performPushups } from './workoutSteps';
 
 /** Goes from a fresh install through every route, and calls `inspectScreen` after each step. */
@@ -58,4 +59,15 @@ export async function visitEveryScreen({ device, store }, inspectScreen) {
   await swipeBack();
   await swipeBack();
   await pressButtons('common.openLockedApps', 'spend.keep');
+
+  // An import ends in App Picker, where a first lock offers notifications.
+  const text = await createExportText({ storedData: 'empty' });
+  await simulateEvent(store.actions.clearSelection);
+  device.notifications.permission.setState({ status: 'notDetermined' });
+  await simulateEvent(store.actions.refreshNotificationPermission);
+  await pressButtons('titles.settings', 'titles.import', 'transfer.import.choose');
+  await simulateEvent(() => device.files.completePicker({ name: 'export', text }));
+  await pressButtons('transfer.import.confirm', 'common.chooseApps', 'common.chooseApps');
+  await simulateEvent(() => device.screenTime.completePicker(['glimpse']));
+  await pressButtons('common.continue');
 }

@@ -54,6 +54,8 @@ export function ImportFlow({ onClose }: ImportFlowProps) {
     setHasFailed(!(await importFile(source, setFraction).finally(() => setFraction(null))));
   });
 
+  const stepName = check?.status === 'refused' ? check.refusal : (check?.status ?? 'start');
+
   function renderActions() {
     if (fraction !== null) {
       const label = getText(isImporting ? 'transfer.import.progress' : 'transfer.import.checking');
@@ -76,7 +78,12 @@ export function ImportFlow({ onClose }: ImportFlowProps) {
   }
 
   return (
-    <NightScreen topBar={!isImporting && <TopBar onClose={onClose} />} actions={renderActions()}>
+    // The key starts each step at the top, however far the previous one was scrolled.
+    <NightScreen
+      key={stepName}
+      topBar={!isImporting && <TopBar onClose={onClose} />}
+      actions={renderActions()}
+    >
       {check?.status === 'valid' ? (
         <ImportPreview source={check.source} />
       ) : (
