@@ -12,7 +12,7 @@ import { BAR_MAX_FONT_SCALE } from '../../theme/typography';
 
 /** Ionicons has no chair. */
 const CHAIR_PATH = 'M6.5 3L8 14L7 21M8 14H17.5L18 21M7.7 17.5H17.7';
-const ICON_SIZE = 24;
+const GLYPH_WIDTH = 24;
 
 /** Changes the stance during a run. */
 export function SeatedToggle() {
@@ -27,7 +27,7 @@ export function SeatedToggle() {
       style={styles.toggle}
     >
       <View aria-hidden style={[styles.circle, isSeated && styles.checkedCircle]}>
-        <Svg width={ICON_SIZE} height={ICON_SIZE}>
+        <Svg width={GLYPH_WIDTH} height={GLYPH_WIDTH}>
           <Stroke
             path={CHAIR_PATH}
             width={2.2}

@@ -19,7 +19,7 @@ import { SaveControls } from './SaveControls';
 import { SETTING_ICONS } from './settingIcons';
 import { useRuleChange } from './useRuleChange';
 
-const ICON_SIZE = 56;
+const HEADER_TILE_SIZE = 56;
 
 /** Edits the daily limit, the pause or the wait. A tap only selects, since undoing it may wait. */
 export function LimitSettingScreen({ route }: ScreenProps<'LimitSetting'>) {
@@ -37,7 +37,7 @@ export function LimitSettingScreen({ route }: ScreenProps<'LimitSetting'>) {
   return (
     <GroupedScreen>
       <PageHeader
-        illustration={<IconTile {...SETTING_ICONS[name]} size={ICON_SIZE} />}
+        illustration={<IconTile {...SETTING_ICONS[name]} size={HEADER_TILE_SIZE} />}
         title={getText(`limits.settings.${name}.headline`)}
         message={getText(`limits.settings.${name}.message`, {
           time: formatTime(getNextDayStart(createReferenceTime(0))),

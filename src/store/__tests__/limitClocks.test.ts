@@ -80,11 +80,11 @@ describe.each([
   ['corrected', false],
   ['corrected after a reboot', true],
 ])('a date one year ahead that is %s', (_, isRebooted) => {
-  /** Runs `runActions` under the wrong date, and resolves on the 9th at 01:00. */
-  async function runUnderWrongDate(rules, runActions) {
+  /** Runs `runLimitActions` under the wrong date, and resolves on the 9th at 01:00. */
+  async function runUnderWrongDate(rules, runLimitActions) {
     const app = await launchWithLimits('09T01:00', rules);
     await app.setClock(NEXT_YEAR);
-    await runActions(app.actions);
+    await runLimitActions(app.actions);
     if (isRebooted) app.device.clock.reboot();
     await app.setClock(parseTime('09T01:00'));
     return app;

@@ -1,15 +1,15 @@
 import { invalidateTokens } from '../../domain/lock/revocation';
 import type { AuthorizationResult, AuthorizationStatus } from '../../services/screenTime';
-import type { ActionContext } from '../actionContext';
+import type { ActionDependencies } from '../actionDependencies';
 import { tryOperation } from '../tryOperation';
 
 /**
  * Most revocations arrive as a journal event. The reported status adds two kinds of evidence:
  * `denied`, and any change from `approved` within one process. A refused request is none.
  */
-export function createAuthorizationActions(context: ActionContext) {
-  const { getState, setSessionState, runTransaction, lock } = context;
-  const { screenTime } = context.services;
+export function createAuthorizationActions(dependencies: ActionDependencies) {
+  const { getState, setSessionState, runTransaction, lock } = dependencies;
+  const { screenTime } = dependencies.services;
   let isRequestInProgress = false;
   let lastStatus: AuthorizationStatus = 'notDetermined';
 
@@ -45,14 +45,14 @@ export function createAuthorizationActions(context: ActionContext) {
       isRequestInProgress = false;
     });
     // A new grant voids the old tokens, which must be known before the picker opens with them.
-    await lock.synchronize();
-    await tryOperation(context.services, 'getAuthorizationStatus', checkStatus);
+    await lock.synchronizeLock();
+    await tryOperation(dependencies.services, 'getAuthorizationStatus', checkStatus);
     return result;
   }
 
   /** Detects a lost authorization, and loads the status of a new process without a prompt. */
   async function verifyAuthorization(): Promise<void> {
-    await lock.synchronize();
+    await lock.synchronizeLock();
     if (getValidSelectionId() === null) return;
     const isUnknown = (await checkStatus()) === 'notDetermined' && getValidSelectionId() !== null;
     if (isUnknown && !isRequestInProgress) await requestAuthorization();

@@ -10,7 +10,7 @@ import {
 } from '../../domain/billing/purchaseAttempts';
 import type { Entitlement, PickedItems, PlanId, PurchaseAttempt } from '../../domain/records';
 import type { BillingResult, PurchaseFailure } from '../../services/billing';
-import type { ActionContext } from '../actionContext';
+import type { ActionDependencies } from '../actionDependencies';
 import { coalesceTask, createTaskQueue } from '../taskQueue';
 import { tryOperation } from '../tryOperation';
 import { changeSelection } from './changeSelection';
@@ -24,8 +24,8 @@ const OPEN_ATTEMPT_STATUSES: Partial<Record<BillingOutcome, PurchaseAttempt['sta
   noCodeApplied: 'unconfirmed',
 };
 
-export function createBillingActions(context: ActionContext) {
-  const { services, getState, runTransaction } = context;
+export function createBillingActions(dependencies: ActionDependencies) {
+  const { services, getState, runTransaction } = dependencies;
   const { billing } = services;
 
   /** The attempts are removed last, so the next check completes what a killed process left. */
@@ -33,7 +33,7 @@ export function createBillingActions(context: ActionContext) {
     const { purchaseAttempts } = getState().data;
     if (purchaseAttempts.length === 0) return;
     const items = findPurchasedItems(purchaseAttempts, entitlement);
-    if (items) await changeSelection(context, { kind: 'replace', items });
+    if (items) await changeSelection(dependencies, { kind: 'replace', items });
     await runTransaction(({ data, commit }) => commit({ ...data, purchaseAttempts: [] }));
   }
 

@@ -5,10 +5,10 @@ import {
   replacesKeptItem,
 } from '../../domain/limits/selectionWait';
 import type { SelectionChange } from '../../domain/lock/pickedItems';
-import type { ActionContext } from '../actionContext';
+import type { ActionDependencies } from '../actionDependencies';
 
 async function requiresWait(
-  { getState, services }: ActionContext,
+  { getState, services }: ActionDependencies,
   change: SelectionChange,
 ): Promise<boolean> {
   const selection = getProtectedSelection(getState().data);
@@ -23,7 +23,7 @@ async function requiresWait(
 
 /** Resolves once the lock's status is known. Clearing ends an open window first, with its refund. */
 export async function applySelectionChangeNow(
-  { runTransaction, setSessionState, lock }: ActionContext,
+  { runTransaction, setSessionState, lock }: ActionDependencies,
   change: SelectionChange,
 ): Promise<void> {
   if (change.kind === 'clear') await lock.relockApps();
@@ -31,7 +31,7 @@ export async function applySelectionChangeNow(
   await runTransaction(({ data, now, createId, commit }) =>
     commit(commitSelectionChange(data, change, createId(), now)),
   );
-  await lock.synchronize();
+  await lock.synchronizeLock();
 }
 
 /**
@@ -39,20 +39,20 @@ export async function applySelectionChangeNow(
  * set, a change that unlocks any item is stored as pending.
  */
 export async function changeSelection(
-  context: ActionContext,
+  dependencies: ActionDependencies,
   change: SelectionChange,
 ): Promise<'applied' | 'pending'> {
-  if (!(await requiresWait(context, change))) {
-    await applySelectionChangeNow(context, change);
+  if (!(await requiresWait(dependencies, change))) {
+    await applySelectionChangeNow(dependencies, change);
     return 'applied';
   }
-  if (!(await context.lock.synchronizeClock())) {
+  if (!(await dependencies.lock.synchronizeClock())) {
     throw new Error(
       `The wait for change.kind "${change.kind}" cannot start without a clock reading`,
     );
   }
-  context.setSessionState({ pendingItems: null });
-  await context.runTransaction(({ data, now, commit }) =>
+  dependencies.setSessionState({ pendingItems: null });
+  await dependencies.runTransaction(({ data, now, commit }) =>
     commit(deferSelectionChange(data, change, now)),
   );
   return 'pending';

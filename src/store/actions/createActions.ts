@@ -1,4 +1,4 @@
-import type { ActionContext } from '../actionContext';
+import type { ActionDependencies } from '../actionDependencies';
 import { createAuthorizationActions } from './authorizationActions';
 import { createBillingActions } from './billingActions';
 import { createCreatureActions } from './creatureActions';
@@ -15,19 +15,19 @@ import { createWorkoutActions } from './workoutActions';
 
 export type AppActions = ReturnType<typeof createActions>;
 
-export function createActions(context: ActionContext) {
+export function createActions(dependencies: ActionDependencies) {
   const actions = {
-    ...createAuthorizationActions(context),
-    ...createBillingActions(context),
-    ...createCreatureActions(context),
-    ...createLimitActions(context),
-    ...createResetActions(context),
-    ...createSelectionActions(context),
-    ...createSettingsActions(context),
-    ...createStepActions(context),
-    ...createStorageActions(context),
-    ...createWalletActions(context),
-    ...createWorkoutActions(context),
+    ...createAuthorizationActions(dependencies),
+    ...createBillingActions(dependencies),
+    ...createCreatureActions(dependencies),
+    ...createLimitActions(dependencies),
+    ...createResetActions(dependencies),
+    ...createSelectionActions(dependencies),
+    ...createSettingsActions(dependencies),
+    ...createStepActions(dependencies),
+    ...createStorageActions(dependencies),
+    ...createWalletActions(dependencies),
+    ...createWorkoutActions(dependencies),
   };
   const foregroundChecks = [
     actions.verifyAuthorization,
@@ -35,10 +35,10 @@ export function createActions(context: ActionContext) {
     actions.refreshSteps,
     actions.refreshNotificationPermission,
   ];
-  const launchActions = createLaunchActions(context, foregroundChecks);
+  const launchActions = createLaunchActions(dependencies, foregroundChecks);
   return {
     ...actions,
     ...launchActions,
-    ...createTransferActions(context, actions.checkImportAllowed, launchActions.refreshApp),
+    ...createTransferActions(dependencies, actions.checkImportAllowed, launchActions.refreshApp),
   };
 }

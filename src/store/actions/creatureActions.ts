@@ -2,9 +2,9 @@ import * as v from 'valibot';
 
 import { creatureNameSchema } from '../../domain/creature/creatureName';
 import type { CreatureForm } from '../../domain/records';
-import type { ActionContext } from '../actionContext';
+import type { ActionDependencies } from '../actionDependencies';
 
-export function createCreatureActions({ runTransaction }: ActionContext) {
+export function createCreatureActions({ runTransaction }: ActionDependencies) {
   /** A celebration that was covered can finish after a later one, so a lower `form` is ignored. */
   function markEvolutionShown(form: CreatureForm): Promise<void> {
     return runTransaction(({ data, commit }) => {

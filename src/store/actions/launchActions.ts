@@ -1,9 +1,9 @@
-import type { ActionContext } from '../actionContext';
+import type { ActionDependencies } from '../actionDependencies';
 import type { RouteRequest } from '../appState';
 
 /** `foregroundChecks` run in parallel at each launch and each return to the app. */
 export function createLaunchActions(
-  { services, setSessionState, database, lock }: ActionContext,
+  { services, setSessionState, database, lock }: ActionDependencies,
   foregroundChecks: (() => Promise<void>)[],
 ) {
   const { screenTime, operatingSystem } = services;
@@ -15,7 +15,7 @@ export function createLaunchActions(
   }
 
   async function checkShield(): Promise<void> {
-    await lock.synchronize();
+    await lock.synchronizeLock();
     const routeRequest = await screenTime.consumeRouteRequest();
     if (routeRequest) setSessionState({ routeRequest });
   }

@@ -17,15 +17,15 @@ import {
   type RuleChangeResult,
 } from '../../domain/limits/ruleChanges';
 import { dismissSuggestion } from '../../domain/limits/suggestions';
-import type { ActionContext } from '../actionContext';
+import type { ActionDependencies } from '../actionDependencies';
 import { applySelectionChangeNow } from './changeSelection';
 
 /** After an error, nothing has changed. */
 export type LimitChangeError = QuietRangeError | 'clockUnavailable' | 'notReady';
 type LimitChangeStatus = 'applied' | 'pending' | LimitChangeError;
 
-export function createLimitActions(context: ActionContext) {
-  const { services, getState, runTransaction, lock } = context;
+export function createLimitActions(dependencies: ActionDependencies) {
+  const { services, getState, runTransaction, lock } = dependencies;
 
   function updateLimits(update: (limits: Limits) => Limits): Promise<void> {
     return runTransaction(({ data, commit }) => commit(setLimits(data, update(data.limits))));
@@ -40,7 +40,7 @@ export function createLimitActions(context: ActionContext) {
       return status;
     });
     // This shortens an open window that the new rules do not allow.
-    await lock.synchronize();
+    await lock.synchronizeLock();
     return changeStatus;
   }
 
@@ -60,7 +60,7 @@ export function createLimitActions(context: ActionContext) {
     if (!change || change.kind === 'import') return 'notReady';
     if (change.kind !== 'selection')
       return updateRules((limits) => applyRuleChange(limits, change));
-    await applySelectionChangeNow(context, change.selectionChange);
+    await applySelectionChangeNow(dependencies, change.selectionChange);
     return 'applied';
   }
 

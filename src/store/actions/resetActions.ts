@@ -1,8 +1,8 @@
 import { createResetRun, isResetLocked, recordResetRun } from '../../domain/dailyReset/dailyReset';
 import type { ResetRun } from '../../domain/records';
-import type { ActionContext } from '../actionContext';
+import type { ActionDependencies } from '../actionDependencies';
 
-export function createResetActions({ runTransaction }: ActionContext) {
+export function createResetActions({ runTransaction }: ActionDependencies) {
   /** Resolves to null when Daily Reset is locked. Access is not checked again during the run. */
   function startReset(): Promise<ResetRun | null> {
     return runTransaction(({ data, now, createId, commit }) => {

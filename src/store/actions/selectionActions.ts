@@ -4,15 +4,15 @@ import {
   type SelectionValidity,
 } from '../../domain/lock/selection';
 import type { PickedItems } from '../../domain/records';
-import type { ActionContext } from '../actionContext';
+import type { ActionDependencies } from '../actionDependencies';
 import { selectTranslator } from '../selectors';
 import { applySelectionChangeNow, changeSelection } from './changeSelection';
 
 /** Every result other than `valid` leaves the saved selection unchanged. */
 export type PickResult = SelectionValidity | 'cancelled' | 'pending';
 
-export function createSelectionActions(context: ActionContext) {
-  const { services, getState, setSessionState } = context;
+export function createSelectionActions(dependencies: ActionDependencies) {
+  const { services, getState, setSessionState } = dependencies;
   const { screenTime, alerts } = services;
 
   /** A revocation voids the saved items. */
@@ -58,14 +58,14 @@ export function createSelectionActions(context: ActionContext) {
       return validity;
     }
     if (!(await confirmReplacement())) return 'cancelled';
-    const status = await changeSelection(context, { kind: 'replace', items });
+    const status = await changeSelection(dependencies, { kind: 'replace', items });
     return status === 'applied' ? 'valid' : status;
   }
 
   /** Locks the items of the cleared selection again. Resolves to false when none are stored. */
   async function lockClearedItems(): Promise<boolean> {
     const items = getState().data.clearedItems;
-    if (items) await applySelectionChangeNow(context, { kind: 'replace', items });
+    if (items) await applySelectionChangeNow(dependencies, { kind: 'replace', items });
     return items !== null;
   }
 
@@ -73,10 +73,10 @@ export function createSelectionActions(context: ActionContext) {
     pickItems,
     lockClearedItems,
     discardClearedItems: () =>
-      context.runTransaction(({ data, commit }) => commit({ ...data, clearedItems: null })),
-    clearSelection: () => changeSelection(context, { kind: 'clear' }),
+      dependencies.runTransaction(({ data, commit }) => commit({ ...data, clearedItems: null })),
+    clearSelection: () => changeSelection(dependencies, { kind: 'clear' }),
     /** Chooses the one item that stays locked after Pro has lapsed. */
-    keepItem: (itemIndex: number) => changeSelection(context, { kind: 'keep', itemIndex }),
+    keepItem: (itemIndex: number) => changeSelection(dependencies, { kind: 'keep', itemIndex }),
     discardPendingItems: () => setSessionState({ pendingItems: null }),
   };
 }

@@ -1,11 +1,11 @@
 import type { Stance } from '../../domain/dailyReset/resetMoves';
 import type { Exercise, LanguageSetting, Settings } from '../../domain/records';
 import { clampReminderTime, type TimeOfDay } from '../../domain/settings/reminder';
-import type { ActionContext } from '../actionContext';
+import type { ActionDependencies } from '../actionDependencies';
 
-export function createSettingsActions(context: ActionContext) {
-  const { setSessionState, runTransaction, reminder } = context;
-  const { notifications, clock } = context.services;
+export function createSettingsActions(dependencies: ActionDependencies) {
+  const { setSessionState, runTransaction, reminder } = dependencies;
+  const { notifications, clock } = dependencies.services;
 
   function updateSettings(changes: Partial<Settings>): Promise<void> {
     return runTransaction(({ data, commit }) =>
@@ -15,7 +15,7 @@ export function createSettingsActions(context: ActionContext) {
 
   async function refreshNotificationPermission(): Promise<void> {
     setSessionState({ notificationPermission: await notifications.getPermission() });
-    await reminder.synchronize();
+    await reminder.synchronizeReminder();
   }
 
   async function requestNotificationPermission(): Promise<void> {
@@ -26,7 +26,7 @@ export function createSettingsActions(context: ActionContext) {
   async function setReminderEnabled(reminderEnabled: boolean): Promise<void> {
     if (reminderEnabled) await requestNotificationPermission();
     await updateSettings({ reminderEnabled });
-    await reminder.synchronize();
+    await reminder.synchronizeReminder();
   }
 
   async function setReminderTime(time: TimeOfDay): Promise<void> {
@@ -47,6 +47,6 @@ export function createSettingsActions(context: ActionContext) {
     requestNotificationPermission,
     setReminderEnabled,
     setReminderTime,
-    retryReminder: reminder.synchronize,
+    retryReminder: reminder.synchronizeReminder,
   };
 }

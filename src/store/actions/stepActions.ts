@@ -9,11 +9,11 @@ import {
   recordStepReadings,
   type StepReading,
 } from '../../domain/steps/stepDays';
-import type { ActionContext } from '../actionContext';
+import type { ActionDependencies } from '../actionDependencies';
 import { tryOperation } from '../tryOperation';
 
-export function createStepActions(context: ActionContext) {
-  const { services, getState, setSessionState, runTransaction, database } = context;
+export function createStepActions(dependencies: ActionDependencies) {
+  const { services, getState, setSessionState, runTransaction, database } = dependencies;
   const { steps, clock } = services;
 
   function readStepCount(day: StepDay, now: Date): Promise<number> {

@@ -1,6 +1,6 @@
-import type { ActionContext } from '../actionContext';
+import type { ActionDependencies } from '../actionDependencies';
 
-export function createStorageActions({ database, runTransaction }: ActionContext) {
+export function createStorageActions({ database, runTransaction }: ActionDependencies) {
   return {
     archiveHistory: database.archiveHistory,
     loadHistorySummary: database.loadHistorySummary,

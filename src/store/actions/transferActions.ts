@@ -10,7 +10,7 @@ import {
   openExport,
   type FileDefect,
 } from '../../storage/exportFile';
-import type { ActionContext } from '../actionContext';
+import type { ActionDependencies } from '../actionDependencies';
 import type { ImportSource, ProgressListener } from '../database/importer';
 import { tryOperation } from '../tryOperation';
 
@@ -28,16 +28,16 @@ export type FileCheck =
   | { status: 'cancelled' };
 
 export function createTransferActions(
-  context: ActionContext,
+  dependencies: ActionDependencies,
   checkImportAllowed: () => Promise<boolean>,
   refreshApp: () => Promise<void>,
 ) {
-  const { services, getState, setSessionState, runTransaction, database, lock } = context;
+  const { services, getState, setSessionState, runTransaction, database, lock } = dependencies;
   const { clock, files, operatingSystem } = services;
 
   /** Resolves to null when the file would be too large to import. */
   async function prepareExport(onProgress: ProgressListener): Promise<PreparedExport | null> {
-    await lock.synchronize();
+    await lock.synchronizeLock();
     const data = createExportData(getState().data, clock.getCurrentTime());
     const archives: Parameters<typeof encodeExport>[1] = {};
     const incompleteMonths: MonthKey[] = [];

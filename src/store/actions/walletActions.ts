@@ -1,9 +1,9 @@
 import type { SpendChoice } from '../../domain/wallet/spendQuote';
-import type { ActionContext } from '../actionContext';
+import type { ActionDependencies } from '../actionDependencies';
 import type { SpendResult } from '../sync/lockSync';
 
-export function createWalletActions(context: ActionContext) {
-  const { getState, setSessionState, runTransaction, database, lock } = context;
+export function createWalletActions(dependencies: ActionDependencies) {
+  const { getState, setSessionState, runTransaction, database, lock } = dependencies;
 
   /** A call during a pending spend does nothing, so a double tap is charged once. */
   async function spendMinutes(choice: SpendChoice): Promise<SpendResult | { status: 'busy' }> {
@@ -14,7 +14,7 @@ export function createWalletActions(context: ActionContext) {
 
   /** Retries a failed write and synchronizes the wallet with the native lock. */
   async function reconcileLock(): Promise<void> {
-    await Promise.all([database.saveChanges(), lock.synchronize()]);
+    await Promise.all([database.saveChanges(), lock.synchronizeLock()]);
   }
 
   /** Counts a "Keep my minutes" for Activity. */

@@ -6,9 +6,9 @@ import {
   creditActiveWorkout,
   creditRecordedReps,
 } from '../../domain/workout/workout';
-import type { ActionContext } from '../actionContext';
+import type { ActionDependencies } from '../actionDependencies';
 
-export function createWorkoutActions({ runTransaction }: ActionContext) {
+export function createWorkoutActions({ runTransaction }: ActionDependencies) {
   /** Adds a rep to `activeWorkout`, which the first rep creates. */
   function recordRep(exercise: Exercise, grade: RepGrade): Promise<void> {
     return runTransaction(({ data, now, createId, commit }) => {

@@ -89,7 +89,7 @@ export function createLockSync(
     setState({ hasLockError: !isSent });
   }
 
-  async function synchronize(): Promise<void> {
+  async function synchronizeLock(): Promise<void> {
     const isImported = await tryOperation(services, 'reconcileLock', () =>
       importJournal().then(enforceLimits),
     );
@@ -105,7 +105,7 @@ export function createLockSync(
   }
 
   async function spendMinutes(choice: SpendChoice): Promise<SpendResult> {
-    await synchronize();
+    await synchronizeLock();
     const lockStatus = selectLockStatus(getState());
     if (lockStatus !== 'locked' && lockStatus !== 'unlocked') return { status: 'unlockFailed' };
     await markExceptionRequest(choice === 'exception');
@@ -117,12 +117,12 @@ export function createLockSync(
     const isUnlocked = await tryOperation(services, 'unlock', () =>
       screenTime.unlock(endsAt, minutes),
     );
-    await synchronize();
+    await synchronizeLock();
     return isUnlocked ? { status: 'unlocked', minutes, endsAt } : { status: 'unlockFailed' };
   }
 
   async function relockApps(): Promise<void> {
-    await screenTime.relock().finally(synchronize);
+    await screenTime.relock().finally(synchronizeLock);
   }
 
   subscribeToInputs(
@@ -138,11 +138,11 @@ export function createLockSync(
     coalesceTask(enqueueOperation, sendChanges),
   );
 
-  const requestSynchronization = coalesceTask(enqueueOperation, synchronize);
+  const requestSynchronization = coalesceTask(enqueueOperation, synchronizeLock);
 
   return {
     /** Imports the journal and sends what the native layer lacks. A failure sets an error flag. */
-    synchronize: requestSynchronization,
+    synchronizeLock: requestSynchronization,
     /** Resolves to whether the limits now follow the device's clock, which a wait depends on. */
     synchronizeClock: () => requestSynchronization().then(() => !getState().hasJournalError),
     spendMinutes: (choice: SpendChoice) => enqueueOperation(() => spendMinutes(choice)),

@@ -34,7 +34,7 @@ export function createReminderSync(stateStore: StateStore, services: StoreServic
     return notifications.scheduleReminder({ firstDeliveryAt, ...texts });
   });
 
-  const synchronize = coalesceTask(createTaskQueue(), async () => {
+  const synchronizeReminder = coalesceTask(createTaskQueue(), async () => {
     const state = stateStore.getState();
     const reminder = describeReminder(state);
     // iOS rejects a notification request from an app that lacks the permission.
@@ -54,9 +54,9 @@ export function createReminderSync(stateStore: StateStore, services: StoreServic
       deviceLocale,
       notificationPermission,
     ],
-    synchronize,
+    synchronizeReminder,
   );
 
-  /** `synchronize` sends the reminder unless the system has it. A failure sets `hasReminderError`. */
-  return { synchronize };
+  /** `synchronizeReminder` sends the reminder unless the system has it. A failure sets `hasReminderError`. */
+  return { synchronizeReminder };
 }

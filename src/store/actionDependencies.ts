@@ -16,7 +16,7 @@ interface ActionServices extends Omit<StoreServices, 'storage' | 'screenTime' | 
 }
 
 /** Everything that an action may use. */
-export interface ActionContext {
+export interface ActionDependencies {
   services: ActionServices;
   getState(): AppState;
   setSessionState(changes: Partial<SessionState>): void;
