@@ -15,6 +15,7 @@ export function createFakeLifecycle() {
 interface FakeOperatingSystemState {
   languageTags: string[];
   isKeptAwake: boolean;
+  isTimeZoneOutdated: boolean;
   isSplashVisible: boolean;
   /** System settings appear as `app-settings:`. */
   openedUrls: string[];
@@ -27,6 +28,7 @@ export function createFakeOperatingSystem(languageTags: string[]) {
   const store = createStore<FakeOperatingSystemState>(() => ({
     languageTags,
     isKeptAwake: false,
+    isTimeZoneOutdated: false,
     isSplashVisible: true,
     openedUrls: [],
   }));
@@ -48,6 +50,7 @@ export function createFakeOperatingSystem(languageTags: string[]) {
       return { languageTags: currentTags, uses24HourClock: currentTags[0] !== 'en-US' };
     },
     openUrl,
+    isTimeZoneOutdated: () => store.getState().isTimeZoneOutdated,
     openSettings: () => openUrl('app-settings:'),
     addUrlListener(listener: (url: string) => void) {
       urlListeners.add(listener);

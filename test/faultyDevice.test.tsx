@@ -109,3 +109,13 @@ it('shows the repair notice until the user closes it', async () => {
 
   expect(screen.queryByRole('alert')).toBeNull();
 });
+
+it('asks for a relaunch while the time zone is outdated', async () => {
+  const { device } = await renderApp();
+
+  await runInBackground(device, () =>
+    device.operatingSystem.store.setState({ isTimeZoneOutdated: true }),
+  );
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Your time zone changed/);
+});

@@ -23,6 +23,15 @@ test('home-repaired', async ({ app }) => {
   await captureState(app, 'home-repaired', 'errors.repaired');
 });
 
+test('home-time-zone', async ({ app }) => {
+  await app.loadSetup({ balanceMinutes: 12, light: 320 });
+  await app.runScript(({ device, store }) => {
+    device.operatingSystem.store.setState({ isTimeZoneOutdated: true });
+    return store.actions.refreshApp();
+  });
+  await captureState(app, 'home-time-zone', 'errors.timeZone');
+});
+
 test('home-steps-failed', async ({ app }) => {
   await app.loadSetup();
   await app.runScript(({ device }) => device.nativeCalls.setFault('steps.todaySteps', 'failure'));

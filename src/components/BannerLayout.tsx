@@ -16,7 +16,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
-type BannerKind = 'unsaved' | 'actionFailed' | 'refunded' | 'repaired';
+type BannerKind = 'unsaved' | 'actionFailed' | 'refunded' | 'repaired' | 'timeZone';
 
 interface BannerLayoutProps {
   isEnabled: boolean;
@@ -29,7 +29,8 @@ function selectBannerKind(state: AppState): BannerKind | null {
   if (state.hasSaveError) return 'unsaved';
   if (state.hasUnexpectedError) return 'actionFailed';
   if (state.refundedMinutes !== null) return 'refunded';
-  return state.data.hasRepairNotice ? 'repaired' : null;
+  if (state.data.hasRepairNotice) return 'repaired';
+  return state.isTimeZoneOutdated ? 'timeZone' : null;
 }
 
 /** Shows app-wide notices in a bar below the screen's content, so that the bar covers nothing. */

@@ -42,6 +42,8 @@ export interface OperatingSystem {
   appVersion: string;
   createId(): string;
   getLocale(): DeviceLocale;
+  /** True when local times keep an earlier time zone until the app is launched again. */
+  isTimeZoneOutdated(): boolean;
   openSettings(): Promise<void>;
   openUrl(url: string): Promise<void>;
   /** Calls `listener` once for each link that opens the app, including one that launched it. */

@@ -55,6 +55,7 @@ export interface SessionState {
   stepsPermission: PermissionStatus | null;
   notificationPermission: PermissionStatus;
   deviceLocale: DeviceLocale;
+  isTimeZoneOutdated: boolean;
 }
 
 export type AppState = DatabaseState & SessionState;
@@ -81,5 +82,6 @@ export function createStateStore({ clock, operatingSystem }: StoreServices): Sta
     stepsPermission: null,
     notificationPermission: 'notDetermined',
     deviceLocale: operatingSystem.getLocale(),
+    isTimeZoneOutdated: false,
   }));
 }

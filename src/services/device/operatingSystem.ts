@@ -7,7 +7,11 @@ import * as SplashScreen from 'expo-splash-screen';
 
 import type { OperatingSystem } from '../operatingSystem';
 import { addUrlListener } from './addUrlListener';
+import { canReloadSafely } from './lazyCamera';
 import { logError } from './logError';
+import { watchTimeZone } from './reloadOnTimeZoneChange';
+
+const hasTimeZoneChanged = watchTimeZone();
 
 export const deviceOperatingSystem: OperatingSystem = {
   appVersion: Constants.expoConfig?.version ?? '',
@@ -16,6 +20,7 @@ export const deviceOperatingSystem: OperatingSystem = {
     languageTags: getLocales().map((locale) => locale.languageTag),
     uses24HourClock: getCalendars()[0].uses24hourClock === true,
   }),
+  isTimeZoneOutdated: () => hasTimeZoneChanged() && !canReloadSafely(),
   openSettings: Linking.openSettings,
   async openUrl(url) {
     await Linking.openURL(url);

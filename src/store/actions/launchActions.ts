@@ -22,7 +22,10 @@ export function createLaunchActions(
 
   /** Loads the data if necessary and checks everything that can change while the app is closed. */
   async function refreshApp(): Promise<void> {
-    setSessionState({ deviceLocale: operatingSystem.getLocale() });
+    setSessionState({
+      deviceLocale: operatingSystem.getLocale(),
+      isTimeZoneOutdated: operatingSystem.isTimeZoneOutdated(),
+    });
     if (!(await database.loadData())) return;
     const checks = [database.saveChanges, checkShield, ...foregroundChecks];
     await Promise.all(checks.map((runCheck) => runCheck().catch(reportError)));
