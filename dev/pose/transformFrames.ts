@@ -39,7 +39,7 @@ export function scaleFrames(frames: PoseFrame[], scale: number): PoseFrame[] {
 }
 
 /** Returns a repeatable source of numbers between 0 and 1: the Park-Miller generator. */
-function createSeededRandom(): () => number {
+export function createSeededRandom(): () => number {
   const modulus = 2 ** 31 - 1;
   let state = 1;
   return () => {

@@ -52,7 +52,7 @@ export const pushupBody: GeneratedBody = {
   angles: { rest: 170, tiredRest: 140, full: 70, shallow: 125 },
   defaults: {
     flareDegrees: 30,
-    viewDegrees: 15,
+    viewDegrees: 30,
     cameraDistance: 2,
     cameraHeight: 0.14,
     cameraPitchDegrees: 10,

@@ -18,7 +18,12 @@ const MIN_STRAIGHT_ARM_DEGREES = 140;
 const MIN_LEVEL_TORSO_WIDTH = 0.8;
 
 const ARM_JOINTS: LimbJoints = ['Shoulder', 'Elbow', 'Wrist'];
-const ARM_MODEL: LimbModel = { shoulderWidth: 0.64, flareDegrees: 45, fullRepHeightLoss: 0.39 };
+const ARM_MODEL: LimbModel = {
+  shoulderWidth: 0.64,
+  flareDegrees: 45,
+  canBendSideways: true,
+  fullRepHeightLoss: 0.39,
+};
 
 /** Uses only the joints that are visible: from the front, the torso hides the hips and legs. */
 function isPushupPosture(body: Body, arm: LimbSample): boolean {

@@ -14,7 +14,12 @@ const MIN_SQUAT_HAND_HEIGHT = 0.1;
 /** A level body on arms that are this close to vertical is a plank, not a turned image. */
 const MAX_PLANK_ARM_TILT_DEGREES = 30;
 
-const LEG_MODEL: LimbModel = { shoulderWidth: 0.42, flareDegrees: 15, fullRepHeightLoss: 0.28 };
+const LEG_MODEL: LimbModel = {
+  shoulderWidth: 0.42,
+  flareDegrees: 15,
+  canBendSideways: false,
+  fullRepHeightLoss: 0.28,
+};
 
 /** A balanced body has its shoulders above its feet at every depth. */
 function measureBodyTilt(body: Body): number | null {

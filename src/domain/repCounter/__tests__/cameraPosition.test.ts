@@ -1,4 +1,11 @@
-import { BEND_EXERCISES, generateReps, gradeReps, listRepProblems } from './frameSequences';
+import { hideJoints } from '../../../../dev/pose/transformFrames';
+import {
+  BEND_EXERCISES,
+  generateReps,
+  gradeReps,
+  listRepProblems,
+  THREE_FULL_REPS,
+} from './frameSequences';
 
 describe.each(BEND_EXERCISES)('%s', (exercise) => {
   it('asks a user whose shallow rep points straight at the camera to turn', () => {
@@ -29,5 +36,60 @@ describe.each(BEND_EXERCISES)('%s', (exercise) => {
     });
 
     expect(gradeReps(exercise, frames)).toHaveLength(15);
+  });
+});
+
+describe('push-ups with flared elbows', () => {
+  /** The elbows point almost straight at the camera. */
+  const position = { viewDegrees: 25, flareDegrees: 70 };
+
+  it.each([90, 100])('grades a bottom of %i° as full', (bottomDegrees) => {
+    const frames = generateReps('pushup', {
+      ...position,
+      repCount: 1,
+      turnAngles: [bottomDegrees],
+    });
+
+    expect(gradeReps('pushup', frames)).toEqual(['full']);
+  });
+
+  it('grades a bottom of 90° as full after one of 60°', () => {
+    const frames = generateReps('pushup', { ...position, repCount: 2, turnAngles: [60, 90] });
+
+    expect(gradeReps('pushup', frames)).toEqual(['full', 'full']);
+  });
+
+  it('grades by the visible angle after a rep that measures less than a loaded elbow can', () => {
+    const frames = generateReps('pushup', { ...position, repCount: 2, turnAngles: [40, 85] });
+
+    expect(gradeReps('pushup', frames)).toEqual(['full', 'partial']);
+  });
+
+  it.each([
+    ['both arms', /^$/],
+    ['one arm', /left(Elbow|Wrist)/],
+  ])('counts shallow reps whose bend points at the camera, with %s in view', (_arms, hidden) => {
+    const frames = generateReps('pushup', { style: 'shallow', viewDegrees: 10, flareDegrees: 87 });
+
+    expect(gradeReps('pushup', hideJoints(frames, hidden))).toEqual(Array(3).fill('partial'));
+  });
+});
+
+describe('shallow push-ups from a diagonal', () => {
+  it('counts a tired rep from 160° to 130°', () => {
+    const frames = generateReps('pushup', {
+      turnAngles: [130, 130, 130],
+      endAngles: [160, 160, 160],
+      viewDegrees: 45,
+      flareDegrees: 5,
+    });
+
+    expect(gradeReps('pushup', frames)).toEqual(Array(3).fill('partial'));
+  });
+
+  it('asks the user to turn when perspective hides the depth', () => {
+    const options = { turnAngles: [130, 130, 130], viewDegrees: 56, flareDegrees: 5 };
+
+    expect(listRepProblems('pushup', generateReps('pushup', options))).toContain('depthHidden');
   });
 });

@@ -1,7 +1,7 @@
 import type { RepDetector, RepResult } from '../movement';
 import { findCycle, type Cycle } from './cycle';
 import { estimateScale, type LimbSample } from './limbSample';
-import { gradeBottom, type LimbModel } from './repGrade';
+import { calculateSpanAngle, gradeBottom, type LimbModel } from './repGrade';
 import { classifyDescent, hasReachedTiredTop, hasReturnedToTop } from './repValidation';
 
 /** Holds a 10 s rep with a pause, and bounds the memory and the cost of a frame. */
@@ -19,6 +19,7 @@ export function createBendDetector(model: LimbModel): RepDetector<LimbSample> {
   let previousTopHeights: number[] = [];
   /** The top of this set that showed the limb's length best. */
   let straightestTop: LimbSample | null = null;
+  let minSpanDegrees = Infinity;
   /** A cycle that rose to a tired top only. It counts unless the rise continues. */
   let pendingCycle: Cycle | null = null;
 
@@ -50,8 +51,10 @@ export function createBendDetector(model: LimbModel): RepDetector<LimbSample> {
     history = history.slice(history.indexOf(end));
     previousTopHeights = listTopHeights(top);
     if (top.length === limbLength) straightestTop = top;
+    minSpanDegrees = Math.min(minSpanDegrees, calculateSpanAngle(bottom, limbLength));
     pendingCycle = null;
-    return isDeep ? { completedRep: 'full' } : gradeBottom(bottom, limbLength, model);
+    if (isDeep) return { completedRep: 'full' };
+    return gradeBottom({ sample: bottom, limbLength, minSpanDegrees }, model);
   }
 
   function judgeCycle(cycle: Cycle): RepResult | null {

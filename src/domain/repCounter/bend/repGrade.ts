@@ -9,8 +9,19 @@ export interface LimbModel {
   shoulderWidth: number;
   /** How far the elbows or knees commonly turn out of the sagittal plane. */
   flareDegrees: number;
+  /** True for elbows, which can turn straight out and so hide their whole bend from the side. */
+  canBendSideways: boolean;
   /** A rep that loses this fraction of the top height is full, whatever angle the image shows. */
   fullRepHeightLoss: number;
+}
+
+/** The lowest point of a rep, with what its set has shown of the limb. */
+interface RepBottom {
+  sample: LimbSample;
+  /** In pixels. */
+  limbLength: number;
+  /** The smallest span angle of the set's reps. */
+  minSpanDegrees: number;
 }
 
 const TARGET_BOTTOM_DEGREES = 90;
@@ -25,6 +36,9 @@ const MIN_FRONT_VIEW_DEGREES = 45;
 
 /** If no limb looks more bent than this, the bend may point straight at the camera. */
 const MAX_VISIBLE_BEND_DEGREES = 125;
+
+/** A loaded elbow folds to about 60°. A span angle below this includes shoulders that sink. */
+const MIN_PLAUSIBLE_SPAN_DEGREES = 50;
 
 /**
  * Returns the angle at which two equal segments of `limbLength` in total have the span of `sample`.
@@ -50,17 +64,29 @@ function undoFlare(imageDegrees: number, flareDegrees: number): number {
 }
 
 /**
- * Returns the true angle of the limb. A limb that bends toward the camera looks straighter than it
- * is, so the span corrects the angle in the image. On recordings the span overstates the depth, so a
- * side view that shows the bend is corrected only for the common flare.
+ * The span can overstate the depth, so a bend that a side view shows is the better measure. A flared
+ * elbow shows too little of its bend, so there the span decides until it has proved to overstate.
  */
-function correctAngle(sample: LimbSample, limbLength: number, model: LimbModel): number {
-  const { visibleLimbs, meanAngleDegrees } = sample;
-  const isSeenClearly =
+function isImageAnglePreferred(bottom: RepBottom, model: LimbModel): boolean {
+  const { sample, limbLength, minSpanDegrees } = bottom;
+  return (
+    (!model.canBendSideways || minSpanDegrees < MIN_PLAUSIBLE_SPAN_DEGREES) &&
     estimateView(sample, limbLength, model) === 'side' &&
-    visibleLimbs.some(({ angleDegrees }) => angleDegrees <= MAX_VISIBLE_BEND_DEGREES);
-  const minDegrees = isSeenClearly ? undoFlare(meanAngleDegrees, model.flareDegrees) : 0;
-  return Math.min(meanAngleDegrees, Math.max(calculateSpanAngle(sample, limbLength), minDegrees));
+    sample.visibleLimbs.some(({ angleDegrees }) => angleDegrees <= MAX_VISIBLE_BEND_DEGREES)
+  );
+}
+
+/**
+ * Returns the true angle of the limb. A limb that bends toward the camera looks straighter than it
+ * is, so the span corrects the angle in the image: by the common flare only, if that is preferred.
+ */
+function correctAngle(bottom: RepBottom, model: LimbModel): number {
+  const imageDegrees = bottom.sample.meanAngleDegrees;
+  const spanDegrees = calculateSpanAngle(bottom.sample, bottom.limbLength);
+  const minDegrees = isImageAnglePreferred(bottom, model)
+    ? undoFlare(imageDegrees, model.flareDegrees)
+    : 0;
+  return Math.min(imageDegrees, Math.max(spanDegrees, minDegrees));
 }
 
 /** Grades a rep by its corrected bottom angle, where 180° is a straight limb. */
@@ -68,13 +94,12 @@ export function classifyRep(bottomDegrees: number): RepGrade {
   return bottomDegrees > TARGET_BOTTOM_DEGREES + FULL_REP_TOLERANCE_DEGREES ? 'partial' : 'full';
 }
 
-/** Grades the rep whose lowest sample is `bottom`. `limbLength` is in pixels. */
-export function gradeBottom(bottom: LimbSample, limbLength: number, model: LimbModel): RepResult {
-  const bottomDegrees = correctAngle(bottom, limbLength, model);
+export function gradeBottom(bottom: RepBottom, model: LimbModel): RepResult {
+  const bottomDegrees = correctAngle(bottom, model);
   const completedRep = classifyRep(bottomDegrees);
   const isUncertain =
     completedRep === 'partial' &&
     bottomDegrees < MAX_UNCERTAIN_DEGREES &&
-    estimateView(bottom, limbLength, model) === 'front';
+    estimateView(bottom.sample, bottom.limbLength, model) === 'front';
   return isUncertain ? { completedRep, repProblem: 'depthHidden' } : { completedRep };
 }

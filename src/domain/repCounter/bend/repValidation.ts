@@ -1,8 +1,9 @@
+import { SIDES } from '../body';
 import { hasSupportNear, type Cycle } from './cycle';
 import { estimateScale, type LimbSample } from './limbSample';
 import { calculateSpanAngle, estimateView, type LimbModel } from './repGrade';
 
-/** `unclear` is a dip that may be a shallow rep whose bend points at the camera. */
+/** `unclear` is a dip that may be a shallow rep whose bend or depth the view hides. */
 export type DescentKind = 'bend' | 'unclear' | 'other';
 
 /** Fraction of the way back to the user's top at which a rep counts without delay. */
@@ -17,8 +18,8 @@ const MIN_TOP_DEGREES = 120;
 /** In limb lengths. A limb that carries the body is taller; a forearm plank measures 0.5. */
 const MIN_TOP_HEIGHT = 0.6;
 
-/** Fraction of the top height that a bend must take off. A dip from 170° to 130° takes 0.09. */
-const MIN_HEIGHT_LOSS = 0.07;
+/** Fraction of the top height that a bend must take off. A dip from 160° to 130° takes about 0.07. */
+const MIN_HEIGHT_LOSS = 0.065;
 
 /** Head-on, perspective hides part of that loss. A smaller dip is not examined at all. */
 const MIN_DIP_HEIGHT_LOSS = 0.04;
@@ -68,6 +69,17 @@ function isBendVisible({ top, bottom, end }: Cycle, limbLength: number): boolean
   );
 }
 
+/**
+ * True if elbows that turn straight out can explain a dip that shows no bend. A diagonal view shows
+ * the bend of the nearer arm, so one that shortens there alone is a shift of weight.
+ */
+function canFlareHideBend(bottom: LimbSample, limbLength: number, model: LimbModel): boolean {
+  const hasBothLimbs = bottom.visibleLimbs.length === SIDES.length;
+  return (
+    model.canBendSideways && (hasBothLimbs || estimateView(bottom, limbLength, model) === 'side')
+  );
+}
+
 /** True if the body went straight down over supports that did not move. */
 function isPlanted({ top, bottom, end }: Cycle): boolean {
   if (bottom.height < MIN_PLANTED_HEIGHT * bottom.span) return false;
@@ -90,17 +102,20 @@ export function classifyDescent(cycle: Cycle, limbLength: number, model: LimbMod
   const { top, bottom } = cycle;
   if (1 - bottom.height / top.height < MIN_DIP_HEIGHT_LOSS || !hasRepShape(cycle)) return 'other';
 
+  const view = estimateView(top, limbLength, model);
   const isPlantedDip = isRepSpan(top, bottom, limbLength) && isPlanted(cycle);
-  const isHeadOnDip = isPlantedDip && estimateView(top, limbLength, model) === 'front';
+  const isHeadOnDip = isPlantedDip && view === 'front';
   const scale = estimateScale(top, bottom);
   const hasSunk = 1 - bottom.height / (scale * top.height) >= MIN_HEIGHT_LOSS;
   const spanLoss = 1 - bottom.span / (scale * top.span);
   const hasBent =
     top.meanAngleDegrees - bottom.meanAngleDegrees >= MIN_BEND_DEGREES ||
     spanLoss >= (isHeadOnDip ? MIN_HEAD_ON_SPAN_LOSS : MIN_SPAN_LOSS) ||
-    (isPlantedDip && isBendVisible(cycle, limbLength));
+    (isPlantedDip && isBendVisible(cycle, limbLength)) ||
+    (isPlantedDip && !isHeadOnDip && canFlareHideBend(bottom, limbLength, model));
   if (hasSunk && hasBent) return 'bend';
-  return isHeadOnDip ? 'unclear' : 'other';
+  const isDiagonalBend = isPlantedDip && hasBent && view === 'diagonal';
+  return isHeadOnDip || isDiagonalBend ? 'unclear' : 'other';
 }
 
 /** `topHeight` is the user's recent top, in pixels. */
