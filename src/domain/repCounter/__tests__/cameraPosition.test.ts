@@ -1,11 +1,5 @@
 import { hideJoints } from '../../../../dev/pose/transformFrames';
-import {
-  BEND_EXERCISES,
-  generateReps,
-  gradeReps,
-  listRepProblems,
-  THREE_FULL_REPS,
-} from './frameSequences';
+import { BEND_EXERCISES, generateReps, gradeReps, listRepProblems } from './frameSequences';
 
 describe.each(BEND_EXERCISES)('%s', (exercise) => {
   it('asks a user whose shallow rep points straight at the camera to turn', () => {
