@@ -18,6 +18,7 @@ export type TrackingStatus = TrackingProblem | 'inPosition';
 export const REP_PROBLEMS = [
   'depthHidden',
   'armsLow',
+  'handsLow',
   'oneArmOnly',
   'feetStill',
   'bodySinking',

@@ -30,6 +30,7 @@ const CUE_STYLES: Record<DisplayedCue, { icon?: IconName; tone: keyof typeof TON
   partialRep: { tone: 'correction' },
   depthHidden: { icon: 'refresh-circle', tone: 'correction' },
   armsLow: { icon: 'arrow-up-circle', tone: 'correction' },
+  handsLow: { icon: 'arrow-up-circle', tone: 'correction' },
   oneArmOnly: { icon: 'armRaise', tone: 'correction' },
   feetStill: { icon: 'jumpingJack', tone: 'correction' },
   bodySinking: { icon: 'body', tone: 'correction' },

@@ -101,6 +101,21 @@ describe('other exercises', () => {
     );
   });
 
+  it('counts no push-up for shoulder taps, where the nearer hand leaves the floor', () => {
+    const plank = generateReps('pushup', {
+      turnAngles: [170, 170, 170],
+      viewDegrees: 0,
+      cameraDistance: 1.8,
+    });
+    const frames = mapJoints(plank, (joint, jointName, frame) => {
+      const wave = calculateWave(frame, 1000);
+      if (jointName === 'rightElbow') return { ...joint, x: joint.x - 0.1 * wave };
+      return jointName === 'rightWrist' ? { ...joint, y: joint.y - 0.06 * wave } : joint;
+    });
+
+    expect(gradeReps('pushup', frames)).toEqual([]);
+  });
+
   it('counts no squat for knee raises, where the feet rise to the hips', () => {
     expect(gradeReps('squat', fixJointHeight(generateReps('squat'), 'leftHip'))).toEqual([]);
   });

@@ -23,6 +23,15 @@ function freezeJoints(frames: PoseFrame[], namePattern: RegExp): PoseFrame[] {
   );
 }
 
+/** Keeps each wrist straight below its elbow, as in a row. */
+function lowerWrists(frames: PoseFrame[]): PoseFrame[] {
+  return mapJoints(frames, (joint, jointName, { joints }) => {
+    if (!jointName.endsWith('Wrist')) return joint;
+    const elbow = joints[jointName.replace('Wrist', 'Elbow')];
+    return { ...elbow, y: elbow.y + 0.1 };
+  });
+}
+
 describe.each(['armRaise', 'jumpingJack'] as const)('%s', (exercise) => {
   const reps = generateReps(exercise);
 
@@ -67,6 +76,26 @@ describe.each(['armRaise', 'jumpingJack'] as const)('%s', (exercise) => {
 
   it('counts nothing for a curl', () => {
     expect(gradeReps(exercise, freezeJoints(reps, /Elbow/))).toEqual([]);
+  });
+
+  it('counts nothing for a row', () => {
+    expect(gradeReps(exercise, lowerWrists(reps))).toEqual([]);
+  });
+
+  it('asks for the hands when only the elbows rise', () => {
+    expect(listRepProblems(exercise, lowerWrists(reps))).toContain('handsLow');
+  });
+
+  it('counts nothing for hands that enter and leave the image above still elbows', () => {
+    const heldArms = generateReps(exercise, { turnAngles: [55, 55, 55], endAngles: [55, 55, 55] });
+    const frames = mapJoints(heldArms.slice(40), (joint, jointName, { joints, timestampMs }) => {
+      if (!jointName.endsWith('Wrist')) return joint;
+      const elbow = joints[jointName.replace('Wrist', 'Elbow')];
+      const isVisible = timestampMs > 2000 && timestampMs < 3000;
+      return isVisible ? { ...elbow, y: elbow.y - 0.2 } : undefined;
+    });
+
+    expect(gradeReps(exercise, hideJoints(frames, /Knee|Ankle/))).toEqual([]);
   });
 
   it('counts nothing for one arm while the other hangs', () => {

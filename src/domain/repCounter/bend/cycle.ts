@@ -25,6 +25,16 @@ function isSupportStationary(upper: LimbSample, bottom: LimbSample): boolean {
   return hasSupportNear(upper, bottom.support, MAX_SUPPORT_DRIFT * (upper.height - bottom.height));
 }
 
+function getHighestRootY({ visibleLimbs }: LimbSample): number {
+  return Math.min(...visibleLimbs.map(({ root }) => root.y));
+}
+
+/** False if the taller limb only left the floor, so that `bottom` measures the other one. */
+function hasBodyDropped(top: LimbSample, bottom: LimbSample): boolean {
+  const dropPixels = getHighestRootY(bottom) - getHighestRootY(top);
+  return dropPixels >= (1 - MAX_SUPPORT_DRIFT) * (top.height - bottom.height);
+}
+
 /** Returns the duration of the unbroken run of samples below `height` that includes `bottom`. */
 function measureDurationBelow(samples: LimbSample[], bottom: LimbSample, height: number): number {
   let startMs: number | null = null;
@@ -65,7 +75,7 @@ export function findCycle(history: LimbSample[], end: LimbSample): Cycle | null 
   // The descent began before it passed the height of `end`, and earlier still in a slow rep.
   const dipStartMs = (dip[0] ?? end).timestampMs;
   const top = findTop(history, bottom, dipStartMs - (end.timestampMs - dipStartMs));
-  if (!top) return null;
+  if (!top || !hasBodyDropped(top, bottom)) return null;
 
   const middleHeight = (top.height + bottom.height) / 2;
   return { top, bottom, end, lowerHalfDurationMs: measureDurationBelow(dip, bottom, middleHeight) };

@@ -17,12 +17,19 @@ export interface ArmSample {
   minElevationDegrees: number;
   /** The mean elevation of the elbows alone, which a curl or a wave leaves down. */
   elbowDegrees: number;
+  /** The elevation of the higher arm's forearm, which hangs in a row. Null if its hand is hidden. */
+  forearmDegrees: number | null;
   shoulder: Point;
   /** The visible joints, in pixels. */
   body: Body;
   /** In pixels. */
   upperArmLength: number;
 }
+
+type Arm = Pick<
+  ArmSample,
+  'elevationDegrees' | 'elbowDegrees' | 'forearmDegrees' | 'upperArmLength'
+>;
 
 /** In shoulder widths. An upper arm or a forearm that looks shorter points at the camera. */
 const MIN_SEGMENT_LENGTH = 0.65;
@@ -32,13 +39,13 @@ function calculateMean(values: number[]): number {
 }
 
 /** Uses only the height of `joint`, which is the same from every side. */
-function calculateElevation(shoulder: Point, joint: Point, length: number): number {
+function calculateElevation(origin: Point, joint: Point, length: number): number {
   // Rounding can put the cosine of a vertical arm just outside the domain of `Math.acos`.
-  const cosine = Math.min(1, Math.max(-1, (joint.y - shoulder.y) / length));
+  const cosine = Math.min(1, Math.max(-1, (joint.y - origin.y) / length));
   return Math.acos(cosine) * DEGREES_PER_RADIAN;
 }
 
-function measureVisibleArms(body: Body) {
+function measureVisibleArms(body: Body): Arm[] {
   // At least 1 pixel, since a length is a divisor.
   const minLength = Math.max(1, MIN_SEGMENT_LENGTH * measureShoulderWidth(body));
   return SIDES.flatMap((side) => {
@@ -49,10 +56,17 @@ function measureVisibleArms(body: Body) {
     const upperArmLength = Math.max(minLength, calculateDistance(shoulder, elbow));
     const elbowDegrees = calculateElevation(shoulder, elbow, upperArmLength);
     // Near the phone, the hands often leave the image.
-    if (!wrist) return { upperArmLength, elbowDegrees, elevationDegrees: elbowDegrees };
-    const armLength = upperArmLength + Math.max(minLength, calculateDistance(elbow, wrist));
-    const wristDegrees = calculateElevation(shoulder, wrist, armLength);
-    return { upperArmLength, elbowDegrees, elevationDegrees: (elbowDegrees + wristDegrees) / 2 };
+    if (!wrist) {
+      return { upperArmLength, elbowDegrees, forearmDegrees: null, elevationDegrees: elbowDegrees };
+    }
+    const forearmLength = Math.max(minLength, calculateDistance(elbow, wrist));
+    const wristDegrees = calculateElevation(shoulder, wrist, upperArmLength + forearmLength);
+    return {
+      upperArmLength,
+      elbowDegrees,
+      forearmDegrees: calculateElevation(elbow, wrist, forearmLength),
+      elevationDegrees: (elbowDegrees + wristDegrees) / 2,
+    };
   });
 }
 
@@ -74,12 +88,15 @@ export function measureArms(body: Body, timestampMs: number): ArmSample | Tracki
   const arms = measureVisibleArms(body);
   if (arms.length === 0) return 'armsHidden';
   if ((measureTorsoTilt(body) ?? 0) > MAX_UPRIGHT_TILT_DEGREES) return 'outOfPosition';
-  const elevations = arms.map((arm) => arm.elevationDegrees);
+  const higherArm = arms.reduce((higher, arm) =>
+    arm.elevationDegrees > higher.elevationDegrees ? arm : higher,
+  );
   return {
     timestampMs,
-    elevationDegrees: Math.max(...elevations),
-    minElevationDegrees: Math.min(...elevations),
+    elevationDegrees: higherArm.elevationDegrees,
+    minElevationDegrees: Math.min(...arms.map((arm) => arm.elevationDegrees)),
     elbowDegrees: calculateMean(arms.map((arm) => arm.elbowDegrees)),
+    forearmDegrees: higherArm.forearmDegrees,
     shoulder,
     body,
     upperArmLength: Math.max(...arms.map((arm) => arm.upperArmLength)),

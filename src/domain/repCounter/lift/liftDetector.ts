@@ -28,9 +28,22 @@ const MIN_LIFT_DURATION_MS = 300;
 /** The elbows reach about 20° in a curl, and up to 40° in gestures. */
 const MIN_ELBOW_DEGREES = 45;
 
+/** The forearms pass 70° in a full raise, and hang below 40° in a row. */
+const MIN_FOREARM_DEGREES = 45;
+
+/** A hand that enters the image raises the measured elevation, so then the elbows must show the rise. */
+function haveElbowsRisen({ low, peak }: Lift): boolean {
+  const hasHandAppeared = low.forearmDegrees === null && peak.forearmDegrees !== null;
+  if (hasHandAppeared && peak.elbowDegrees - low.elbowDegrees < MIN_TRAVEL_DEGREES) return false;
+  return peak.elbowDegrees >= MIN_ELBOW_DEGREES;
+}
+
 function judgeLift(lift: Lift, rules: LiftRules): RepResult | null {
   const { low, start, peak } = lift;
-  if (peak.elbowDegrees < MIN_ELBOW_DEGREES) return { completedRep: null, repProblem: 'armsLow' };
+  if (!haveElbowsRisen(lift)) return { completedRep: null, repProblem: 'armsLow' };
+  if (peak.forearmDegrees !== null && peak.forearmDegrees < MIN_FOREARM_DEGREES) {
+    return { completedRep: null, repProblem: 'handsLow' };
+  }
   if (peak.shoulder.y - start.shoulder.y > rules.maxShoulderDrop * peak.upperArmLength) {
     return { completedRep: null, repProblem: 'bodySinking' };
   }
