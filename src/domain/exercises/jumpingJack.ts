@@ -10,6 +10,9 @@ const MIN_FULL_DEGREES = 90;
 /** A jumping jack starts with the arms down, unlike a press. */
 const MAX_START_DEGREES = 70;
 
+/** The forearms start at up to 90°. A press that starts with low elbows has them above 140°. */
+const MAX_START_FOREARM_DEGREES = 120;
+
 /** A runner's arms swing up to about 50°. */
 const MIN_PARTIAL_DEGREES = 60;
 
@@ -39,10 +42,17 @@ function areLegsStill({ start, peak }: Lift): boolean {
   return false;
 }
 
+function isPress({ low }: Lift): boolean {
+  return (
+    low.elevationDegrees > MAX_START_DEGREES ||
+    (low.forearmDegrees ?? 0) > MAX_START_FOREARM_DEGREES
+  );
+}
+
 function gradeLift(lift: Lift): RepResult | null {
   const { elevationDegrees } = lift.peak;
-  if (lift.low.elevationDegrees > MAX_START_DEGREES) return null;
   if (areLegsStill(lift)) return { completedRep: null, repProblem: 'feetStill' };
+  if (isPress(lift)) return null;
   if (elevationDegrees < MIN_PARTIAL_DEGREES) return { completedRep: null, repProblem: 'armsLow' };
   return { completedRep: elevationDegrees >= MIN_FULL_DEGREES ? 'full' : 'partial' };
 }

@@ -23,12 +23,12 @@ function freezeJoints(frames: PoseFrame[], namePattern: RegExp): PoseFrame[] {
   );
 }
 
-/** Keeps each wrist straight below its elbow, as in a row. */
-function lowerWrists(frames: PoseFrame[]): PoseFrame[] {
+/** Keeps each wrist `offsetY` image heights below its elbow. */
+function placeWrists(frames: PoseFrame[], offsetY: number): PoseFrame[] {
   return mapJoints(frames, (joint, jointName, { joints }) => {
     if (!jointName.endsWith('Wrist')) return joint;
     const elbow = joints[jointName.replace('Wrist', 'Elbow')];
-    return { ...elbow, y: elbow.y + 0.1 };
+    return { ...elbow, y: elbow.y + offsetY };
   });
 }
 
@@ -74,16 +74,28 @@ describe.each(['armRaise', 'jumpingJack'] as const)('%s', (exercise) => {
     expect(gradeReps(exercise, addJitter(generateRest(exercise, 60_000), 5))).toEqual([]);
   });
 
+  it('counts one rep when the skeleton collapses for 130 ms at its peak', () => {
+    const frames = generateReps(exercise, { repCount: 1, repDurationMs: 3000 });
+    const collapsedFrames = scaleFrames(generateRest(exercise, 132), 0.3);
+
+    expect(
+      gradeReps(
+        exercise,
+        concatenateFrames(frames.slice(0, 50), collapsedFrames, frames.slice(54)),
+      ),
+    ).toEqual(['full']);
+  });
+
   it('counts nothing for a curl', () => {
     expect(gradeReps(exercise, freezeJoints(reps, /Elbow/))).toEqual([]);
   });
 
   it('counts nothing for a row', () => {
-    expect(gradeReps(exercise, lowerWrists(reps))).toEqual([]);
+    expect(gradeReps(exercise, placeWrists(reps, 0.1))).toEqual([]);
   });
 
   it('asks for the hands when only the elbows rise', () => {
-    expect(listRepProblems(exercise, lowerWrists(reps))).toContain('handsLow');
+    expect(listRepProblems(exercise, placeWrists(reps, 0.1))).toContain('handsLow');
   });
 
   it('counts nothing for hands that enter and leave the image above still elbows', () => {
@@ -135,6 +147,13 @@ describe('jumpingJack', () => {
 
   it('counts nothing while the feet stay together', () => {
     expect(gradeReps('jumpingJack', armsAlone)).toEqual([]);
+  });
+
+  it('counts nothing for presses from low elbows with the legs out of view', () => {
+    const raises = generateReps('armRaise', { turnAngles: [165, 165, 165] });
+    const presses = placeWrists(hideJoints(raises, /Hip|Knee|Ankle/), -0.15);
+
+    expect(gradeReps('jumpingJack', presses)).toEqual([]);
   });
 
   it('asks for the feet to move when they stay together', () => {

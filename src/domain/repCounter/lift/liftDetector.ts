@@ -31,6 +31,17 @@ const MIN_ELBOW_DEGREES = 45;
 /** The forearms pass 70° in a full raise, and hang below 40° in a row. */
 const MIN_FOREARM_DEGREES = 45;
 
+/** A pose model can collapse the skeleton for a few frames. No arm shrinks to this fraction so fast. */
+const MIN_LENGTH_RATIO = 0.65;
+const COLLAPSE_TIMEOUT_MS = 200;
+
+function hasCollapsed(previous: ArmSample, sample: ArmSample): boolean {
+  return (
+    sample.timestampMs - previous.timestampMs < COLLAPSE_TIMEOUT_MS &&
+    sample.upperArmLength < MIN_LENGTH_RATIO * previous.upperArmLength
+  );
+}
+
 /** A hand that enters the image raises the measured elevation, so then the elbows must show the rise. */
 function haveElbowsRisen({ low, peak }: Lift): boolean {
   const hasHandAppeared = low.forearmDegrees === null && peak.forearmDegrees !== null;
@@ -55,8 +66,12 @@ function judgeLift(lift: Lift, rules: LiftRules): RepResult | null {
 /** Detects each rise and fall of both arms. */
 export function createLiftDetector(rules: LiftRules): RepDetector<ArmSample> {
   let turns: (Lift & { nextLow: ArmSample }) | null = null;
+  let previousSample: ArmSample | null = null;
 
   return function detectRep(sample) {
+    if (previousSample && hasCollapsed(previousSample, sample)) return null;
+    previousSample = sample;
+
     const { elevationDegrees, timestampMs } = sample;
     turns ??= { low: sample, start: sample, peak: sample, nextLow: sample };
     const { low, start, peak, nextLow } = turns;
