@@ -17,6 +17,7 @@ export type TrackingStatus = TrackingProblem | 'inPosition';
 /** Why a movement was not counted, or not graded with certainty. */
 export const REP_PROBLEMS = [
   'depthHidden',
+  'topLow',
   'armsLow',
   'handsLow',
   'oneArmOnly',

@@ -29,6 +29,7 @@ const CUE_STYLES: Record<DisplayedCue, { icon?: IconName; tone: keyof typeof TON
   fullRep: { icon: 'checkmark-circle', tone: 'success' },
   partialRep: { tone: 'correction' },
   depthHidden: { icon: 'refresh-circle', tone: 'correction' },
+  topLow: { icon: 'arrow-up-circle', tone: 'correction' },
   armsLow: { icon: 'arrow-up-circle', tone: 'correction' },
   handsLow: { icon: 'arrow-up-circle', tone: 'correction' },
   oneArmOnly: { icon: 'armRaise', tone: 'correction' },

@@ -8,6 +8,7 @@ import {
   generateReps,
   generateRest,
   gradeReps,
+  listRepProblems,
   THREE_FULL_REPS,
 } from './frameSequences';
 
@@ -83,6 +84,18 @@ describe.each(BEND_EXERCISES)('%s counter', (exercise) => {
     const frames = generateReps(exercise, { repCount: 8, endAngles: Array(8).fill(105) });
 
     expect(gradeReps(exercise, frames)).toEqual([]);
+  });
+
+  it.each([0, 30])('asks a user who pulses %i° from the side to come higher', (viewDegrees) => {
+    const options = { repCount: 8, endAngles: Array(8).fill(105), viewDegrees };
+
+    expect(listRepProblems(exercise, generateReps(exercise, options))).toContain('topLow');
+  });
+
+  it('does not ask a user with a tired top to come higher', () => {
+    const options = { repCount: 8, endAngles: Array(8).fill(130) };
+
+    expect(listRepProblems(exercise, generateReps(exercise, options))).toEqual([]);
   });
 });
 

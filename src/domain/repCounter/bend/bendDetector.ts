@@ -61,6 +61,7 @@ export function createBendDetector(model: LimbModel): RepDetector<LimbSample> {
     const limbLength = estimateLimbLength(cycle.top);
     const descentKind = classifyDescent(cycle, limbLength, model);
     if (descentKind === 'other') return null;
+    if (descentKind === 'pulse') return { completedRep: null, repProblem: 'topLow' };
     const hasReturned = hasReturnedToTop(cycle, getTopHeight(cycle.top));
     if (descentKind === 'unclear') {
       return hasReturned ? { completedRep: null, repProblem: 'depthHidden' } : null;

@@ -3,8 +3,11 @@ import { hasSupportNear, type Cycle } from './cycle';
 import { estimateScale, type LimbSample } from './limbSample';
 import { calculateSpanAngle, estimateView, type LimbModel } from './repGrade';
 
-/** `unclear` is a dip that may be a shallow rep whose bend or depth the view hides. */
-export type DescentKind = 'bend' | 'unclear' | 'other';
+/**
+ * `unclear` is a dip that may be a shallow rep whose bend or depth the view hides. `pulse` is one
+ * between two positions that are both too low to be a top.
+ */
+export type DescentKind = 'bend' | 'unclear' | 'pulse' | 'other';
 
 /** Fraction of the way back to the user's top at which a rep counts without delay. */
 const MIN_RETURN_FRACTION = 0.65;
@@ -90,17 +93,26 @@ function isPlanted({ top, bottom, end }: Cycle): boolean {
   );
 }
 
-function hasRepShape({ top, end, lowerHalfDurationMs }: Cycle): boolean {
-  const hasStartedAtTop = top.height >= MIN_TOP_HEIGHT * top.length;
+function hasTop({ top, end }: Cycle): boolean {
   // Either end will do, so that an outlier of the elbow or knee at `top` loses no rep.
   const hasStraightened = Math.max(top.angleDegrees, end.angleDegrees) >= MIN_TOP_DEGREES;
-  return hasStartedAtTop && hasStraightened && lowerHalfDurationMs >= MIN_LOWER_HALF_DURATION_MS;
+  return hasStraightened && top.height >= MIN_TOP_HEIGHT * top.length;
+}
+
+function isPulse(cycle: Cycle, limbLength: number): boolean {
+  const { top, bottom, end } = cycle;
+  const lowerEnd = top.span < end.span ? top : end;
+  return (
+    isPlanted(cycle) && calculateSpanBend(lowerEnd, bottom, limbLength) >= MIN_SPAN_BEND_DEGREES
+  );
 }
 
 /** `limbLength` is in pixels. */
 export function classifyDescent(cycle: Cycle, limbLength: number, model: LimbModel): DescentKind {
   const { top, bottom } = cycle;
-  if (1 - bottom.height / top.height < MIN_DIP_HEIGHT_LOSS || !hasRepShape(cycle)) return 'other';
+  if (1 - bottom.height / top.height < MIN_DIP_HEIGHT_LOSS) return 'other';
+  if (cycle.lowerHalfDurationMs < MIN_LOWER_HALF_DURATION_MS) return 'other';
+  if (!hasTop(cycle)) return isPulse(cycle, limbLength) ? 'pulse' : 'other';
 
   const view = estimateView(top, limbLength, model);
   const isPlantedDip = isRepSpan(top, bottom, limbLength) && isPlanted(cycle);
