@@ -1,7 +1,8 @@
 import type { DeviceSetup } from '../../dev/deviceSetup';
-import { generateRestFrame, type RepStyle } from '../../dev/pose/generateFrames';
-import { rotateFrames } from '../../dev/pose/transformFrames';
+import type { RepStyle } from '../../dev/pose/generateFrames';
+import { UNCOUNTED_MOVEMENTS } from '../../dev/uncountedMovements';
 import { EXERCISES, type Exercise } from '../../src/domain/records';
+import { REP_PROBLEMS } from '../../src/domain/repCounter/movement';
 import type { AppDriver } from '../support/AppDriver';
 import { captureState } from '../support/captureState';
 import { test } from '../support/fixtures';
@@ -98,13 +99,16 @@ for (const exercise of ['jumpingJack', 'armRaise'] as const) {
   });
 }
 
-test('workout with the phone on its side', async ({ app }) => {
-  await openWorkout(app);
-  await app.pressLocalizedButton('workout.start');
-  const frames = rotateFrames([generateRestFrame('pushup', 0)]);
-  await app.runScript(({ device }, clipFrames) => device.camera.queueClip(clipFrames), frames);
-  await captureState(app, 'workout-phone-sideways', 'workout.cues.phoneSideways');
-});
+for (const cue of [...REP_PROBLEMS, 'phoneSideways'] as const) {
+  test(`workout with the ${cue} cue`, async ({ app }) => {
+    const { exercise, generateFrames } = UNCOUNTED_MOVEMENTS[cue];
+    await openWorkout(app);
+    await selectExercise(app, exercise);
+    await app.pressLocalizedButton('workout.start');
+    await app.runScript(({ device }, frames) => device.camera.queueClip(frames), generateFrames());
+    await captureState(app, `workout-cue-${cue}`, `workout.cues.${cue}`);
+  });
+}
 
 test('workout from the Shield', async ({ app }) => {
   await app.loadSetup({ light: 90 });

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Circle, Path, Svg } from 'react-native-svg';
 
 import type { Exercise } from '../../domain/records';
@@ -12,7 +13,7 @@ interface ExerciseIconProps {
 export function ExerciseIcon({ exercise, size, color }: ExerciseIconProps) {
   const { head, path } = EXERCISE_DRAWINGS[exercise].icon;
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24">
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24" style={styles.icon}>
       <Circle {...head} r={2.6} fill={color} />
       <Path
         d={path}
@@ -25,3 +26,7 @@ export function ExerciseIcon({ exercise, size, color }: ExerciseIconProps) {
     </Svg>
   );
 }
+
+const styles = StyleSheet.create({
+  icon: { flexShrink: 0 },
+});

@@ -1,0 +1,80 @@
+import type { Exercise } from '../src/domain/records';
+import type { RepProblem } from '../src/domain/repCounter/movement';
+import type { PoseFrame, PoseJointName } from '../src/domain/workout/pose';
+import { generateRepFrames, type RepFrameOptions } from './pose/generateFrames';
+import { mapJoints, rotateFrames } from './pose/transformFrames';
+
+/** The shoulders' fall as a fraction of the elbows' rise, which makes it about 25 cm. */
+const SINK_TO_RISE_RATIO = 0.8;
+
+function generateRep(exercise: Exercise, options?: Partial<RepFrameOptions>): PoseFrame[] {
+  return generateRepFrames({ exercise, style: 'full', repCount: 1, ...options });
+}
+
+/** Returns how far `jointName` is in `frame` from its position in the first of `frames`. */
+function measureOffset(frames: PoseFrame[], frame: PoseFrame, jointName: PoseJointName) {
+  const start = frames[0]?.joints[jointName];
+  const current = frame.joints[jointName];
+  if (!start || !current) throw new Error(`${jointName} is hidden at ${frame.timestampMs} ms`);
+  return { x: current.x - start.x, y: current.y - start.y };
+}
+
+/** Keeps the joints that match `namePattern` where they are in the first frame. */
+export function freezeJoints(frames: PoseFrame[], namePattern: RegExp): PoseFrame[] {
+  return mapJoints(frames, (joint, jointName) =>
+    namePattern.test(jointName) ? frames[0]?.joints[jointName] : joint,
+  );
+}
+
+/** Turns a lift into a curl: each forearm rotates as before, about an elbow that stays down. */
+function convertToCurl(frames: PoseFrame[]): PoseFrame[] {
+  return mapJoints(frames, (joint, jointName, frame) => {
+    if (!/Elbow|Wrist/.test(jointName)) return joint;
+    const elbowName = jointName.startsWith('left') ? 'leftElbow' : 'rightElbow';
+    const offset = measureOffset(frames, frame, elbowName);
+    return { ...joint, x: joint.x - offset.x, y: joint.y - offset.y };
+  });
+}
+
+/** Lowers the head, shoulders and arms as the arms rise. */
+function sinkUpperBody(frames: PoseFrame[]): PoseFrame[] {
+  return mapJoints(frames, (joint, jointName, frame) => {
+    if (/Hip|Knee|Ankle/.test(jointName)) return joint;
+    const riseY = -measureOffset(frames, frame, 'leftElbow').y;
+    return { ...joint, y: joint.y + SINK_TO_RISE_RATIO * riseY };
+  });
+}
+
+interface UncountedMovement {
+  exercise: Exercise;
+  generateFrames: () => PoseFrame[];
+}
+
+/** For each reason why the counter cannot count or grade, one movement that has it. */
+export const UNCOUNTED_MOVEMENTS: Record<RepProblem | 'phoneSideways', UncountedMovement> = {
+  phoneSideways: {
+    exercise: 'squat',
+    generateFrames: () => rotateFrames(generateRep('squat')),
+  },
+  depthHidden: {
+    exercise: 'pushup',
+    generateFrames: () =>
+      generateRep('pushup', { turnAngles: [132], viewDegrees: 90, flareDegrees: 0 }),
+  },
+  armsLow: {
+    exercise: 'armRaise',
+    generateFrames: () => convertToCurl(generateRep('armRaise', { turnAngles: [160] })),
+  },
+  oneArmOnly: {
+    exercise: 'armRaise',
+    generateFrames: () => freezeJoints(generateRep('armRaise'), /left(Elbow|Wrist)/),
+  },
+  feetStill: {
+    exercise: 'jumpingJack',
+    generateFrames: () => freezeJoints(generateRep('jumpingJack'), /Knee|Ankle/),
+  },
+  bodySinking: {
+    exercise: 'armRaise',
+    generateFrames: () => sinkUpperBody(generateRep('armRaise')),
+  },
+};

@@ -1,0 +1,45 @@
+import { screen } from '@testing-library/react-native';
+
+import { UNCOUNTED_MOVEMENTS } from '../../../../dev/uncountedMovements';
+import { pressButton, pressControl, runTimers } from '../../../../test/renderApp';
+import { openWorkout } from '../../../../test/workoutSteps';
+import en from '../../../i18n/en.json';
+
+describe.each([
+  ['phoneSideways', 'Stand your phone upright'],
+  ['depthHidden', 'Turn your side to the phone'],
+  ['armsLow', 'Lift your elbows too'],
+  ['oneArmOnly', 'Lift both arms'],
+  ['feetStill', 'Step or jump your feet apart'],
+  ['bodySinking', 'Stay tall as you lift'],
+] as const)('%s', (cue, expectedText) => {
+  const { exercise, generateFrames } = UNCOUNTED_MOVEMENTS[cue];
+
+  async function performMovement() {
+    const { device } = await openWorkout();
+    await pressControl('radio', en.exercises[exercise]);
+    await pressButton('Start');
+    await runTimers(device.camera.queueClip(generateFrames()) + 1_000);
+    return device;
+  }
+
+  it(`shows "${expectedText}"`, async () => {
+    await performMovement();
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('speaks the cue', async () => {
+    const device = await performMovement();
+
+    expect(device.speech.store.getState().utterances.at(-1).text).toContain(expectedText);
+  });
+
+  it('replaces the cue after a correct rep', async () => {
+    const device = await performMovement();
+
+    await runTimers(device.camera.queueReps({ exercise, style: 'full', repCount: 2 }));
+
+    expect(screen.getByText('Good, keep going')).toBeOnTheScreen();
+  });
+});
