@@ -2,6 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { FRESH_INSTALL, type DeviceSetup } from '../dev/deviceSetup';
 
+export const MAX_NODE_COUNT = 500;
+
 /** A setup for `visitEveryScreen` in which the creature evolves to its most detailed form. */
 export const FINAL_FORM_SETUP: Partial<DeviceSetup> = {
   ...FRESH_INSTALL,

@@ -1,8 +1,6 @@
-import { FINAL_FORM_SETUP, measureTopScreen } from './measureScreen';
+import { FINAL_FORM_SETUP, MAX_NODE_COUNT, measureTopScreen } from './measureScreen';
 import { pressButton, renderApp } from './renderApp';
 import { visitEveryScreen } from './visitEveryScreen';
-
-const MAX_NODE_COUNT = 500;
 
 it('mounts at most 500 native nodes on every screen', async () => {
   const measurements = [];

@@ -11,8 +11,8 @@ import { usePagedHistory } from './usePagedHistory';
 
 /** Distance from the end of the list, in screen heights, at which older entries start to load. */
 const LOAD_THRESHOLD = 1;
-/** The mounted rows, in screen heights. The default of 21 mounts thousands of views. */
-const WINDOW_SIZE = 3;
+/** The mounted rows, in screen heights. A row has 10 to 13 native nodes, so 3 exceeds 500 nodes. */
+const WINDOW_SIZE = 2;
 
 export function LedgerScreen() {
   const today = useToday();
