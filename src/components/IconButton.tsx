@@ -17,14 +17,14 @@ export function IconButton({ icon, label, onPress }: IconButtonProps) {
     <PressableScale
       aria-label={label}
       onPress={onPress}
-      style={[styles.circle, { backgroundColor: palette.fill }]}
+      style={[iconButtonStyles.circle, { backgroundColor: palette.fill }]}
     >
       <Icon name={icon} size={22} color={palette.text} />
     </PressableScale>
   );
 }
 
-const styles = StyleSheet.create({
+export const iconButtonStyles = StyleSheet.create({
   circle: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

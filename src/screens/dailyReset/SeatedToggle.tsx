@@ -3,11 +3,12 @@ import Svg from 'react-native-svg';
 
 import { AppText } from '../../components/AppText';
 import { Stroke } from '../../components/creature/drawing/Stroke';
+import { iconButtonStyles } from '../../components/IconButton';
 import { PressableScale } from '../../components/PressableScale';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useActions, useAppState } from '../../store/StoreContext';
 import { fixedColors, nightPalette } from '../../theme/colors';
-import { sizes, spacing } from '../../theme/layout';
+import { spacing } from '../../theme/layout';
 import { BAR_MAX_FONT_SCALE } from '../../theme/typography';
 
 /** Ionicons has no chair. */
@@ -19,6 +20,7 @@ export function SeatedToggle() {
   const { getText } = useTranslator();
   const { setResetStance, reportError } = useActions();
   const isSeated = useAppState((state) => state.data.settings.resetStance === 'seated');
+  const backgroundColor = isSeated ? fixedColors.white : nightPalette.fill;
   return (
     <PressableScale
       role="switch"
@@ -26,7 +28,7 @@ export function SeatedToggle() {
       onPress={() => setResetStance(isSeated ? 'standing' : 'seated').catch(reportError)}
       style={styles.toggle}
     >
-      <View aria-hidden style={[styles.circle, isSeated && styles.checkedCircle]}>
+      <View aria-hidden style={[iconButtonStyles.circle, { backgroundColor }]}>
         <Svg width={GLYPH_WIDTH} height={GLYPH_WIDTH}>
           <Stroke
             path={CHAIR_PATH}
@@ -44,13 +46,4 @@ export function SeatedToggle() {
 
 const styles = StyleSheet.create({
   toggle: { alignItems: 'center', gap: spacing.xs },
-  circle: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    borderRadius: sizes.touchTarget / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: nightPalette.fill,
-  },
-  checkedCircle: { backgroundColor: fixedColors.white },
 });
