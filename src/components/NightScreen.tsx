@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 're
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsLargeText } from '../hooks/useIsLargeText';
+import { useScrollReset } from '../hooks/useScrollReset';
 import type { Gradient } from '../theme/colors';
 import { spacing } from '../theme/layout';
 import { NightBackground } from './NightBackground';
@@ -16,6 +17,8 @@ interface NightScreenProps {
   /** Keeps `actions` below the content at every text size. Their text must have a size limit. */
   hasFixedActions?: boolean;
   hasNarrowMargins?: boolean;
+  /** Names the content of a screen that has several steps. Each step starts at the top. */
+  stepName?: string;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -27,11 +30,13 @@ export function NightScreen({
   actions,
   hasFixedActions,
   hasNarrowMargins,
+  stepName,
   contentStyle,
   children,
 }: NightScreenProps) {
   const insets = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
+  const scrollViewRef = useScrollReset(stepName);
   const scrollsActions = isLargeText && !hasFixedActions;
   const safeAreaStyle = {
     paddingTop: insets.top,
@@ -45,6 +50,7 @@ export function NightScreen({
     <NightBackground gradient={gradient} style={safeAreaStyle}>
       {topBar}
       <ScrollView
+        ref={scrollViewRef}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scrollContent}

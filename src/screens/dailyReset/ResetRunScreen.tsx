@@ -47,6 +47,7 @@ export function ResetRunScreen({ navigation, route }: ScreenProps<'ResetRun'>) {
 
   return (
     <NightScreen
+      stepName={move}
       gradient={gradients.dawn}
       contentStyle={styles.content}
       topBar={

@@ -6,14 +6,16 @@ import { TopBar } from '../../components/TopBar';
 import { spacing } from '../../theme/layout';
 
 interface SceneBodyProps {
+  stepName: string;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** Takes the place of `SheetBody` under limits, where Spend fills the screen. */
-export function SceneBody({ onClose, children }: SceneBodyProps) {
+export function SceneBody({ stepName, onClose, children }: SceneBodyProps) {
   return (
     <NightScreen
+      stepName={stepName}
       topBar={<TopBar onClose={onClose} />}
       hasNarrowMargins
       contentStyle={styles.content}

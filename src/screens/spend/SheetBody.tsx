@@ -3,12 +3,15 @@ import { ScrollView, StyleSheet, useColorScheme, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useScrollReset } from '../../hooks/useScrollReset';
 import { useTranslator } from '../../hooks/useTranslator';
 import { elevatedPalette, lightPalette } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import { PaletteContext } from '../../theme/usePalette';
 
 interface SheetBodyProps {
+  /** Each step starts at the top. */
+  stepName: string;
   onClose: () => void;
   children: ReactNode;
 }
@@ -18,13 +21,15 @@ interface SheetBodyProps {
  * content, up to the screen's height, and then resizes the screen's first child to the sheet if it
  * is a ScrollView. So the ScrollView has no wrapper and no `flex: 1`, and stays mounted.
  */
-export function SheetBody({ onClose, children }: SheetBodyProps) {
+export function SheetBody({ stepName, onClose, children }: SheetBodyProps) {
   const { getText } = useTranslator();
   const palette = useColorScheme() === 'dark' ? elevatedPalette : lightPalette;
   const isLargeText = useIsLargeText();
+  const scrollViewRef = useScrollReset(stepName);
   return (
     <PaletteContext value={palette}>
       <ScrollView
+        ref={scrollViewRef}
         alwaysBounceVertical={false}
         contentInsetAdjustmentBehavior="automatic"
         style={{ backgroundColor: palette.background }}

@@ -52,9 +52,14 @@ export function SpendScreen({ navigation }: ScreenProps<'Spend'>) {
   }, [hasPaidWindowEnded, navigation]);
 
   const Body = isScene ? SceneBody : SheetBody;
-  const renderBody = (content: ReactNode) => <Body onClose={navigation.goBack}>{content}</Body>;
-  const renderWithSteps = (content: ReactNode) =>
+  const renderBody = (stepName: string, content: ReactNode) => (
+    <Body stepName={stepName} onClose={navigation.goBack}>
+      {content}
+    </Body>
+  );
+  const renderWithStepOffer = (stepName: string, content: ReactNode) =>
     renderBody(
+      stepName,
       <>
         {content}
         <StepMinutesOffer />
@@ -62,11 +67,12 @@ export function SpendScreen({ navigation }: ScreenProps<'Spend'>) {
     );
 
   if (lockStatus !== 'locked' && lockStatus !== 'unlocked') {
-    return renderBody(<SpendUnavailable reason={lockStatus} />);
+    return renderBody(lockStatus, <SpendUnavailable reason={lockStatus} />);
   }
   // The wallet changes before `spendMinutes` resolves, so `spendStatus` would be too late here.
   if (wallet.unlockEndsAt !== null && wallet.unlockEndsAt !== initialEndsAt) {
-    return renderBody(<SpendConfirmation endsAt={new Date(wallet.unlockEndsAt)} now={now} />);
+    const endsAt = new Date(wallet.unlockEndsAt);
+    return renderBody('confirmation', <SpendConfirmation endsAt={endsAt} now={now} />);
   }
 
   // The next three states also explain the `nothingToSpend` status.
@@ -79,9 +85,10 @@ export function SpendScreen({ navigation }: ScreenProps<'Spend'>) {
       <SpendRefusal block={block} state={spendState} now={now} onException={chooseException} />
     );
   }
-  if (wallet.balanceMinutes === 0) return renderWithSteps(<SpendUnavailable reason="zero" />);
+  if (wallet.balanceMinutes === 0)
+    return renderWithStepOffer('zero', <SpendUnavailable reason="zero" />);
   if (!block && quoteSpend(spendState, 'all', now).minutes === 0) {
-    return renderBody(<SpendUnavailable reason="windowLimit" />);
+    return renderBody('windowLimit', <SpendUnavailable reason="windowLimit" />);
   }
 
   const { pauseSeconds } = limits.rules;
@@ -97,7 +104,8 @@ export function SpendScreen({ navigation }: ScreenProps<'Spend'>) {
   }
 
   const hasFailed = spendStatus === 'saveFailed' || spendStatus === 'unlockFailed';
-  return renderWithSteps(
+  return renderWithStepOffer(
+    'form',
     <>
       {isScene && <SceneCreature />}
       <SpendForm

@@ -88,7 +88,11 @@ export function ExportScreen({ navigation }: ScreenProps<'Export'>) {
   );
 
   return (
-    <NightScreen topBar={<TopBar onClose={navigation.goBack} />} actions={actions}>
+    <NightScreen
+      stepName={textKey}
+      topBar={<TopBar onClose={navigation.goBack} />}
+      actions={actions}
+    >
       <HeroMessage
         illustration={
           <CurrentCreature size={creatureSize} expression={isShared ? 'happy' : 'calm'} />

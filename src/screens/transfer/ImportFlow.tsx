@@ -78,9 +78,8 @@ export function ImportFlow({ onClose }: ImportFlowProps) {
   }
 
   return (
-    // The key starts each step at the top, however far the previous one was scrolled.
     <NightScreen
-      key={stepName}
+      stepName={stepName}
       topBar={!isImporting && <TopBar onClose={onClose} />}
       actions={renderActions()}
     >
