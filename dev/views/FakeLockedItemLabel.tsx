@@ -6,13 +6,16 @@ import { sizes, spacing } from '../../src/theme/layout';
 import { decodeItemIds, findSampleItem } from '../sampleItems';
 import { SampleItemIcon } from './SampleItemIcon';
 
+/** Truncates a long name to one line, as the system's label does. */
 export function FakeLockedItemLabel({ token, itemIndex, style }: LockedItemLabelProps) {
   const itemId = decodeItemIds(token)[itemIndex] ?? '';
   const item = findSampleItem(itemId);
   return (
     <View style={[styles.label, style]}>
       {item && <SampleItemIcon item={item} size={sizes.iconTile} />}
-      <AppText style={styles.name}>{item?.name ?? itemId}</AppText>
+      <AppText testID="system-label" numberOfLines={1} style={styles.name}>
+        {item?.name ?? itemId}
+      </AppText>
     </View>
   );
 }

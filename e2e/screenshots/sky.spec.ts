@@ -9,10 +9,12 @@ import { openSky, waitForLighting } from '../support/skyNavigation';
 const FULL_SKY_LIGHT = TOTAL_STAR_COUNT * LIGHT_PER_STAR;
 const PIP = { light: 1_962, creatureName: 'Pip', balanceMinutes: 142 };
 const LONGEST_NAME = 'Wolfgang Amadeus';
+const LONGEST_ONE_WORD_NAME = 'Rumpelstiltskins';
 
 const HOME_SETUPS = {
   'home-named': PIP,
   'home-long-name': { light: 7_250, creatureName: LONGEST_NAME },
+  'home-one-word-name': { ...PIP, creatureName: LONGEST_ONE_WORD_NAME },
   'home-dozing': { ...PIP, startTime: '2027-01-09T23:30:00Z' },
 };
 
@@ -121,7 +123,10 @@ const LIGHT_BEFORE_REWARD = {
 
 for (const [name, light] of Object.entries(LIGHT_BEFORE_REWARD)) {
   test(name, async ({ app }) => {
-    await app.loadSetup({ light, creatureName: name === 'reward-hatching' ? null : 'Pip' });
+    await app.loadSetup({
+      light,
+      creatureName: name === 'reward-hatching' ? null : LONGEST_ONE_WORD_NAME,
+    });
     await app.pressButton(new RegExp(`^${app.getText('titles.dailyReset')}`));
     await app.pressLocalizedButton('dailyReset.introduction.beginFree');
     await app.page.waitForTimeout(500);

@@ -9,13 +9,29 @@ const MAX_PAGE_COUNT = 4;
 /** Runs in the page. Returns each text that crosses the phone's sides or its own element's. */
 function findOverflowingTexts(phone: Element) {
   const phoneBounds = phone.getBoundingClientRect();
-  return [...phone.querySelectorAll('[dir="auto"], input')]
+  return [...phone.querySelectorAll('[dir="auto"]:not([data-testid="system-label"]), input')]
     .filter((element) => {
       const { left, right, width } = element.getBoundingClientRect();
       const isOutsidePhone = left < phoneBounds.left - 1 || right > phoneBounds.right + 1;
       return width > 0 && (isOutsidePhone || element.scrollWidth > element.clientWidth + 1);
     })
     .map((element) => element.textContent);
+}
+
+/** Runs in the page. Returns each word that wraps onto a second line. */
+function findBrokenWords(phone: Element) {
+  const walker = document.createTreeWalker(phone, NodeFilter.SHOW_TEXT);
+  const brokenWords: string[] = [];
+  while (walker.nextNode()) {
+    for (const match of walker.currentNode.textContent.matchAll(/[\p{L}\d.,’]+/gu)) {
+      const range = new Range();
+      range.setStart(walker.currentNode, match.index);
+      range.setEnd(walker.currentNode, match.index + match[0].length);
+      const lineTops = new Set([...range.getClientRects()].map(({ top }) => top));
+      if (lineTops.size > 1) brokenWords.push(match[0]);
+    }
+  }
+  return brokenWords;
 }
 
 /** Runs in the page. Scrolls the visible content to page `pageIndex`, and returns whether it moved. */
@@ -44,7 +60,7 @@ async function saveScrolledPages(app: AppDriver, baseName: string) {
   await app.phone.evaluate(scrollToPage, 0);
 }
 
-/** Saves the phone's screen as `<name>.<project>.png`, and fails on horizontal overflow. */
+/** Saves the phone's screen as `<name>.<project>.png`, and fails on overflow or a broken word. */
 export async function captureScreenshot(app: AppDriver, name: string) {
   await app.page.waitForTimeout(TRANSITION_DURATION_MS);
   const baseName = `${name}.${test.info().project.name}`;
@@ -52,5 +68,6 @@ export async function captureScreenshot(app: AppDriver, name: string) {
   expect
     .soft(await app.phone.evaluate(findOverflowingTexts), `overflow in ${baseName}`)
     .toEqual([]);
+  expect.soft(await app.phone.evaluate(findBrokenWords), `broken word in ${baseName}`).toEqual([]);
   if (app.options.fontScale > 1) await saveScrolledPages(app, baseName);
 }

@@ -3,8 +3,9 @@ import { StyleSheet, type TextProps } from 'react-native';
 
 import type { Palette } from '../theme/colors';
 import { DynamicTypeContext } from '../theme/DynamicTypeContext';
-import { getMaxFontScale, textStyles, type TextVariant } from '../theme/typography';
+import { textStyles, type TextVariant } from '../theme/typography';
 import { usePalette } from '../theme/usePalette';
+import { calculateFontScaleLimit } from './fontScaleLimit';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -19,14 +20,16 @@ export function AppText({
   color = 'text',
   isCentered,
   isTabular,
+  maxFontSizeMultiplier,
   style,
   ...textProps
 }: AppTextProps) {
   const palette = usePalette();
   const { ScaledText } = useContext(DynamicTypeContext);
+  const text = typeof textProps.children === 'string' ? textProps.children : '';
   return (
     <ScaledText
-      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      maxFontSizeMultiplier={maxFontSizeMultiplier ?? calculateFontScaleLimit(variant, text)}
       lineBreakStrategyIOS="standard"
       style={[
         textStyles[variant],

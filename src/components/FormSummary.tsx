@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { getFormProgress } from '../domain/creature/creature';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useTranslator } from '../hooks/useTranslator';
 import { describeRemainingLight, getFormName } from '../i18n/creatureTexts';
 import { useAppState } from '../store/StoreContext';
@@ -14,13 +15,14 @@ interface FormSummaryProps {
 
 export function FormSummary({ light }: FormSummaryProps) {
   const translator = useTranslator();
+  const isLargeText = useIsLargeText();
   const progress = getFormProgress(light);
   const name = useAppState((state) => state.data.creature.name);
   const { form } = progress;
   const formName = getFormName(translator, form);
   return (
     <>
-      <View style={styles.labels}>
+      <View style={[styles.labels, isLargeText && styles.largeLabels]}>
         <AppText role="heading" variant="title" style={styles.name}>
           {name ?? formName}
         </AppText>
@@ -47,6 +49,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     marginBottom: spacing.sm,
   },
+  largeLabels: { columnGap: spacing.xl },
   name: { flexShrink: 1 },
   formIndex: { flexGrow: 1 },
 });

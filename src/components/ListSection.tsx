@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { corners, spacing } from '../theme/layout';
 import { usePalette } from '../theme/usePalette';
 import { AppText } from './AppText';
+import { calculateFontScaleLimit } from './fontScaleLimit';
 
 interface ListSectionProps {
   header?: string;
@@ -30,7 +31,13 @@ export function ListSection({ header, footer, children }: ListSectionProps) {
 
 export function ListHeader({ title }: { title: string }) {
   return (
-    <AppText role="heading" variant="footnote" color="secondaryText" style={styles.header}>
+    <AppText
+      role="heading"
+      variant="footnote"
+      color="secondaryText"
+      maxFontSizeMultiplier={calculateFontScaleLimit('footnote', title.toUpperCase())}
+      style={styles.header}
+    >
       {title}
     </AppText>
   );

@@ -21,8 +21,6 @@ interface ConstellationTileProps {
 const FIGURE_FRAME = { width: 92, height: 78 };
 /** Keeps the longest one-word name whole in a third of a 375-point screen. */
 const GRID_MAX_FONT_SCALE = 1.05;
-/** The same limit for a tile in a single column. */
-const LIST_MAX_FONT_SCALE = 3.2;
 
 export const ConstellationTile = memo(function ConstellationTile({
   constellation,
@@ -42,7 +40,7 @@ export const ConstellationTile = memo(function ConstellationTile({
       <AppText
         variant="footnoteStrong"
         isCentered
-        maxFontSizeMultiplier={columnCount > 1 ? GRID_MAX_FONT_SCALE : LIST_MAX_FONT_SCALE}
+        maxFontSizeMultiplier={columnCount > 1 ? GRID_MAX_FONT_SCALE : undefined}
       >
         {translator.getText(`constellations.${constellation.id}.name`)}
       </AppText>

@@ -9,7 +9,6 @@ import { useTranslator } from '../../hooks/useTranslator';
 import { describeStarCount } from '../../i18n/skyTexts';
 import type { Translator } from '../../i18n/translator';
 import { spacing } from '../../theme/layout';
-import { textStyles } from '../../theme/typography';
 
 interface SkyHeaderProps {
   light: number;
@@ -17,9 +16,6 @@ interface SkyHeaderProps {
   /** False once the scene has scrolled out of view, which unmounts it. */
   isSceneVisible: boolean;
 }
-
-/** Size in points at which "Camelopardalis" and "constelaciones" fit a 375-point screen. */
-const MAX_HEADING_FONT_SIZE = 43;
 
 function describeProgress(translator: Translator, light: number) {
   const { getText } = translator;
@@ -88,12 +84,7 @@ interface HeadingRowProps {
 function HeadingRow({ variant, title, count }: HeadingRowProps) {
   return (
     <View style={styles.headingRow}>
-      <AppText
-        role="heading"
-        variant={variant}
-        maxFontSizeMultiplier={MAX_HEADING_FONT_SIZE / textStyles[variant].fontSize}
-        style={styles.heading}
-      >
+      <AppText role="heading" variant={variant} style={styles.heading}>
         {title}
       </AppText>
       <AppText variant="subhead" color="secondaryText">

@@ -39,7 +39,7 @@ interface ExerciseOptionProps {
 
 function ExerciseOption({ exercise, isSelected, onPress }: ExerciseOptionProps) {
   const { getText } = useTranslator();
-  const flexBasis = useIsLargeText() ? '100%' : '40%';
+  const isLargeText = useIsLargeText();
   const name = getText(`exercises.${exercise}`);
   const rate = getText('workout.rate', { minutes: calculateFullRepReward(exercise).minutes });
   return (
@@ -49,14 +49,18 @@ function ExerciseOption({ exercise, isSelected, onPress }: ExerciseOptionProps) 
       aria-label={name}
       accessibilityHint={rate}
       onPress={onPress}
-      style={[styles.option, isSelected && styles.selectedOption, { flexBasis }]}
+      style={[
+        styles.option,
+        isSelected && styles.selectedOption,
+        isLargeText && styles.stackedOption,
+      ]}
     >
       <Icon
         name={exercise}
         size={30}
         color={isSelected ? nightPalette.highlight : nightPalette.secondaryText}
       />
-      <View style={styles.labels}>
+      <View style={!isLargeText && styles.labels}>
         <AppText variant="subheadStrong">{name}</AppText>
         <AppText variant="footnote" color="secondaryText">
           {rate}
@@ -71,6 +75,7 @@ const styles = StyleSheet.create({
   option: {
     ...corners.option,
     flexGrow: 1,
+    flexBasis: '40%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
@@ -79,6 +84,13 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: 'transparent',
     backgroundColor: nightPalette.card,
+  },
+  stackedOption: {
+    flexBasis: '100%',
+    flexDirection: 'column',
+    alignItems: 'stretch',
+    paddingVertical: spacing.md,
+    paddingLeft: spacing.md,
   },
   selectedOption: {
     borderColor: nightPalette.highlightBorder,

@@ -25,9 +25,6 @@ interface ChartReadoutProps {
   onOpenMonth: (day: DayNumber) => void;
 }
 
-/** The largest scale at which the longest name of a series fits a 375-point screen. */
-const MAX_NAME_FONT_SCALE = 2.8;
-
 /** The chart's legend, with the exact minutes of the selected bar or else of the whole period. */
 export function ChartReadout({
   report,
@@ -99,11 +96,7 @@ function SeriesFigure({ name, minutes }: SeriesFigureProps) {
     <View accessible aria-label={`${label}: ${value}`} style={[styles.figure, { width }]}>
       <Icon name={icon} size={18} color={palette[color]} />
       <View style={styles.figureTexts}>
-        <AppText
-          variant="footnote"
-          color="secondaryText"
-          maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
-        >
+        <AppText variant="footnote" color="secondaryText">
           {label}
         </AppText>
         <AppText variant="subheadStrong">{value}</AppText>
