@@ -7,8 +7,13 @@ import { mapJoints, rotateFrames } from './pose/transformFrames';
 /** The shoulders' fall as a fraction of the elbows' rise, which makes it about 25 cm. */
 const SINK_TO_RISE_RATIO = 0.8;
 
-function generateRep(exercise: Exercise, options?: Partial<RepFrameOptions>): PoseFrame[] {
+/** One full rep, unless `options` say otherwise. */
+function generateReps(exercise: Exercise, options?: Partial<RepFrameOptions>): PoseFrame[] {
   return generateRepFrames({ exercise, style: 'full', repCount: 1, ...options });
+}
+
+function getElbowName(jointName: PoseJointName): PoseJointName {
+  return jointName.startsWith('left') ? 'leftElbow' : 'rightElbow';
 }
 
 /** Returns how far `jointName` is in `frame` from its position in the first of `frames`. */
@@ -30,9 +35,17 @@ export function freezeJoints(frames: PoseFrame[], namePattern: RegExp): PoseFram
 function convertToCurl(frames: PoseFrame[]): PoseFrame[] {
   return mapJoints(frames, (joint, jointName, frame) => {
     if (!/Elbow|Wrist/.test(jointName)) return joint;
-    const elbowName = jointName.startsWith('left') ? 'leftElbow' : 'rightElbow';
-    const offset = measureOffset(frames, frame, elbowName);
+    const offset = measureOffset(frames, frame, getElbowName(jointName));
     return { ...joint, x: joint.x - offset.x, y: joint.y - offset.y };
+  });
+}
+
+/** Turns a lift into a row: each forearm hangs from its elbow as it does in the first frame. */
+function convertToRow(frames: PoseFrame[]): PoseFrame[] {
+  return mapJoints(freezeJoints(frames, /Wrist/), (joint, jointName, frame) => {
+    if (!jointName.endsWith('Wrist')) return joint;
+    const offset = measureOffset(frames, frame, getElbowName(jointName));
+    return { ...joint, x: joint.x + offset.x, y: joint.y + offset.y };
   });
 }
 
@@ -54,27 +67,35 @@ interface UncountedMovement {
 export const UNCOUNTED_MOVEMENTS: Record<RepProblem | 'phoneSideways', UncountedMovement> = {
   phoneSideways: {
     exercise: 'squat',
-    generateFrames: () => rotateFrames(generateRep('squat')),
+    generateFrames: () => rotateFrames(generateReps('squat')),
   },
   depthHidden: {
     exercise: 'pushup',
     generateFrames: () =>
-      generateRep('pushup', { turnAngles: [132], viewDegrees: 90, flareDegrees: 0 }),
+      generateReps('pushup', { turnAngles: [132], viewDegrees: 90, flareDegrees: 0 }),
+  },
+  topLow: {
+    exercise: 'squat',
+    generateFrames: () => generateReps('squat', { repCount: 4, endAngles: Array(4).fill(105) }),
   },
   armsLow: {
     exercise: 'armRaise',
-    generateFrames: () => convertToCurl(generateRep('armRaise', { turnAngles: [160] })),
+    generateFrames: () => convertToCurl(generateReps('armRaise', { turnAngles: [160] })),
+  },
+  handsLow: {
+    exercise: 'armRaise',
+    generateFrames: () => convertToRow(generateReps('armRaise', { cameraDistance: 2 })),
   },
   oneArmOnly: {
     exercise: 'armRaise',
-    generateFrames: () => freezeJoints(generateRep('armRaise'), /left(Elbow|Wrist)/),
+    generateFrames: () => freezeJoints(generateReps('armRaise'), /left(Elbow|Wrist)/),
   },
   feetStill: {
     exercise: 'jumpingJack',
-    generateFrames: () => freezeJoints(generateRep('jumpingJack'), /Knee|Ankle/),
+    generateFrames: () => freezeJoints(generateReps('jumpingJack'), /Knee|Ankle/),
   },
   bodySinking: {
     exercise: 'armRaise',
-    generateFrames: () => sinkUpperBody(generateRep('armRaise')),
+    generateFrames: () => sinkUpperBody(generateReps('armRaise')),
   },
 };

@@ -8,7 +8,9 @@ import en from '../../../i18n/en.json';
 describe.each([
   ['phoneSideways', 'Stand your phone upright'],
   ['depthHidden', 'Turn your side to the phone'],
+  ['topLow', 'Come up a bit higher'],
   ['armsLow', 'Lift your elbows too'],
+  ['handsLow', 'Lift your hands too'],
   ['oneArmOnly', 'Lift both arms'],
   ['feetStill', 'Step or jump your feet apart'],
   ['bodySinking', 'Stay tall as you lift'],
