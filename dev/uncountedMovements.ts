@@ -2,7 +2,7 @@ import type { Exercise } from '../src/domain/records';
 import type { RepProblem } from '../src/domain/repCounter/movement';
 import type { PoseFrame, PoseJointName } from '../src/domain/workout/pose';
 import { generateRepFrames, type RepFrameOptions } from './pose/generateFrames';
-import { mapJoints, rotateFrames } from './pose/transformFrames';
+import { freezeJoints, mapJoints, rotateFrames } from './pose/transformFrames';
 
 /** The shoulders' fall as a fraction of the elbows' rise, which makes it about 25 cm. */
 const SINK_TO_RISE_RATIO = 0.8;
@@ -22,13 +22,6 @@ function measureOffset(frames: PoseFrame[], frame: PoseFrame, jointName: PoseJoi
   const current = frame.joints[jointName];
   if (!start || !current) throw new Error(`${jointName} is hidden at ${frame.timestampMs} ms`);
   return { x: current.x - start.x, y: current.y - start.y };
-}
-
-/** Keeps the joints that match `namePattern` where they are in the first frame. */
-export function freezeJoints(frames: PoseFrame[], namePattern: RegExp): PoseFrame[] {
-  return mapJoints(frames, (joint, jointName) =>
-    namePattern.test(jointName) ? frames[0]?.joints[jointName] : joint,
-  );
 }
 
 /** Turns a lift into a curl: each forearm rotates as before, about an elbow that stays down. */

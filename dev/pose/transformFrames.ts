@@ -68,6 +68,13 @@ export function hideJoints(frames: PoseFrame[], namePattern: RegExp): PoseFrame[
   return mapJoints(frames, (joint, jointName) => (namePattern.test(jointName) ? undefined : joint));
 }
 
+/** Keeps the joints that match `namePattern` where they are in the first frame. */
+export function freezeJoints(frames: PoseFrame[], namePattern: RegExp): PoseFrame[] {
+  return mapJoints(frames, (joint, jointName) =>
+    namePattern.test(jointName) ? frames[0]?.joints[jointName] : joint,
+  );
+}
+
 /** Turns the image clockwise by 90°, as from a phone on its side. */
 export function rotateFrames(frames: PoseFrame[]): PoseFrame[] {
   return mapJoints(frames, (joint) => ({ ...joint, x: 1 - joint.y, y: joint.x })).map((frame) => ({

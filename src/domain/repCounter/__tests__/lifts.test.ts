@@ -1,6 +1,7 @@
 import {
   addJitter,
   dropFrames,
+  freezeJoints,
   hideJoints,
   mapJoints,
   mirrorFrames,
@@ -15,13 +16,6 @@ import {
   listRepProblems,
   THREE_FULL_REPS,
 } from './frameSequences';
-
-/** Keeps the joints that match `namePattern` where they are in the first frame. */
-function freezeJoints(frames: PoseFrame[], namePattern: RegExp): PoseFrame[] {
-  return mapJoints(frames, (joint, jointName) =>
-    namePattern.test(jointName) ? frames[0].joints[jointName] : joint,
-  );
-}
 
 /** Keeps each wrist `offsetY` image heights below its elbow. */
 function placeWrists(frames: PoseFrame[], offsetY: number): PoseFrame[] {
