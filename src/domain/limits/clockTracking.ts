@@ -4,7 +4,12 @@ import { fromUnixTime } from 'date-fns/fromUnixTime';
 import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
 
-import { isClockContinuous, measureClockShift, type ClockReading } from '../lock/clockReading';
+import {
+  haveBootIds,
+  isClockContinuous,
+  measureClockShift,
+  type ClockReading,
+} from '../lock/clockReading';
 import type { IsoTimestamp } from '../records';
 import { getNextDayStart } from './dayUsage';
 import type { DayUsage, Limits } from './limits';
@@ -49,7 +54,8 @@ export function followClock(limits: Limits, reading: ClockReading): Limits {
   const now = fromUnixTime(reading.wallSeconds);
   const measuredShiftSeconds = clockReference ? measureClockShift(clockReference, reading) : 0;
   // Without a boot id the shift may be a reboot. That may lengthen a wait, but must not lock apps.
-  const shiftSeconds = reading.bootId === undefined ? 0 : measuredShiftSeconds;
+  const shiftSeconds =
+    clockReference && haveBootIds(clockReference, reading) ? measuredShiftSeconds : 0;
   const clockOffsetSeconds = shiftSeconds === 0 ? 0 : limits.clockOffsetSeconds + shiftSeconds;
   const isCorrected = Math.abs(clockOffsetSeconds) <= CORRECTED_OFFSET_SECONDS;
 

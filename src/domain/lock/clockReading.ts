@@ -9,7 +9,7 @@ export const clockReadingSchema = v.object({
   wallSeconds: v.number(),
   /** Seconds since boot, sleep included. */
   monotonicSeconds: v.number(),
-  /** Identifies the boot. Absent where the system does not reveal it. */
+  /** Identifies the boot. Absent if it could not be read. */
   bootId: v.optional(v.string()),
 });
 export type ClockReading = v.InferOutput<typeof clockReadingSchema>;
@@ -25,12 +25,18 @@ export function isClockContinuous(earlier: ClockReading, now: ClockReading): boo
   );
 }
 
+export function haveBootIds(earlier: ClockReading, now: ClockReading): boolean {
+  return earlier.bootId !== undefined && now.bootId !== undefined;
+}
+
 /**
  * Returns how far the wall clock was set since `earlier`, negative for back; 0 after a reboot.
- * Without a boot id, a reboot and a longer uptime are reported as a clock that was set forward.
+ * Without both boot ids, a reboot and a longer uptime are reported as a clock that was set forward.
  */
 export function measureClockShift(earlier: ClockReading, now: ClockReading): number {
   const hasRebooted =
-    now.bootId !== earlier.bootId || now.monotonicSeconds < earlier.monotonicSeconds;
-  return hasRebooted || isClockContinuous(earlier, now) ? 0 : measureDrift(earlier, now);
+    (haveBootIds(earlier, now) && now.bootId !== earlier.bootId) ||
+    now.monotonicSeconds < earlier.monotonicSeconds;
+  const driftSeconds = measureDrift(earlier, now);
+  return hasRebooted || Math.abs(driftSeconds) <= SHIFT_TOLERANCE_SECONDS ? 0 : driftSeconds;
 }
