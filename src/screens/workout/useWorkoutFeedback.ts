@@ -2,13 +2,14 @@ import { useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import type { Exercise, RepGrade } from '../../domain/records';
+import { REP_PROBLEMS } from '../../domain/repCounter/movement';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useSpeakCue } from '../../hooks/useSpeakCue';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useServices } from '../../services/ServicesContext';
 import { getCueText, type DisplayedCue } from './cueTexts';
 
-/** After this, a rep's advice stays on screen and only its count is spoken. */
+/** After this, advice on a movement stays on screen and only the count is spoken. */
 const MAX_SPOKEN_ADVICE_COUNT = 2;
 
 /** Reports reps and cues through speech, VoiceOver and haptics. */
@@ -25,14 +26,19 @@ export function useWorkoutFeedback(exercise: Exercise) {
     AccessibilityInfo.announceForAccessibility(text);
   }
 
+  /** Returns false once `cue` has been spoken often enough. */
+  function countSpokenAdvice(cue: DisplayedCue): boolean {
+    const adviceCount = (adviceCounts.current[cue] ?? 0) + 1;
+    adviceCounts.current[cue] = adviceCount;
+    return adviceCount <= MAX_SPOKEN_ADVICE_COUNT;
+  }
+
   function announceRep(grade: RepGrade, repCount: number, cue: DisplayedCue): void {
     haptics.playHaptic(grade === 'full' ? 'rep' : 'partialRep');
-    const adviceCount = adviceCounts.current[cue] ?? 0;
-    if (grade === 'full' || adviceCount >= MAX_SPOKEN_ADVICE_COUNT) {
+    if (grade === 'full' || !countSpokenAdvice(cue)) {
       announceText(translator.formatNumber(repCount));
       return;
     }
-    adviceCounts.current[cue] = adviceCount + 1;
     // One utterance, because a second one would interrupt the count.
     const cueText = getCueText(translator, cue, exercise);
     announceText(translator.getText('workout.countWithCue', { repCount, cue: cueText }));
@@ -40,7 +46,9 @@ export function useWorkoutFeedback(exercise: Exercise) {
 
   function announceCue(cue: DisplayedCue): void {
     // `searching` asks nothing of the user, so it stays silent.
-    if (cue !== 'searching') announceText(getCueText(translator, cue, exercise));
+    if (cue === 'searching') return;
+    const isAdvice = REP_PROBLEMS.some((problem) => problem === cue);
+    if (!isAdvice || countSpokenAdvice(cue)) announceText(getCueText(translator, cue, exercise));
   }
 
   return { announceRep, announceCue };

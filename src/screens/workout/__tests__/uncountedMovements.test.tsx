@@ -45,3 +45,17 @@ describe.each([
     expect(screen.getByText('Good, keep going')).toBeOnTheScreen();
   });
 });
+
+it('speaks the same advice only twice, also with counted reps in between', async () => {
+  const { device } = await openWorkout();
+  await pressControl('radio', 'Arm raises');
+  await pressButton('Start');
+
+  for (let attemptIndex = 0; attemptIndex < 3; attemptIndex++) {
+    await runTimers(device.camera.queueClip(UNCOUNTED_MOVEMENTS.oneArmOnly.generateFrames()));
+    await runTimers(device.camera.queueReps({ exercise: 'armRaise', style: 'full', repCount: 1 }));
+  }
+
+  const { utterances } = device.speech.store.getState();
+  expect(utterances.filter(({ text }) => text === 'Lift both arms')).toHaveLength(2);
+});
