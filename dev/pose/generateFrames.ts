@@ -19,6 +19,13 @@ export interface RepFrameOptions extends BodyOptions {
 /** The pause before the first rep and after the last. */
 const HOLD_DURATION_MS = 400;
 
+const DEFAULT_REP_DURATION_MS = 1200;
+
+/** Returns the time at which the rep at `repIndex` turns back. */
+export function getTurnTimeMs(repIndex: number, repDurationMs = DEFAULT_REP_DURATION_MS): number {
+  return HOLD_DURATION_MS + (repIndex + 0.5) * repDurationMs;
+}
+
 /** Returns the angle at each turn of the movement: rest, turn, rest, ..., rest. */
 function listTurningAngles(options: RepFrameOptions): number[] {
   const { style, repCount, turnAngles, endAngles } = options;
@@ -45,7 +52,7 @@ function interpolateAngle(turningAngles: number[], index: number): number {
 
 /** Returns the frames of a body that does `repCount` reps, with timestamps from 0. */
 export function generateRepFrames(options: RepFrameOptions): PoseFrame[] {
-  const { repCount, repDurationMs = 1200, framesPerSecond = 30 } = options;
+  const { repCount, repDurationMs = DEFAULT_REP_DURATION_MS, framesPerSecond = 30 } = options;
   const turningAngles = listTurningAngles(options);
   const frameIntervalMs = 1000 / framesPerSecond;
   const durationMs = repCount * repDurationMs + 2 * HOLD_DURATION_MS;

@@ -1,40 +1,62 @@
-import { isDeepStrictEqual } from 'node:util';
-
-import { generateRepFrames } from '../../dev/pose/generateFrames';
+import { generateRepFrames, getTurnTimeMs } from '../../dev/pose/generateFrames';
 import type { RepGrade } from '../../src/domain/records';
+import type { RepResult } from '../../src/domain/repCounter/movement';
 import { createRepCounter } from '../../src/domain/repCounter/repCounter';
 import { listGridSets, listRandomSets, type SweepSet } from './sweepSets';
 
 /** Up to this angle from the side view, every count and grade must be right. */
 const MAX_GRADED_VIEW_DEGREES = 45;
+/** Up to the view that Workout advises, nobody may be asked to turn. */
+const MAX_ADVISED_VIEW_DEGREES = 30;
 const VIEW_BAND_LIMITS_DEGREES = [15, 30, 45, 60, 75, 90];
 const RANDOM_SET_COUNT = 1500;
 
 const MAX_FULL_DEGREES = 110;
 const MAX_PARTIAL_DEGREES = 130;
 
-function listExpectedGrades({ turnAngles }: SweepSet): RepGrade[] {
-  return turnAngles
-    .filter((bottomDegrees) => bottomDegrees <= MAX_PARTIAL_DEGREES)
-    .map((bottomDegrees) => (bottomDegrees <= MAX_FULL_DEGREES ? 'full' : 'partial'));
+type Verdict = 'right' | 'asked to turn' | 'wrong';
+
+function getExpectedGrade(bottomDegrees: number): RepGrade | null {
+  if (bottomDegrees > MAX_PARTIAL_DEGREES) return null;
+  return bottomDegrees > MAX_FULL_DEGREES ? 'partial' : 'full';
 }
 
-function judgeSet(sweepSet: SweepSet) {
-  const counter = createRepCounter(sweepSet.exercise);
-  const repCount = sweepSet.turnAngles.length;
-  const frames = generateRepFrames({ ...sweepSet, style: 'full', repCount });
-  const results = frames.map(counter.processFrame);
-  const grades = results.flatMap(({ completedRep }) => completedRep ?? []);
-  const expectedGrades = listExpectedGrades(sweepSet);
-  if (isDeepStrictEqual(grades, expectedGrades)) return 'right';
+/** `results` are those from the bottom of one rep to the bottom of the next. */
+function judgeRep(
+  results: RepResult[],
+  expectedGrade: RepGrade | null,
+  viewDegrees: number,
+): Verdict {
+  const [grade = null, ...extraGrades] = results.flatMap(({ completedRep }) => completedRep ?? []);
+  const lastProblem = results.findLast(
+    (result) => result.completedRep ?? result.repProblem,
+  )?.repProblem;
+  if (extraGrades.length > 0) return 'wrong';
+  if (!lastProblem) return grade === expectedGrade ? 'right' : 'wrong';
+  if (lastProblem !== 'depthHidden' || viewDegrees <= MAX_ADVISED_VIEW_DEGREES) return 'wrong';
+  if (grade === expectedGrade) return 'asked to turn';
+  if (viewDegrees <= MAX_GRADED_VIEW_DEGREES) return 'wrong';
+  // A full rep must still count, and no rep may earn more than its depth deserves.
+  const lowerGrade = expectedGrade === 'full' ? 'partial' : null;
+  return grade === lowerGrade ? 'asked to turn' : 'wrong';
+}
 
-  const expectedFullCount = expectedGrades.filter((grade) => grade === 'full').length;
-  const isExcused =
-    sweepSet.viewDegrees > MAX_GRADED_VIEW_DEGREES &&
-    grades.length >= expectedFullCount &&
-    grades.length <= expectedGrades.length &&
-    results.some(({ repProblem }) => repProblem === 'depthHidden');
-  return isExcused ? 'asked to turn' : 'wrong';
+/** Returns the worst verdict of the set's reps. */
+function judgeSet(sweepSet: SweepSet): Verdict {
+  const { exercise, turnAngles, repDurationMs, viewDegrees } = sweepSet;
+  const counter = createRepCounter(exercise);
+  const frames = generateRepFrames({ ...sweepSet, style: 'full', repCount: turnAngles.length });
+  const results = frames.map((frame) => ({ ...frame, ...counter.processFrame(frame) }));
+  const verdicts = turnAngles.map((bottomDegrees, repIndex) => {
+    const startMs = getTurnTimeMs(repIndex, repDurationMs);
+    const endMs = getTurnTimeMs(repIndex + 1, repDurationMs);
+    const repResults = results.filter(
+      ({ timestampMs }) => timestampMs >= startMs && timestampMs < endMs,
+    );
+    return judgeRep(repResults, getExpectedGrade(bottomDegrees), viewDegrees);
+  });
+  if (verdicts.includes('wrong')) return 'wrong';
+  return verdicts.includes('asked to turn') ? 'asked to turn' : 'right';
 }
 
 function findViewBand({ viewDegrees }: SweepSet): number | undefined {

@@ -58,7 +58,7 @@ export function listRandomSets(setCount: number): SweepSet[] {
     const isPushup = getRandom() < 0.6;
     const topDegrees = getRandom() < 0.5 ? 170 : drawInteger(130, 170);
     const turnAngles = Array.from({ length: REP_COUNT }, () =>
-      getRandom() < 0.65 ? drawInteger(60, 100) : drawInteger(120, 130),
+      getRandom() < 0.65 ? drawInteger(55, 100) : drawInteger(120, 130),
     );
     const endAngles = turnAngles.map((_, repIndex) => {
       const adjacentBottomDegrees = Math.max(...turnAngles.slice(repIndex, repIndex + 2));

@@ -53,7 +53,7 @@ describe('push-ups with flared elbows', () => {
     expect(gradeReps('pushup', frames)).toEqual(['full', 'full']);
   });
 
-  it('grades by the visible angle after a rep that measures less than a loaded elbow can', () => {
+  it('grades a rep with half the depth of a fully folded one as partial', () => {
     const frames = generateReps('pushup', { ...position, repCount: 2, turnAngles: [40, 85] });
 
     expect(gradeReps('pushup', frames)).toEqual(['full', 'partial']);
@@ -69,7 +69,7 @@ describe('push-ups with flared elbows', () => {
   });
 });
 
-describe('shallow push-ups from a diagonal', () => {
+describe('shallow push-ups', () => {
   it('counts a tired rep from 160° to 130°', () => {
     const frames = generateReps('pushup', {
       turnAngles: [130, 130, 130],
@@ -80,6 +80,15 @@ describe('shallow push-ups from a diagonal', () => {
 
     expect(gradeReps('pushup', frames)).toEqual(Array(3).fill('partial'));
   });
+
+  it.each([0, 30])(
+    'does not ask a user %i° from the side to turn for a small dip',
+    (viewDegrees) => {
+      const frames = generateReps('pushup', { turnAngles: [140, 140, 140], viewDegrees });
+
+      expect(listRepProblems('pushup', frames)).toEqual([]);
+    },
+  );
 
   it('asks the user to turn when perspective hides the depth', () => {
     const options = { turnAngles: [130, 130, 130], viewDegrees: 56, flareDegrees: 5 };

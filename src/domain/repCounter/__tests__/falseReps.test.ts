@@ -129,6 +129,17 @@ describe('other exercises', () => {
     expect(gradeReps('pushup', frames)).toEqual([]);
   });
 
+  it.each([0, 30])('counts no push-up for sagging shoulders %i° from the side', (viewDegrees) => {
+    const plank = generateReps('pushup', { turnAngles: [170, 170, 170], viewDegrees });
+    const frames = mapJoints(plank, (joint, jointName, frame) =>
+      jointName.endsWith('Shoulder')
+        ? { ...joint, y: joint.y + 0.022 * calculateWave(frame, 1200) }
+        : joint,
+    );
+
+    expect(gradeReps('pushup', frames)).toEqual([]);
+  });
+
   it('counts no squat for knee raises, where the feet rise to the hips', () => {
     expect(gradeReps('squat', fixJointHeight(generateReps('squat'), 'leftHip'))).toEqual([]);
   });

@@ -126,6 +126,12 @@ describe('armRaise', () => {
     expect(gradeReps('armRaise', frames)).toEqual(THREE_FULL_REPS);
   });
 
+  it('counts low front raises that point at the camera', () => {
+    const frames = generateReps('armRaise', { flareDegrees: 0, turnAngles: [65, 65, 65] });
+
+    expect(gradeReps('armRaise', frames)).toEqual(Array(3).fill('partial'));
+  });
+
   it('counts presses, the first of which starts at the hips', () => {
     const frames = generateReps('armRaise', {
       turnAngles: [165, 165, 165],

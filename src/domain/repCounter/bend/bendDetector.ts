@@ -1,7 +1,7 @@
 import type { RepDetector, RepResult } from '../movement';
 import { findCycle, type Cycle } from './cycle';
 import { estimateScale, type LimbSample } from './limbSample';
-import { calculateSpanAngle, gradeBottom, type LimbModel } from './repGrade';
+import { gradeBottom, type LimbModel } from './repGrade';
 import { classifyDescent, hasReachedTiredTop, hasReturnedToTop } from './repValidation';
 
 /** Holds a 10 s rep with a pause, and bounds the memory and the cost of a frame. */
@@ -19,7 +19,7 @@ export function createBendDetector(model: LimbModel): RepDetector<LimbSample> {
   let previousTopHeights: number[] = [];
   /** The top of this set that showed the limb's length best. */
   let straightestTop: LimbSample | null = null;
-  let minSpanDegrees = Infinity;
+  let minImageDegrees = Infinity;
   /** A cycle that rose to a tired top only. It counts unless the rise continues. */
   let pendingCycle: Cycle | null = null;
 
@@ -51,10 +51,10 @@ export function createBendDetector(model: LimbModel): RepDetector<LimbSample> {
     history = history.slice(history.indexOf(end));
     previousTopHeights = listTopHeights(top);
     if (top.length === limbLength) straightestTop = top;
-    minSpanDegrees = Math.min(minSpanDegrees, calculateSpanAngle(bottom, limbLength));
+    minImageDegrees = Math.min(minImageDegrees, bottom.meanAngleDegrees);
     pendingCycle = null;
     if (isDeep) return { completedRep: 'full' };
-    return gradeBottom({ sample: bottom, limbLength, minSpanDegrees }, model);
+    return gradeBottom({ sample: bottom, limbLength, minImageDegrees }, model);
   }
 
   function judgeCycle(cycle: Cycle): RepResult | null {

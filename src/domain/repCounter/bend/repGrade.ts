@@ -20,8 +20,8 @@ interface RepBottom {
   sample: LimbSample;
   /** In pixels. */
   limbLength: number;
-  /** The smallest span angle of the set's reps. */
-  minSpanDegrees: number;
+  /** The smallest angle that the image has shown at the bottom of the set's reps. */
+  minImageDegrees: number;
 }
 
 const TARGET_BOTTOM_DEGREES = 90;
@@ -37,8 +37,8 @@ const MIN_FRONT_VIEW_DEGREES = 45;
 /** If no limb looks more bent than this, the bend may point straight at the camera. */
 const MAX_VISIBLE_BEND_DEGREES = 125;
 
-/** A loaded elbow folds to about 60°. A span angle below this includes shoulders that sink. */
-const MIN_PLAUSIBLE_SPAN_DEGREES = 50;
+/** A rep that looks this bent shows that the view can confirm this user's depth. */
+const MAX_FOLDED_DEGREES = 70;
 
 /**
  * Returns the angle at which two equal segments of `limbLength` in total have the span of `sample`.
@@ -49,9 +49,13 @@ export function calculateSpanAngle(sample: LimbSample, limbLength: number): numb
 }
 
 /** The shoulders overlap from the side, and show their full width from the front. */
-export function estimateView(sample: LimbSample, limbLength: number, model: LimbModel) {
+export function estimateViewDegrees(sample: LimbSample, limbLength: number, model: LimbModel) {
   const viewSine = Math.min(1, sample.shoulderWidth / (model.shoulderWidth * limbLength));
-  const viewDegrees = Math.asin(viewSine) * DEGREES_PER_RADIAN;
+  return Math.asin(viewSine) * DEGREES_PER_RADIAN;
+}
+
+export function estimateView(sample: LimbSample, limbLength: number, model: LimbModel) {
+  const viewDegrees = estimateViewDegrees(sample, limbLength, model);
   if (viewDegrees <= MAX_SIDE_VIEW_DEGREES) return 'side';
   return viewDegrees >= MIN_FRONT_VIEW_DEGREES ? 'front' : 'diagonal';
 }
@@ -65,12 +69,12 @@ function undoFlare(imageDegrees: number, flareDegrees: number): number {
 
 /**
  * The span can overstate the depth, so a bend that a side view shows is the better measure. A flared
- * elbow shows too little of its bend, so there the span decides until it has proved to overstate.
+ * elbow can show too little of its bend, so the span decides until a rep of the set has looked folded.
  */
 function isImageAnglePreferred(bottom: RepBottom, model: LimbModel): boolean {
-  const { sample, limbLength, minSpanDegrees } = bottom;
+  const { sample, limbLength, minImageDegrees } = bottom;
   return (
-    (!model.canBendSideways || minSpanDegrees < MIN_PLAUSIBLE_SPAN_DEGREES) &&
+    (!model.canBendSideways || minImageDegrees <= MAX_FOLDED_DEGREES) &&
     estimateView(sample, limbLength, model) === 'side' &&
     sample.visibleLimbs.some(({ angleDegrees }) => angleDegrees <= MAX_VISIBLE_BEND_DEGREES)
   );

@@ -1,7 +1,8 @@
 import { SIDES } from '../body';
+import { calculateDistance } from '../geometry';
 import { hasSupportNear, type Cycle } from './cycle';
 import { estimateScale, type LimbSample } from './limbSample';
-import { calculateSpanAngle, estimateView, type LimbModel } from './repGrade';
+import { calculateSpanAngle, estimateView, estimateViewDegrees, type LimbModel } from './repGrade';
 
 /**
  * `unclear` is a dip that may be a shallow rep whose bend or depth the view hides. `pulse` is one
@@ -49,6 +50,12 @@ const MAX_PLANTED_DRIFT = 0.3;
 /** In spans. A limb that leans further has rocked back, which also lowers the body. */
 const MIN_PLANTED_HEIGHT = 0.9;
 
+/** As a fraction of the change in limb height. Shoulders that sag leave the elbows still. */
+const MIN_HINGE_TRAVEL = 0.05;
+
+/** From this estimated view on, perspective can hide the loss of height of a shallow rep. */
+const MIN_OBLIQUE_VIEW_DEGREES = 30;
+
 function calculateSpanBend(upper: LimbSample, bottom: LimbSample, limbLength: number): number {
   return calculateSpanAngle(upper, limbLength) - calculateSpanAngle(bottom, limbLength);
 }
@@ -72,15 +79,23 @@ function isBendVisible({ top, bottom, end }: Cycle, limbLength: number): boolean
   );
 }
 
+function hasHingeMoved({ top, bottom }: Cycle): boolean {
+  const minDistance = MIN_HINGE_TRAVEL * (top.height - bottom.height);
+  return bottom.visibleLimbs.some(({ hinge }) =>
+    top.visibleLimbs.every((limb) => calculateDistance(limb.hinge, hinge) >= minDistance),
+  );
+}
+
 /**
  * True if elbows that turn straight out can explain a dip that shows no bend. A diagonal view shows
  * the bend of the nearer arm, so one that shortens there alone is a shift of weight.
  */
-function canFlareHideBend(bottom: LimbSample, limbLength: number, model: LimbModel): boolean {
-  const hasBothLimbs = bottom.visibleLimbs.length === SIDES.length;
-  return (
-    model.canBendSideways && (hasBothLimbs || estimateView(bottom, limbLength, model) === 'side')
-  );
+function canFlareHideBend(cycle: Cycle, limbLength: number, model: LimbModel): boolean {
+  const { bottom } = cycle;
+  const isPlausibleView =
+    bottom.visibleLimbs.length === SIDES.length ||
+    estimateView(bottom, limbLength, model) === 'side';
+  return model.canBendSideways && isPlausibleView && hasHingeMoved(cycle);
 }
 
 /** True if the body went straight down over supports that did not move. */
@@ -114,9 +129,8 @@ export function classifyDescent(cycle: Cycle, limbLength: number, model: LimbMod
   if (cycle.lowerHalfDurationMs < MIN_LOWER_HALF_DURATION_MS) return 'other';
   if (!hasTop(cycle)) return isPulse(cycle, limbLength) ? 'pulse' : 'other';
 
-  const view = estimateView(top, limbLength, model);
   const isPlantedDip = isRepSpan(top, bottom, limbLength) && isPlanted(cycle);
-  const isHeadOnDip = isPlantedDip && view === 'front';
+  const isHeadOnDip = isPlantedDip && estimateView(top, limbLength, model) === 'front';
   const scale = estimateScale(top, bottom);
   const hasSunk = 1 - bottom.height / (scale * top.height) >= MIN_HEIGHT_LOSS;
   const spanLoss = 1 - bottom.span / (scale * top.span);
@@ -124,10 +138,10 @@ export function classifyDescent(cycle: Cycle, limbLength: number, model: LimbMod
     top.meanAngleDegrees - bottom.meanAngleDegrees >= MIN_BEND_DEGREES ||
     spanLoss >= (isHeadOnDip ? MIN_HEAD_ON_SPAN_LOSS : MIN_SPAN_LOSS) ||
     (isPlantedDip && isBendVisible(cycle, limbLength)) ||
-    (isPlantedDip && !isHeadOnDip && canFlareHideBend(bottom, limbLength, model));
+    (isPlantedDip && !isHeadOnDip && canFlareHideBend(cycle, limbLength, model));
   if (hasSunk && hasBent) return 'bend';
-  const isDiagonalBend = isPlantedDip && hasBent && view === 'diagonal';
-  return isHeadOnDip || isDiagonalBend ? 'unclear' : 'other';
+  const isOblique = estimateViewDegrees(top, limbLength, model) >= MIN_OBLIQUE_VIEW_DEGREES;
+  return isHeadOnDip || (isPlantedDip && hasBent && isOblique) ? 'unclear' : 'other';
 }
 
 /** `topHeight` is the user's recent top, in pixels. */

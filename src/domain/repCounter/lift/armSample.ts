@@ -1,5 +1,6 @@
 import { findMidpoint, measureShoulderWidth, SIDES, type Body } from '../body';
 import {
+  calculateAngle,
   calculateDistance,
   calculateTilt,
   DEGREES_PER_RADIAN,
@@ -19,6 +20,8 @@ export interface ArmSample {
   elbowDegrees: number;
   /** The elevation of the higher arm's forearm, which hangs in a row. Null if its hand is hidden. */
   forearmDegrees: number | null;
+  /** The angle at the higher arm's elbow in the image. 180° if it is straight or its hand is hidden. */
+  hingeDegrees: number;
   shoulder: Point;
   /** The visible joints, in pixels. */
   body: Body;
@@ -28,7 +31,7 @@ export interface ArmSample {
 
 type Arm = Pick<
   ArmSample,
-  'elevationDegrees' | 'elbowDegrees' | 'forearmDegrees' | 'upperArmLength'
+  'elevationDegrees' | 'elbowDegrees' | 'forearmDegrees' | 'hingeDegrees' | 'upperArmLength'
 >;
 
 /** In shoulder widths. An upper arm or a forearm that looks shorter points at the camera. */
@@ -57,7 +60,13 @@ function measureVisibleArms(body: Body): Arm[] {
     const elbowDegrees = calculateElevation(shoulder, elbow, upperArmLength);
     // Near the phone, the hands often leave the image.
     if (!wrist) {
-      return { upperArmLength, elbowDegrees, forearmDegrees: null, elevationDegrees: elbowDegrees };
+      return {
+        upperArmLength,
+        elbowDegrees,
+        forearmDegrees: null,
+        hingeDegrees: 180,
+        elevationDegrees: elbowDegrees,
+      };
     }
     const forearmLength = Math.max(minLength, calculateDistance(elbow, wrist));
     const wristDegrees = calculateElevation(shoulder, wrist, upperArmLength + forearmLength);
@@ -65,6 +74,7 @@ function measureVisibleArms(body: Body): Arm[] {
       upperArmLength,
       elbowDegrees,
       forearmDegrees: calculateElevation(elbow, wrist, forearmLength),
+      hingeDegrees: calculateAngle(shoulder, elbow, wrist),
       elevationDegrees: (elbowDegrees + wristDegrees) / 2,
     };
   });
@@ -97,6 +107,7 @@ export function measureArms(body: Body, timestampMs: number): ArmSample | Tracki
     minElevationDegrees: Math.min(...arms.map((arm) => arm.elevationDegrees)),
     elbowDegrees: calculateMean(arms.map((arm) => arm.elbowDegrees)),
     forearmDegrees: higherArm.forearmDegrees,
+    hingeDegrees: higherArm.hingeDegrees,
     shoulder,
     body,
     upperArmLength: Math.max(...arms.map((arm) => arm.upperArmLength)),

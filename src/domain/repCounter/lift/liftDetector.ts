@@ -31,6 +31,9 @@ const MIN_ELBOW_DEGREES = 45;
 /** The forearms pass 70° in a full raise, and hang below 40° in a row. */
 const MIN_FOREARM_DEGREES = 45;
 
+/** A row bends the elbow further. A straight arm that points at the camera can also seem to hang. */
+const MIN_STRAIGHT_HINGE_DEGREES = 135;
+
 /** A pose model can collapse the skeleton for a few frames. No arm shrinks to this fraction so fast. */
 const MIN_LENGTH_RATIO = 0.65;
 const COLLAPSE_TIMEOUT_MS = 200;
@@ -49,12 +52,15 @@ function haveElbowsRisen({ low, peak }: Lift): boolean {
   return peak.elbowDegrees >= MIN_ELBOW_DEGREES;
 }
 
+function isHandHanging({ forearmDegrees, hingeDegrees }: ArmSample): boolean {
+  if (forearmDegrees === null) return false;
+  return forearmDegrees < MIN_FOREARM_DEGREES && hingeDegrees < MIN_STRAIGHT_HINGE_DEGREES;
+}
+
 function judgeLift(lift: Lift, rules: LiftRules): RepResult | null {
   const { low, start, peak } = lift;
   if (!haveElbowsRisen(lift)) return { completedRep: null, repProblem: 'armsLow' };
-  if (peak.forearmDegrees !== null && peak.forearmDegrees < MIN_FOREARM_DEGREES) {
-    return { completedRep: null, repProblem: 'handsLow' };
-  }
+  if (isHandHanging(peak)) return { completedRep: null, repProblem: 'handsLow' };
   if (peak.shoulder.y - start.shoulder.y > rules.maxShoulderDrop * peak.upperArmLength) {
     return { completedRep: null, repProblem: 'bodySinking' };
   }
