@@ -2,7 +2,7 @@ import type { Exercise } from '../src/domain/records';
 import type { RepProblem } from '../src/domain/repCounter/movement';
 import type { PoseFrame, PoseJointName } from '../src/domain/workout/pose';
 import { generateRepFrames, type RepFrameOptions } from './pose/generateFrames';
-import { freezeJoints, mapJoints, rotateFrames } from './pose/transformFrames';
+import { freezeJoints, hideJoints, mapJoints, rotateFrames } from './pose/transformFrames';
 
 /** The shoulders' fall as a fraction of the elbows' rise, which makes it about 25 cm. */
 const SINK_TO_RISE_RATIO = 0.8;
@@ -86,6 +86,11 @@ export const UNCOUNTED_MOVEMENTS: Record<RepProblem | 'phoneSideways', Uncounted
   feetStill: {
     exercise: 'jumpingJack',
     generateFrames: () => freezeJoints(generateReps('jumpingJack'), /Knee|Ankle/),
+  },
+  feetHidden: {
+    exercise: 'jumpingJack',
+    generateFrames: () =>
+      hideJoints(generateReps('armRaise', { repDurationMs: 2500 }), /Knee|Ankle/),
   },
   bodySinking: {
     exercise: 'armRaise',

@@ -16,6 +16,10 @@ const MAX_START_FOREARM_DEGREES = 120;
 /** A runner's arms swing up to about 50°. */
 const MIN_PARTIAL_DEGREES = 60;
 
+/** With the legs out of view, the arms must swing up within this time or go overhead. */
+const MAX_SWING_DURATION_MS = 500;
+const MIN_OVERHEAD_DEGREES = 130;
+
 /**
  * How much further apart the legs must be at the peak, in upper arm lengths. A jump opens the ankles
  * by 0.8 or more, and the knees by half as much.
@@ -31,15 +35,19 @@ function measureSpread({ body }: ArmSample, joint: PairedJoint): number | null {
   return left && right ? calculateDistance(left, right) : null;
 }
 
-/** False for hidden legs: the arms alone earn as much as an arm raise, so nothing is gained. */
-function areLegsStill({ start, peak }: Lift): boolean {
+function judgeLegs({ start, peak }: Lift): 'opened' | 'still' | 'hidden' {
   for (const [joint, minGain] of MIN_SPREAD_GAINS) {
     const startSpread = measureSpread(start, joint);
     const peakSpread = measureSpread(peak, joint);
     if (startSpread === null || peakSpread === null) continue;
-    return peakSpread - startSpread < minGain * peak.upperArmLength;
+    return peakSpread - startSpread < minGain * peak.upperArmLength ? 'still' : 'opened';
   }
-  return false;
+  return 'hidden';
+}
+
+function isSlowRaise({ start, peak }: Lift): boolean {
+  const riseDurationMs = peak.timestampMs - start.timestampMs;
+  return riseDurationMs > MAX_SWING_DURATION_MS && peak.elevationDegrees < MIN_OVERHEAD_DEGREES;
 }
 
 function isPress({ low }: Lift): boolean {
@@ -51,7 +59,10 @@ function isPress({ low }: Lift): boolean {
 
 function gradeLift(lift: Lift): RepResult | null {
   const { elevationDegrees } = lift.peak;
-  if (areLegsStill(lift)) return { completedRep: null, repProblem: 'feetStill' };
+  const legs = judgeLegs(lift);
+  if (legs === 'still') return { completedRep: null, repProblem: 'feetStill' };
+  if (legs === 'hidden' && isSlowRaise(lift))
+    return { completedRep: null, repProblem: 'feetHidden' };
   if (isPress(lift)) return null;
   if (elevationDegrees < MIN_PARTIAL_DEGREES) return { completedRep: null, repProblem: 'armsLow' };
   return { completedRep: elevationDegrees >= MIN_FULL_DEGREES ? 'full' : 'partial' };

@@ -22,6 +22,7 @@ export const REP_PROBLEMS = [
   'handsLow',
   'oneArmOnly',
   'feetStill',
+  'feetHidden',
   'bodySinking',
 ] as const;
 export type RepProblem = (typeof REP_PROBLEMS)[number];

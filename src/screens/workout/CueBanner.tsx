@@ -34,6 +34,7 @@ const CUE_STYLES: Record<DisplayedCue, { icon?: IconName; tone: keyof typeof TON
   handsLow: { icon: 'arrow-up-circle', tone: 'correction' },
   oneArmOnly: { icon: 'armRaise', tone: 'correction' },
   feetStill: { icon: 'jumpingJack', tone: 'correction' },
+  feetHidden: { icon: 'scan-circle', tone: 'correction' },
   bodySinking: { icon: 'body', tone: 'correction' },
   phoneSideways: { icon: 'phone-portrait', tone: 'correction' },
   noBody: { icon: 'body', tone: 'correction' },

@@ -156,6 +156,18 @@ describe('jumpingJack', () => {
     expect(gradeReps('jumpingJack', presses)).toEqual([]);
   });
 
+  it('counts nothing for slow raises to shoulder height with the legs out of view', () => {
+    const raises = generateReps('armRaise', { repDurationMs: 2500 });
+
+    expect(gradeReps('jumpingJack', hideJoints(raises, /Knee|Ankle/))).toEqual([]);
+  });
+
+  it('counts slow overhead reps with the legs out of view', () => {
+    const reps = generateReps('jumpingJack', { repDurationMs: 2500 });
+
+    expect(gradeReps('jumpingJack', hideJoints(reps, /Knee|Ankle/))).toEqual(THREE_FULL_REPS);
+  });
+
   it('asks for the feet to move when they stay together', () => {
     expect(listRepProblems('jumpingJack', armsAlone)).toContain('feetStill');
   });

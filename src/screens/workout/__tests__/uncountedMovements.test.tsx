@@ -13,6 +13,7 @@ describe.each([
   ['handsLow', 'Lift your hands too'],
   ['oneArmOnly', 'Lift both arms'],
   ['feetStill', 'Step or jump your feet apart'],
+  ['feetHidden', 'Step back to show your feet'],
   ['bodySinking', 'Stay tall as you lift'],
 ] as const)('%s', (cue, expectedText) => {
   const { exercise, generateFrames } = UNCOUNTED_MOVEMENTS[cue];
