@@ -6,12 +6,22 @@ export type Body = Partial<Record<PoseJointName, Point>>;
 
 export const SIDES = ['left', 'right'] as const;
 
-export type PairedJoint = 'Shoulder' | 'Elbow' | 'Wrist' | 'Hip' | 'Knee' | 'Ankle';
+/** In an interpreter, reading a name here costs a fraction of joining it on every frame. */
+export const PAIRED_JOINT_NAMES = {
+  Shoulder: { left: 'leftShoulder', right: 'rightShoulder' },
+  Elbow: { left: 'leftElbow', right: 'rightElbow' },
+  Wrist: { left: 'leftWrist', right: 'rightWrist' },
+  Hip: { left: 'leftHip', right: 'rightHip' },
+  Knee: { left: 'leftKnee', right: 'rightKnee' },
+  Ankle: { left: 'leftAnkle', right: 'rightAnkle' },
+} as const;
+
+export type PairedJoint = keyof typeof PAIRED_JOINT_NAMES;
 
 /** Returns the point between the left and the right joint, or the only one that is visible. */
 export function findMidpoint(body: Body, joint: PairedJoint): Point | undefined {
-  const left = body[`left${joint}`];
-  const right = body[`right${joint}`];
+  const left = body[PAIRED_JOINT_NAMES[joint].left];
+  const right = body[PAIRED_JOINT_NAMES[joint].right];
   return left && right ? { x: (left.x + right.x) / 2, y: (left.y + right.y) / 2 } : (left ?? right);
 }
 

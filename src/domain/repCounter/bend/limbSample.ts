@@ -1,4 +1,11 @@
-import { measureShoulderWidth, measureTorso, SIDES, type Body, type PairedJoint } from '../body';
+import {
+  measureShoulderWidth,
+  measureTorso,
+  PAIRED_JOINT_NAMES,
+  SIDES,
+  type Body,
+  type PairedJoint,
+} from '../body';
 import { calculateAngle, calculateDistance, type Point } from '../geometry';
 
 /** An arm in a push-up, or a leg in a squat. Lengths are in pixels. */
@@ -36,7 +43,7 @@ export type LimbJoints = readonly [root: PairedJoint, hinge: PairedJoint, suppor
 
 function findVisibleLimbs(limbJoints: LimbJoints, body: Body): Limb[] {
   return SIDES.flatMap((side) => {
-    const [root, hinge, support] = limbJoints.map((joint) => body[`${side}${joint}`]);
+    const [root, hinge, support] = limbJoints.map((joint) => body[PAIRED_JOINT_NAMES[joint][side]]);
     if (!root || !hinge || !support) return [];
     return {
       root,
@@ -62,8 +69,16 @@ export function measureLimbs(
     limb.height > taller.height ? limb : taller,
   );
   const angleSum = visibleLimbs.reduce((sum, limb) => sum + limb.angleDegrees, 0);
+  // A spread of `tallerLimb` costs several times as much in an interpreter.
+  const { root, hinge, support, height, span, length, angleDegrees } = tallerLimb;
   return {
-    ...tallerLimb,
+    root,
+    hinge,
+    support,
+    height,
+    span,
+    length,
+    angleDegrees,
     timestampMs,
     visibleLimbs,
     meanAngleDegrees: angleSum / visibleLimbs.length,
