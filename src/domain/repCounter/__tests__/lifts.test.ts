@@ -18,7 +18,7 @@ import {
 } from './frameSequences';
 
 /** Keeps each wrist `offsetY` image heights below its elbow. */
-function placeWrists(frames: PoseFrame[], offsetY: number): PoseFrame[] {
+function setWristOffset(frames: PoseFrame[], offsetY: number): PoseFrame[] {
   return mapJoints(frames, (joint, jointName, { joints }) => {
     if (!jointName.endsWith('Wrist')) return joint;
     const elbow = joints[jointName.replace('Wrist', 'Elbow')];
@@ -85,11 +85,11 @@ describe.each(['armRaise', 'jumpingJack'] as const)('%s', (exercise) => {
   });
 
   it('counts nothing for a row', () => {
-    expect(gradeReps(exercise, placeWrists(reps, 0.1))).toEqual([]);
+    expect(gradeReps(exercise, setWristOffset(reps, 0.1))).toEqual([]);
   });
 
   it('asks for the hands when only the elbows rise', () => {
-    expect(listRepProblems(exercise, placeWrists(reps, 0.1))).toContain('handsLow');
+    expect(listRepProblems(exercise, setWristOffset(reps, 0.1))).toContain('handsLow');
   });
 
   it('counts nothing for hands that enter and leave the image above still elbows', () => {
@@ -151,7 +151,7 @@ describe('jumpingJack', () => {
 
   it('counts nothing for presses from low elbows with the legs out of view', () => {
     const raises = generateReps('armRaise', { turnAngles: [165, 165, 165] });
-    const presses = placeWrists(hideJoints(raises, /Hip|Knee|Ankle/), -0.15);
+    const presses = setWristOffset(hideJoints(raises, /Hip|Knee|Ankle/), -0.15);
 
     expect(gradeReps('jumpingJack', presses)).toEqual([]);
   });
