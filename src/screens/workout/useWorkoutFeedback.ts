@@ -20,22 +20,22 @@ export function useWorkoutFeedback(exercise: Exercise) {
   const isVisible = useIsScreenVisible();
   const adviceCounts = useRef<Partial<Record<DisplayedCue, number>>>({});
 
-  function announceText(text: string): void {
+  function announceText(text: string, { isSpoken } = { isSpoken: true }): void {
     if (!isVisible) return;
-    speakCue(text);
+    if (isSpoken) speakCue(text);
     AccessibilityInfo.announceForAccessibility(text);
   }
 
-  /** Returns false once `cue` has been spoken often enough. */
-  function countSpokenAdvice(cue: DisplayedCue): boolean {
+  /** Returns how often `cue` has been given, this time included. */
+  function incrementAdviceCount(cue: DisplayedCue): number {
     const adviceCount = (adviceCounts.current[cue] ?? 0) + 1;
     adviceCounts.current[cue] = adviceCount;
-    return adviceCount <= MAX_SPOKEN_ADVICE_COUNT;
+    return adviceCount;
   }
 
   function announceRep(grade: RepGrade, repCount: number, cue: DisplayedCue): void {
     haptics.playHaptic(grade === 'full' ? 'rep' : 'partialRep');
-    if (grade === 'full' || !countSpokenAdvice(cue)) {
+    if (grade === 'full' || incrementAdviceCount(cue) > MAX_SPOKEN_ADVICE_COUNT) {
       announceText(translator.formatNumber(repCount));
       return;
     }
@@ -48,7 +48,8 @@ export function useWorkoutFeedback(exercise: Exercise) {
     // `searching` asks nothing of the user, so it stays silent.
     if (cue === 'searching') return;
     const isAdvice = REP_PROBLEMS.some((problem) => problem === cue);
-    if (!isAdvice || countSpokenAdvice(cue)) announceText(getCueText(translator, cue, exercise));
+    const isSpoken = !isAdvice || incrementAdviceCount(cue) <= MAX_SPOKEN_ADVICE_COUNT;
+    announceText(getCueText(translator, cue, exercise), { isSpoken });
   }
 
   return { announceRep, announceCue };

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { UNCOUNTED_MOVEMENTS } from '../../../../dev/uncountedMovements';
 import { pressButton, pressControl, runTimers } from '../../../../test/renderApp';
@@ -47,16 +48,32 @@ describe.each([
   });
 });
 
-it('speaks the same advice only twice, also with counted reps in between', async () => {
-  const { device } = await openWorkout();
-  await pressControl('radio', 'Arm raises');
-  await pressButton('Start');
-
-  for (let attemptIndex = 0; attemptIndex < 3; attemptIndex++) {
-    await runTimers(device.camera.queueClip(UNCOUNTED_MOVEMENTS.oneArmOnly.generateFrames()));
-    await runTimers(device.camera.queueReps({ exercise: 'armRaise', style: 'full', repCount: 1 }));
+describe('the same fault three times, with counted reps in between', () => {
+  async function repeatFault() {
+    const { device } = await openWorkout();
+    await pressControl('radio', 'Arm raises');
+    await pressButton('Start');
+    for (let attemptIndex = 0; attemptIndex < 3; attemptIndex++) {
+      await runTimers(device.camera.queueClip(UNCOUNTED_MOVEMENTS.oneArmOnly.generateFrames()));
+      await runTimers(
+        device.camera.queueReps({ exercise: 'armRaise', style: 'full', repCount: 1 }),
+      );
+    }
+    return device;
   }
 
-  const { utterances } = device.speech.store.getState();
-  expect(utterances.filter(({ text }) => text === 'Lift both arms')).toHaveLength(2);
+  it('is spoken only twice', async () => {
+    const device = await repeatFault();
+
+    const { utterances } = device.speech.store.getState();
+    expect(utterances.filter(({ text }) => text === 'Lift both arms')).toHaveLength(2);
+  });
+
+  it('reaches VoiceOver every time', async () => {
+    const announceSpy = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+    await repeatFault();
+
+    expect(announceSpy.mock.calls.filter(([text]) => text === 'Lift both arms')).toHaveLength(3);
+  });
 });
